@@ -1,0 +1,93 @@
+// Which draws a slip plays. Deadlines come from the feed's draws, oldest first.
+import { datesOn, MINUTE_MS, todayBeside, weekdayOf, type Weekday } from './dates';
+import { drawDate, type Draw } from './draw';
+import type { AddOnTerms, Game } from './game';
+import type { Play } from './slip';
+
+export interface Span {
+  weeks: number;
+  draws: number;
+}
+
+export function spanOf(play: Pick<Play, 'drawDays' | 'weeks'>, game: Game): Span {
+  const weeks = game.annual?.draws ?? play.weeks;
+  return { weeks, draws: play.drawDays.length * weeks };
+}
+
+export function isOpen(draw: Draw, now: number): boolean {
+  return draw.status === 'upcoming' && now < Date.parse(draw.deadlineAt);
+}
+
+/** Undefined when the feed ends before `now`, as a long-outdated cache does. */
+export function firstOpenDraw(
+  draws: readonly Draw[],
+  days: readonly Weekday[],
+  now: number
+): Draw | undefined {
+  return draws.find((draw) => isOpen(draw, now) && days.includes(weekdayOf(drawDate(draw))));
+}
+
+/** The dates on which an annual ticket bought now may start. */
+export function startDates(game: Game, draws: readonly Draw[], now: number): string[] {
+  const first = firstOpenDraw(draws, game.drawDays, now);
+  if (!first || !game.annual) return [];
+  return datesOn(game.drawDays, drawDate(first), game.annual.startWithinDraws);
+}
+
+/** The date of the first draw that the slip would play if it were entered now. */
+export function firstDrawDateOf(
+  play: Pick<Play, 'drawDays' | 'annual'>,
+  draws: readonly Draw[],
+  now: number
+): string | undefined {
+  const open = firstOpenDraw(draws, play.drawDays, now);
+  const next = open && drawDate(open);
+  const chosen = play.annual?.firstDrawDate;
+  return chosen && (!next || chosen > next) ? chosen : next;
+}
+
+export function playedDates(play: Play, game: Game, firstDrawDate: string): string[] {
+  return datesOn(play.drawDays, firstDrawDate, spanOf(play, game).draws);
+}
+
+/** The add-on's own draw dates, given the slip's dates and the days on which it is drawn. */
+export function addOnDates(
+  terms: AddOnTerms,
+  drawnOn: readonly Weekday[],
+  slipDates: readonly string[],
+  weeks: number
+): string[] {
+  return terms.per === 'week'
+    ? datesOn(drawnOn, slipDates[0], weeks)
+    : slipDates.flatMap((date) => datesOn(drawnOn, date, 1));
+}
+
+/** The feed drops a past draw until it is published, so its deadline may come from the schedule. */
+function deadlineOn(date: string, game: Game, draws: readonly Draw[], later: Draw): string {
+  const listed = draws.find((draw) => drawDate(draw) === date);
+  if (listed) return listed.deadlineAt;
+  const drawClock = Date.parse(`${date}T${game.drawTimes[weekdayOf(date)] ?? '00:00'}:00Z`);
+  const clock = new Date(drawClock - game.deadlineOffsetMin * MINUTE_MS).toISOString();
+  return clock.slice(0, 19) + (/[+-]\d\d:\d\d$/.exec(later.deadlineAt)?.[0] ?? 'Z');
+}
+
+/**
+ * The deadline of a closed draw that the player may believe the slip plays: the one that they were
+ * shown, or else the one on the day when they added it.
+ */
+export function missedDeadline(
+  play: Play,
+  game: Game,
+  draws: readonly Draw[],
+  when: { now: number; addedAt: number; shownDate?: string | null }
+): string | undefined {
+  const next = firstOpenDraw(draws, play.drawDays, when.now);
+  if (!next || play.annual?.firstDrawDate) return undefined;
+  const today = todayBeside(next.deadlineAt, when.now);
+  const addedOnDrawDay =
+    todayBeside(next.deadlineAt, when.addedAt) === today &&
+    play.drawDays.includes(weekdayOf(today));
+  const candidates = [when.shownDate, addedOnDrawDay ? today : null];
+  const missed = candidates.find((date) => date && date < drawDate(next));
+  return missed ? deadlineOn(missed, game, draws, next) : undefined;
+}
