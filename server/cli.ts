@@ -1,0 +1,73 @@
+// The executable's commands.
+import { join } from 'node:path';
+
+import { buildBackend } from './backend';
+import { connectDatabase } from './database/connect';
+import type { Router } from './http/routing';
+import {
+  demoSettingsSchema,
+  publishSettingsSchema,
+  readSettings,
+  settingsSchema,
+} from './settings';
+
+const USAGE = `Usage: lottery-companion <command>
+
+  demo                 The sample offer, the demo website and the app's web build
+  serve                The backend alone, for production
+  publish <file.json>  Send games, draws and news to a running backend
+
+Settings come from the environment: see docs/operating.md.`;
+
+/** Requests in flight get this long to finish. */
+const SHUTDOWN_GRACE_MS = 10_000;
+
+function closeOnSignal(router: Router): void {
+  const close = (): void => {
+    setTimeout(() => router.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
+    setInterval(() => router.server.closeIdleConnections(), 100).unref();
+    void router.close();
+  };
+  process.once('SIGINT', close).once('SIGTERM', close);
+}
+
+async function serve(): Promise<void> {
+  const settings = readSettings(settingsSchema, process.env);
+  const file = join(settings.DATA_DIR, 'backend.sqlite');
+  const db = await connectDatabase({ url: settings.DATABASE_URL, file });
+  const router = await buildBackend({ db, settings });
+  router.addHook('onClose', () => db.destroy());
+  await router.listen({ port: settings.PORT, host: settings.HOST });
+  closeOnSignal(router);
+}
+
+async function demo(): Promise<void> {
+  const { startDemo } = await import('./demo/start');
+  const settings = readSettings(demoSettingsSchema, { LOG_LEVEL: 'warn', ...process.env });
+  const { router, origin } = await startDemo(settings);
+  closeOnSignal(router);
+  console.log(`The demo is running at ${origin}`);
+}
+
+async function publish(file: string): Promise<void> {
+  const { publishFile } = await import('./publishFile');
+  const { BACKEND_URL, PORT, BACKOFFICE_SECRET } = readSettings(publishSettingsSchema, process.env);
+  console.log(
+    await publishFile(file, BACKEND_URL ?? `http://127.0.0.1:${PORT}`, BACKOFFICE_SECRET)
+  );
+}
+
+async function run([command, ...rest]: string[]): Promise<void> {
+  if (command === 'demo' && rest.length === 0) return demo();
+  if (command === 'serve' && rest.length === 0) return serve();
+  if (command === 'publish' && rest.length === 1) return publish(rest[0]);
+  if (command === '--help' || command === '-h') return console.log(USAGE);
+  throw new Error(USAGE);
+}
+
+run(process.argv.slice(2)).catch((error: NodeJS.ErrnoException) => {
+  console.error(
+    error.code === 'EADDRINUSE' ? `${error.message}. Set another PORT.` : error.message
+  );
+  process.exit(1);
+});

@@ -1,0 +1,91 @@
+// Holds a published Game record to the rules and to the rest of the offer.
+import { hasDuplicates } from '../../domain/counting';
+import { findGame, pricingFaults, type Game, type GameFault } from '../../domain/game';
+import { GRID_NAMES, GRIDS, hasGrid } from '../../domain/grids';
+import { addOnLottery, ENDING_LENGTHS, playsEndings } from '../../domain/lotteries';
+
+/** Collects a fault for each expectation that does not hold. */
+export function faultList(): {
+  faults: GameFault[];
+  expect: (holds: unknown, field: string, message: string) => void;
+} {
+  const faults: GameFault[] = [];
+  return {
+    faults,
+    expect: (holds, field, message) => {
+      if (!holds) faults.push({ field, message });
+    },
+  };
+}
+
+function isTimeZone(timeZone: string): boolean {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
+  } catch {
+    return false;
+  }
+}
+
+function addOnFaults(game: Game, offer: readonly Game[]): GameFault[] {
+  const { faults, expect } = faultList();
+  for (const [id, terms] of Object.entries(game.addOnTerms)) {
+    const carrier = findGame(offer, terms.drawnWith);
+    const field = `addOnTerms.${id}`;
+    expect(carrier && !carrier.annual, `${field}.drawnWith`, 'No such game with draws of its own');
+    const needsAnnuity = carrier && playsEndings(addOnLottery(id, terms).rule);
+    expect(
+      !needsAnnuity || carrier.kind === 'annuity',
+      `${field}.drawnWith`,
+      'Not an annuity lottery'
+    );
+    const offered = !game.addOns.includes(id) || game.addOns.includes(terms.requires ?? id);
+    expect(offered, `${field}.requires`, "Not among this game's add-ons");
+  }
+  return faults;
+}
+
+export function gameFaults(game: Game, offer: readonly Game[]): GameFault[] {
+  const { faults, expect } = faultList();
+  const { kind, drawDays, annual } = game;
+  const plan = game.prizePlan ?? [];
+  expect(isTimeZone(game.timeZone), 'timeZone', 'Not a time zone, such as Europe/Berlin');
+  for (const day of drawDays)
+    expect(game.drawTimes[day], `drawTimes.${day}`, 'The day has no time');
+  const lists = {
+    drawDays,
+    addOns: game.addOns,
+    stakes: game.stakes ?? [],
+    systems: game.systems.map(({ id }) => id),
+    prizePlan: plan.map((prize) => prize.class),
+    'annual.shares': annual?.shares ?? [],
+  };
+  for (const [field, values] of Object.entries(lists)) {
+    expect(!hasDuplicates(values), field, 'Something is named twice');
+  }
+  game.systems.forEach((system, position) => {
+    const fits = GRID_NAMES.every((name) => {
+      const { row, highest } = GRIDS[kind][name];
+      return system[name] >= row && system[name] <= highest;
+    });
+    expect(
+      fits && hasGrid(kind) && kind !== 'keno',
+      `systems.${position}`,
+      'Does not fit the grids'
+    );
+  });
+  if (kind === 'keno') expect(plan.length > 0, 'prizePlan', 'Keno needs its prize plan');
+  if (kind === 'annuity') {
+    const lengths = plan.flatMap((prize) =>
+      Array<number>(Math.min(prize.numbersDrawn ?? 1, 10)).fill(prize.class)
+    );
+    const matches = lengths.sort().join() === ENDING_LENGTHS.annuity.join();
+    expect(matches, 'prizePlan', 'Needs classes 1 to 7, with numbersDrawn 2 in class 6');
+  }
+  if (annual) {
+    const weekly = findGame(offer, annual.drawsOf);
+    expect(weekly?.kind === 'annuity', 'annual.drawsOf', 'Not an annuity lottery on offer');
+    const drawn = !weekly || drawDays.every((day) => weekly.drawDays.includes(day));
+    expect(drawn, 'drawDays', `Not a draw day of ${annual.drawsOf}`);
+  }
+  return [...pricingFaults(game), ...faults, ...addOnFaults(game, offer)];
+}

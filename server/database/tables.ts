@@ -1,0 +1,35 @@
+// The tables. Records are JSON text and times are epoch milliseconds, on both databases.
+import type { Kysely } from 'kysely';
+
+import type { HandoverStatus, Language } from '../../domain/handover';
+
+export interface HandoverRow {
+  id: string;
+  token: string;
+  key_hash: string;
+  body_hash: string;
+  status: HandoverStatus;
+  created_at: number;
+  /** When the handover entered its status. */
+  changed_at: number;
+  attempt_hash: string | null;
+  return_url: string;
+  language: Language;
+  /** The website's message and orders. */
+  outcome: string | null;
+  /** Emptied at a final status. */
+  items: string;
+}
+
+export interface Tables {
+  games: { id: string; position: number; record: string };
+  draws: { id: string; game_id: string; date: string; record: string };
+  news: { id: string; record: string };
+  /** One row. It rises with each publication, which tells other instances to reload. */
+  content_revision: { revision: number };
+  handovers: HandoverRow;
+  /** Item ids that are being paid or were entered. */
+  claims: { item_id: string; handover_id: string };
+}
+
+export type Database = Kysely<Tables>;

@@ -1,0 +1,35 @@
+// Judges a basket against today's offer and deadlines.
+import type { Draw } from '../../domain/draw';
+import { findGame } from '../../domain/game';
+import { itemProblems, type HandoverItem, type ItemProblem } from '../../domain/handover';
+import { firstDrawDateOf } from '../../domain/term';
+import type { Catalogue } from '../content/catalogue';
+import { timedCache } from '../content/timedCache';
+
+export interface ReviewedItem {
+  problems: ItemProblem[];
+  firstDrawDate: string | undefined;
+}
+
+export type BasketReview = (items: readonly HandoverItem[], now: number) => Promise<ReviewedItem[]>;
+
+export function basketReview(catalogue: Catalogue): BasketReview {
+  const calendars = timedCache<Draw[]>();
+  return async (items, now) => {
+    const offer = await catalogue.offer();
+    const reviewed: ReviewedItem[] = [];
+    for (const item of items) {
+      const game = findGame(offer.games, item.slip.gameId);
+      const draws = game
+        ? await calendars.get(offer, game.id, now, async () => ({
+            value: (await catalogue.calendar(game, now)).filter((d) => d.status === 'upcoming'),
+          }))
+        : [];
+      reviewed.push({
+        problems: itemProblems(item, game, draws, now),
+        firstDrawDate: firstDrawDateOf(item.slip, draws, now),
+      });
+    }
+    return reviewed;
+  };
+}

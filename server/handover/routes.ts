@@ -1,0 +1,145 @@
+// The handover's HTTP calls, for the app and for the website.
+import * as z from 'zod';
+
+import { instantSchema } from '../../domain/dates';
+import {
+  errorBodySchema,
+  handoverCreatedSchema,
+  handoverRefusalSchema,
+  handoverRequestSchema,
+  handoverStateSchema,
+} from '../../domain/handover';
+import { requireBearer } from '../http/bearer';
+import { LARGE_BODY_BYTES, RATE_LIMITED, type Router } from '../http/routing';
+import {
+  cancelHandover,
+  createHandover,
+  knownHandover,
+  stateOf,
+  type HandoverParts,
+} from './appSteps';
+import { overdueHandovers } from './ledger';
+import {
+  outcomeSchema,
+  recordOutcome,
+  redeemedSchema,
+  redeemToken,
+  startPayment,
+} from './websiteSteps';
+
+const params = z.object({ id: z.string() });
+const stateAnswers = { 200: handoverStateSchema, '4xx': errorBodySchema };
+const ownIdSchema = z.string().min(1).max(255);
+
+export function appHandoverRoutes(router: Router, parts: HandoverParts): void {
+  const tags = ['app'];
+  router.post(
+    '/handovers',
+    {
+      bodyLimit: LARGE_BODY_BYTES,
+      config: RATE_LIMITED,
+      schema: {
+        summary: 'Validate and price a basket, and get its one-time URL',
+        tags,
+        headers: z.looseObject({ 'idempotency-key': ownIdSchema }),
+        body: handoverRequestSchema,
+        response: {
+          201: handoverCreatedSchema,
+          422: handoverRefusalSchema,
+          '4xx': errorBodySchema,
+        },
+      },
+    },
+    async ({ headers, body }, reply) =>
+      reply.status(201).send(await createHandover(parts, headers['idempotency-key'], body))
+  );
+
+  router.get(
+    '/handovers/:id',
+    { schema: { summary: "A handover's status", tags, params, response: stateAnswers } },
+    async (request) => stateOf(await knownHandover(parts, request.params.id))
+  );
+
+  // Cancel has no body, and HTTP clients label an absent one in every possible way.
+  void router.register(async (scope: Router) => {
+    scope.removeAllContentTypeParsers();
+    scope.addContentTypeParser('*', { parseAs: 'buffer' }, async () => undefined);
+    scope.post(
+      '/handovers/:id/cancel',
+      {
+        schema: {
+          summary: 'Cancel, unless payment has begun',
+          tags,
+          params,
+          response: stateAnswers,
+        },
+      },
+      async (request) => cancelHandover(parts, request.params.id)
+    );
+  });
+}
+
+export function websiteHandoverRoutes(router: Router, parts: HandoverParts): void {
+  const onRequest = requireBearer(parts.settings.OPERATOR_SECRET);
+  const website = { tags: ['website'], security: [{ operator: [] }] };
+  const step = { ...website, params, response: stateAnswers };
+
+  router.post(
+    '/operator/handovers/redeem',
+    {
+      onRequest,
+      schema: {
+        ...website,
+        summary: 'Exchange the one-time token for the basket',
+        body: z.object({ token: z.string() }),
+        response: { 200: redeemedSchema, '4xx': errorBodySchema },
+      },
+    },
+    async ({ body }) => redeemToken(parts, body.token)
+  );
+
+  router.post(
+    '/operator/handovers/:id/payment',
+    {
+      onRequest,
+      schema: { ...step, summary: 'Ask before charging', body: z.object({ attempt: ownIdSchema }) },
+    },
+    async (request) => startPayment(parts, request.params.id, request.body.attempt)
+  );
+
+  router.post(
+    '/operator/handovers/:id/outcome',
+    {
+      onRequest,
+      bodyLimit: LARGE_BODY_BYTES,
+      schema: { ...step, summary: 'Report how the handover ended', body: outcomeSchema },
+    },
+    async (request) => recordOutcome(parts, request.params.id, request.body)
+  );
+
+  router.get(
+    '/operator/handovers/:id',
+    { onRequest, schema: { ...step, summary: "A handover's status" } },
+    async (request) => stateOf(await knownHandover(parts, request.params.id))
+  );
+
+  const overdueSchema = handoverStateSchema.extend({ id: z.string(), payingSince: instantSchema });
+  router.get(
+    '/operator/handovers',
+    {
+      onRequest,
+      schema: {
+        ...website,
+        summary: 'Handovers that have been paying for over 30 minutes',
+        querystring: z.object({ overdue: z.literal('true') }),
+        response: { 200: z.array(overdueSchema), '4xx': errorBodySchema },
+      },
+    },
+    async () =>
+      (await overdueHandovers(parts.db, parts.clock())).map(({ id, status, changed_at }) => ({
+        id,
+        status,
+        payingSince: new Date(changed_at).toISOString(),
+      }))
+  );
+}

@@ -1,0 +1,153 @@
+// The website's side of a handover's life: redeem the token, start the payment, report the outcome.
+import { hash } from 'node:crypto';
+
+import * as z from 'zod';
+
+import { hasDuplicates, sumOf } from '../../domain/counting';
+import { dateSchema } from '../../domain/dates';
+import {
+  enteredOrderSchema,
+  handoverItemSchema,
+  languageSchema,
+  type HandoverState,
+} from '../../domain/handover';
+import { Refusal } from '../http/refusal';
+import { knownHandover, stateOf, type HandoverParts } from './appSteps';
+import { advance, claim, findHandover, release } from './ledger';
+
+export const redeemedSchema = z.object({
+  id: z.string(),
+  items: z.array(handoverItemSchema.extend({ firstDrawDate: dateSchema })),
+  totalCents: z.int(),
+  returnUrl: z.string(),
+  language: languageSchema,
+});
+export type Redeemed = z.infer<typeof redeemedSchema>;
+
+export const outcomeSchema = z.object({
+  status: z.enum(['completed', 'cancelled', 'refused']),
+  message: z.string().max(10_000).nullish(),
+  orders: z.array(enteredOrderSchema).nullish(),
+});
+export type WebsiteOutcome = z.infer<typeof outcomeSchema>;
+
+/** Its items are empty once the handover has ended. */
+async function basketOf({ db }: HandoverParts, id: string): Promise<Redeemed> {
+  const row = await db
+    .selectFrom('handovers')
+    .select(['items', 'return_url', 'language'])
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  const items = JSON.parse(row.items) as Redeemed['items'];
+  const totalCents = sumOf(items, (item) => item.slip.costCents);
+  return { id, items, totalCents, returnUrl: row.return_url, language: row.language };
+}
+
+export async function redeemToken(parts: HandoverParts, token: string): Promise<Redeemed> {
+  const { db, clock } = parts;
+  const head = await findHandover(db, 'token', token, clock());
+  if (head?.status === 'created') {
+    const basket = await basketOf(parts, head.id);
+    if (await advance(db, head.id, ['created'], { status: 'opened' }, clock())) return basket;
+  }
+  throw new Refusal(410, 'gone', 'The link is unknown, used, cancelled or expired');
+}
+
+/** Takes `opened` to `paying`, or to `cancelled` with the reason as the result. */
+async function takePaymentStep(
+  parts: HandoverParts,
+  id: string,
+  attempt_hash: string
+): Promise<'drawClosed' | 'alreadySent' | undefined> {
+  const now = parts.clock();
+  const { items } = await basketOf(parts, id);
+  const reviewed = await parts.review(items, now);
+  const closed = items.some((item, i) => item.firstDrawDate !== reviewed[i].firstDrawDate);
+  return parts.db.transaction().execute(async (trx) => {
+    if (!(await advance(trx, id, ['opened'], { status: 'paying', attempt_hash }, now)))
+      return undefined;
+    if (
+      !closed &&
+      (await claim(
+        trx,
+        id,
+        items.map((item) => item.id)
+      ))
+    )
+      return undefined;
+    await release(trx, id, []);
+    await advance(trx, id, ['paying'], { status: 'cancelled' }, now);
+    return closed ? 'drawClosed' : 'alreadySent';
+  });
+}
+
+export async function startPayment(
+  parts: HandoverParts,
+  id: string,
+  attempt: string
+): Promise<HandoverState> {
+  const attemptHash = hash('sha256', attempt);
+  const { status } = await knownHandover(parts, id);
+  const reason = status === 'opened' ? await takePaymentStep(parts, id, attemptHash) : undefined;
+  const head = await knownHandover(parts, id);
+  if (head.status === 'paying' && head.attempt_hash === attemptHash) return stateOf(head);
+  throw new Refusal(409, reason ?? head.status, `Do not charge: the handover is ${head.status}`);
+}
+
+async function checkOrders(
+  parts: HandoverParts,
+  id: string,
+  outcome: WebsiteOutcome
+): Promise<void> {
+  const entered = (outcome.orders ?? []).map((order) => order.itemId);
+  const sent = new Set((await basketOf(parts, id)).items.map((item) => item.id));
+  // Without items the handover has just ended, and the comparison of outcomes answers.
+  if (sent.size === 0) return;
+  const refuse = (message: string): never => {
+    throw new Refusal(422, 'invalidOrders', message);
+  };
+  if ((outcome.status === 'completed') !== entered.length > 0) {
+    refuse('A completed outcome needs at least one order, and no other outcome has any');
+  }
+  if (hasDuplicates(entered)) refuse('Two orders name the same item');
+  if (!entered.every((itemId) => sent.has(itemId))) refuse('An order names an unknown item');
+}
+
+/** The same for two outcomes that differ only in the order of their orders. */
+function canonical({ status, message, orders }: WebsiteOutcome | HandoverState): string {
+  const lines = (orders ?? []).map((order) => JSON.stringify(order));
+  return JSON.stringify([status, message || null, lines.sort()]);
+}
+
+export async function recordOutcome(
+  parts: HandoverParts,
+  id: string,
+  given: WebsiteOutcome
+): Promise<HandoverState> {
+  const { status } = given;
+  const orders = given.orders ?? [];
+  const from = status === 'completed' ? (['paying'] as const) : (['opened', 'paying'] as const);
+  const before = await knownHandover(parts, id);
+  if (from.some((allowed) => allowed === before.status)) {
+    await checkOrders(parts, id, given);
+    const outcome = JSON.stringify({
+      message: given.message || undefined,
+      orders: orders.length > 0 ? orders : undefined,
+    });
+    await parts.db.transaction().execute(async (trx) => {
+      if (!(await advance(trx, id, from, { status, outcome }, parts.clock()))) return;
+      await release(
+        trx,
+        id,
+        orders.map((order) => order.itemId)
+      );
+    });
+  }
+  const state = stateOf(await knownHandover(parts, id));
+  if (canonical(state) === canonical(given)) return state;
+  throw new Refusal(
+    409,
+    state.status,
+    `This outcome does not fit: the handover is ${state.status}`
+  );
+}
