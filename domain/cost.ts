@@ -47,3 +47,11 @@ export function priceSlip(play: Play, game: Game): SlipCost {
   const panels = play.panels.length;
   return { panels, rowsPerPanel, draws, perDrawCents, stakeCents, addOns, feeCents, totalCents };
 }
+
+/** One panel for one draw, or an annual ticket's smallest share for its term. Without the fee. */
+export function lowestPrice(game: Game): number {
+  const { annual, panelPrice, stakes } = game;
+  if (annual)
+    return (panelPrice / Math.max(...annual.shares)) * annual.draws * game.drawDays.length;
+  return game.kind === 'keno' ? Math.min(...(stakes ?? [])) : panelPrice;
+}

@@ -1,5 +1,6 @@
 // The chance of each class, computed from the rules.
 import { binomial, sumOf } from './counting';
+import type { Draw } from './draw';
 import type { Game } from './game';
 import { GRIDS, KENO_TYPES, type Grid } from './grids';
 import {
@@ -11,6 +12,7 @@ import {
   splitKenoClass,
   type WinRule,
 } from './lotteries';
+import { atKenoStake, type PrizeAmount } from './prizes';
 
 function hitChance({ highest, drawn, row }: Grid, hits: number, picks: number = row): number {
   const ways = binomial(drawn, hits) * binomial(highest - drawn, picks - hits);
@@ -49,12 +51,20 @@ const TOP_CLASSES: Partial<Record<WinRule, number>> = {
   keno: kenoClass(Math.max(...KENO_TYPES), Math.max(...KENO_TYPES)),
 };
 
-export function topClass(game: Game): number {
+function topClass(game: Game): number {
   return TOP_CLASSES[mainLottery(game).rule] ?? 1;
 }
 
 export function topChance(game: Game): number {
   return classChance(mainLottery(game).rule, topClass(game));
+}
+
+/** The draw's jackpot, or else the plan's top prize (Keno's at the highest stake), where known. */
+export function topPrize(game: Game, draw: Draw | undefined): PrizeAmount | undefined {
+  if (draw?.jackpotCents) return { amountCents: draw.jackpotCents };
+  const planned = game.prizePlan?.find((prize) => prize.class === topClass(game));
+  if (!planned || game.kind !== 'keno') return planned;
+  return { amountCents: atKenoStake(planned.amountCents, Math.max(...(game.stakes ?? []))) };
 }
 
 /** The part of the annuity lottery's stake that comes back on average, annuities counted in full. */

@@ -2,17 +2,16 @@
 import { hasDuplicates, sumOf } from './counting';
 import { datesOn, DAY_MS, weekdayOf } from './dates';
 import type { Draw } from './draw';
-import { findGame, type Annuity, type Game } from './game';
+import { findGame, type Game } from './game';
 import { GRID_NAMES, GRIDS, hasGrid, KENO_TYPES } from './grids';
 import { drawnResult, hasResult, slipHits } from './hits';
 import { addOnLottery, classesOf, mainLottery, payoutTable, type Lottery } from './lotteries';
+import { atKenoStake, shareOfPrize } from './prizes';
 import type { PlayedDraw, Prize, ReceiptAnswer, SoldOrder } from './receipt';
 import { isSlipNumber, shareOf, type Panel, type Play } from './slip';
 import { addOnDates, spanOf } from './term';
 
 const RESULT_OVERDUE_MS = 7 * DAY_MS;
-/** Keno's table gives each prize per euro staked. */
-const KENO_UNIT_CENTS = 100;
 const MOST_DRAWS = 1000;
 
 /** One lottery that an order takes part in. */
@@ -75,24 +74,6 @@ export function planOrder(order: SoldOrder, games: readonly Game[]): OrderPlan |
   return { order, game, participations };
 }
 
-export interface PrizeAmount {
-  amountCents: number;
-  annuity?: Annuity | null;
-}
-
-/** A share ticket's part of a prize, rounded down to the cent. */
-export function shareOfPrize(
-  { amountCents, annuity }: PrizeAmount,
-  share: number
-): { amountCents: number; annuity?: Annuity } {
-  const cash = { amountCents: Math.floor(amountCents / share) };
-  if (!annuity) return cash;
-  return {
-    ...cash,
-    annuity: { ...annuity, monthlyCents: Math.floor(annuity.monthlyCents / share) },
-  };
-}
-
 function isFinal(lottery: Lottery, draw: Draw, game: Game): boolean {
   if (draw.status !== 'payoutsFinal') return false;
   const table = payoutTable(lottery, draw);
@@ -142,7 +123,7 @@ function prizesOf(
       if (count === 0) return [];
       const { amountCents, ...annuity } = shareOfPrize(row, share);
       const stake = lottery.rule === 'keno' ? slip.panels[position].stakeCents : null;
-      const each = stake ? Math.floor((amountCents * stake) / KENO_UNIT_CENTS) : amountCents;
+      const each = stake ? atKenoStake(amountCents, stake) : amountCents;
       const line = { lottery: lottery.id, date, class: row.class, count };
       return [{ ...line, amountCents: each * count, ...annuity }];
     })

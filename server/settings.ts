@@ -72,7 +72,6 @@ export const demoSettingsSchema = commonSettingsSchema.extend({
   DEMO_NOW: z.iso
     .datetime({ offset: true, error: 'must be an ISO time with its offset' })
     .optional(),
-  DEMO_ORIGIN: z.url({ protocol: /^https?$/ }).optional(),
 });
 export type DemoSettings = z.infer<typeof demoSettingsSchema>;
 

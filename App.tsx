@@ -1,0 +1,32 @@
+// The root: nothing but the age gate shows until it has been confirmed.
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { AppFrame } from './components/frame/AppFrame';
+import { useAppStart } from './hooks/useAppStart';
+import { Screens } from './navigation/Screens';
+import { AgeGateScreen } from './screens/gate/AgeGateScreen';
+import { OtherWindowScreen } from './screens/gate/OtherWindowScreen';
+import { usePreferences } from './stores/appStores';
+
+void SplashScreen.preventAutoHideAsync();
+
+export function LotteryApp(): ReactElement {
+  const phase = useAppStart();
+  const ageConfirmed = usePreferences((state) => state.ageConfirmed);
+  useEffect(() => void (phase !== 'starting' && SplashScreen.hideAsync()), [phase]);
+  const admitted = ageConfirmed ? <Screens /> : <AgeGateScreen />;
+  return (
+    <GestureHandlerRootView>
+      <StatusBar style="light" />
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        {phase !== 'starting' && (
+          <AppFrame>{phase === 'ready' ? admitted : <OtherWindowScreen />}</AppFrame>
+        )}
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,2 @@
+// Babel, for Metro and Jest alike.
+module.exports = { presets: ['babel-preset-expo'] };

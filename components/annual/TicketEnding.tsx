@@ -1,0 +1,61 @@
+// Says when a ticket ends, and offers the same number and share right after it. The player decides.
+import type { ReactElement } from 'react';
+
+import { followOn, type TicketProgress } from '../../domain/annualTicket';
+import type { Play } from '../../domain/slip';
+import { startDates } from '../../domain/term';
+import { useStack } from '../../hooks/routes';
+import { useDraws, useGame } from '../../hooks/useOffer';
+import { useWording } from '../../hooks/useWording';
+import { Action } from '../common/buttons';
+import { Notice } from '../common/messages';
+
+export interface TicketEndingProps {
+  slip: Play;
+  progress: TicketProgress;
+  now: number;
+}
+
+export function TicketEnding({
+  slip,
+  progress: { lastDate, next },
+  now,
+}: TicketEndingProps): ReactElement {
+  const { t, format } = useWording();
+  const stack = useStack();
+  const game = useGame(slip.gameId);
+  const draws = useDraws(game);
+  const offer = game && followOn(lastDate, game, startDates(game, draws, now));
+
+  function offerText(): string {
+    if (!offer) return '';
+    const date = format.date(offer.firstDrawDate);
+    if (offer.kind === 'notYet')
+      return t('annual.followOnLater', { date, opens: format.date(offer.opensAfter) });
+    return t(offer.kind === 'onSale' ? 'annual.followOn' : 'annual.followOnMissed', { date });
+  }
+
+  function prepare(firstDrawDate: string): void {
+    const preset = { ...slip, weeks: 1, addOns: [], annual: { ...slip.annual, firstDrawDate } };
+    stack.navigate('Editor', { gameId: slip.gameId, preset });
+  }
+
+  return (
+    <Notice
+      tone="quiet"
+      icon="calendar-outline"
+      title={t(next ? 'annual.endingTitle' : 'annual.endedTitle', { date: format.date(lastDate) })}
+      text={`${t('annual.noRenewal')} ${offerText()}`}
+      testID="ticket-ending"
+    >
+      {offer && offer.kind !== 'notYet' && (
+        <Action
+          kind="link"
+          label={t('annual.prepare')}
+          onPress={() => prepare(offer.firstDrawDate)}
+          testID="follow-on"
+        />
+      )}
+    </Notice>
+  );
+}

@@ -1,0 +1,62 @@
+// A bought annual ticket: what it has won beside what it cost, and how far its year is.
+import type { ReactElement } from 'react';
+
+import { ticketProgress } from '../../domain/annualTicket';
+import type { ReceiptDetail } from '../../domain/receipt';
+import { ownDraws, type ReceiptCheck } from '../../domain/receiptCheck';
+import { shareOf } from '../../domain/slip';
+import { useNow } from '../../hooks/useNow';
+import { useWording } from '../../hooks/useWording';
+import { joined, shareName } from '../../i18n/phrases';
+import { Pill } from '../common/messages';
+import { Note } from '../common/Txt';
+import { AmountTile } from '../receipt/AmountTile';
+import { SpecialPrizes } from '../receipt/SpecialPrizes';
+import { TicketDraws } from './TicketDraws';
+import { TicketEnding } from './TicketEnding';
+import { TicketYear } from './TicketYear';
+
+export interface TicketReportProps {
+  check: ReceiptCheck;
+  detail: ReceiptDetail;
+}
+
+export function TicketPill({ check, detail }: TicketReportProps): ReactElement {
+  const { t } = useWording();
+  const { drawn } = ticketProgress(ownDraws(detail), useNow());
+  if (check.status !== 'pending') return <Pill tone="quiet" label={t('annual.ended')} />;
+  return <Pill tone="link" label={t(drawn > 0 ? 'annual.running' : 'annual.notStarted')} />;
+}
+
+export function TicketReport({ check, detail }: TicketReportProps): ReactElement {
+  const wording = useWording();
+  const { t, format } = wording;
+  const now = useNow();
+  const { slip, prizes } = detail;
+  const draws = ownDraws(detail);
+  const progress = ticketProgress(draws, now);
+  return (
+    <>
+      <AmountTile
+        label={t(check.status === 'pending' ? 'annual.wonSoFar' : 'annual.wonInAll')}
+        headline={
+          check.status === 'noWin' ? t('check.status.noWin') : format.money(check.winCents ?? 0)
+        }
+        isAmount={check.status !== 'noWin'}
+        prizes={prizes}
+      >
+        <Note align="center">
+          {joined([
+            shareName(wording, shareOf(slip)),
+            slip.costCents != null && t('annual.stake', { price: format.money(slip.costCents) }),
+            `${t('slip.number')} ${slip.slipNumber}`,
+          ])}
+        </Note>
+      </AmountTile>
+      {progress.isEnding && <TicketEnding slip={slip} progress={progress} now={now} />}
+      <TicketYear draws={draws} prizes={prizes} progress={progress} />
+      <SpecialPrizes detail={detail} />
+      <TicketDraws detail={detail} />
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+// A ticket's year at a glance: one mark per draw, round where it won.
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { TicketProgress } from '../../domain/annualTicket';
+import type { PlayedDraw, Prize } from '../../domain/receipt';
+import { useWording } from '../../hooks/useWording';
+import { CORNER, GAP, INK } from '../../theme/tokens';
+import { Row, Tile } from '../common/layout';
+import { Heading, Note } from '../common/Txt';
+
+export interface TicketYearProps {
+  draws: readonly PlayedDraw[];
+  prizes: readonly Prize[];
+  progress: TicketProgress;
+}
+
+export function TicketYear({ draws, prizes, progress }: TicketYearProps): ReactElement {
+  const { t, format } = useWording();
+  const { drawn, total, next, lastDate } = progress;
+  const won = new Set(prizes.map(({ date }) => date));
+
+  function lookOf({ date, state }: PlayedDraw): keyof typeof styles {
+    if (won.has(date)) return 'won';
+    if (state === 'final') return 'final';
+    if (!next || date < next.date) return 'pending';
+    return date === next.date ? 'next' : 'coming';
+  }
+
+  return (
+    <Tile testID="ticket-year">
+      <Row spread>
+        <Heading>{t('annual.progress', { drawn, total })}</Heading>
+        {next && <Note>{t('annual.next', { date: format.day(next.date) })}</Note>}
+      </Row>
+      <View aria-hidden style={styles.marks}>
+        {draws.map((draw) => (
+          <View key={draw.date} style={styles.cell}>
+            <View style={[styles.mark, styles[lookOf(draw)]]} />
+          </View>
+        ))}
+      </View>
+      <Note>{t(next ? 'annual.ends' : 'annual.endedOn', { date: format.date(lastDate) })}</Note>
+    </Tile>
+  );
+}
+
+const styles = StyleSheet.create({
+  marks: { flexDirection: 'row', flexWrap: 'wrap', margin: -2 },
+  // Thirteen to a row: a quarter of a year.
+  cell: { width: '7.69%', padding: 2 },
+  mark: { aspectRatio: 1, borderRadius: GAP.xs },
+  won: { backgroundColor: INK.good, borderRadius: CORNER.round },
+  final: { backgroundColor: INK.outline },
+  pending: { borderWidth: 2, borderStyle: 'dashed', borderColor: INK.waiting },
+  next: { borderWidth: 2, borderColor: INK.link },
+  coming: { borderWidth: 1, borderColor: INK.outline },
+});

@@ -1,0 +1,133 @@
+// One slip in the basket, with whatever has changed since it was added.
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { isAcceptable } from '../../domain/basket';
+import type { ItemProblem } from '../../domain/handover';
+import { useStack } from '../../hooks/routes';
+import { useBasketActions } from '../../hooks/useBasketActions';
+import type { BasketLine } from '../../hooks/useBasketLines';
+import { useWording } from '../../hooks/useWording';
+import { joined, slipOutline, termPhrase } from '../../i18n/phrases';
+import { GAP } from '../../theme/tokens';
+import { Action, GlyphAction } from '../common/buttons';
+import { Column, Row, Tile } from '../common/layout';
+import { Notice, Pill } from '../common/messages';
+import { Txt } from '../common/Txt';
+import { GameLine } from '../numbers/GameLine';
+import { PlayedNumbers } from '../numbers/PlayedNumbers';
+
+const PANELS_SHOWN = 2;
+
+function SlipChanges({ line }: { line: BasketLine }): ReactElement | null {
+  const { t, format } = useWording();
+  const { accept, remove } = useBasketActions();
+  const { item, problems, missedDeadline } = line;
+
+  function describe({ problem, costCents = 0, firstDrawDate }: ItemProblem): string[] {
+    if (problem === 'priceChanged') {
+      return [
+        t('problem.priceChanged', {
+          before: format.money(item.slip.costCents),
+          now: format.money(costCents),
+        }),
+      ];
+    }
+    const cause = problem === 'drawClosed' ? [] : [t(`problem.${problem}`)];
+    return firstDrawDate
+      ? [...cause, t('problem.newFirstDraw', { date: format.date(firstDrawDate) })]
+      : cause;
+  }
+
+  const deadline = missedDeadline
+    ? [t('problem.deadline', { time: format.clock(missedDeadline) })]
+    : [];
+  const lines = [...deadline, ...problems.flatMap(describe)];
+  if (lines.length === 0) return null;
+  const acceptable = problems.every(isAcceptable);
+  return (
+    <Notice
+      silent={problems.length > 0}
+      tone={acceptable ? 'waiting' : 'wrong'}
+      text={lines.join('\n')}
+      testID="slip-changes"
+    >
+      {problems.length > 0 && acceptable && (
+        <Action
+          label={t('basket.accept')}
+          onPress={() => accept(problems)}
+          testID="accept-change"
+        />
+      )}
+      {problems.some(({ problem }) => problem === 'alreadySent') && (
+        <Action label={t('common.remove')} onPress={() => remove(item.id)} testID="remove-sent" />
+      )}
+    </Notice>
+  );
+}
+
+export function BasketCard({ line }: { line: BasketLine }): ReactElement {
+  const wording = useWording();
+  const { t, format } = wording;
+  const stack = useStack();
+  const { remove } = useBasketActions();
+  const { item, game, costCents, firstDrawDate, inFlight } = line;
+  const { slip } = item;
+  const name = game?.name ?? slip.gameId;
+  return (
+    <Tile testID="basket-item">
+      <GameLine
+        kind={game?.kind}
+        title={name}
+        notes={[
+          joined([
+            slipOutline(wording, slip, game),
+            termPhrase(wording, slip, game, firstDrawDate),
+          ]),
+        ]}
+        end={<Txt weight="bold">{format.money(costCents)}</Txt>}
+      />
+      <Row gap="none" wrap style={styles.numbers}>
+        <Column style={styles.played}>
+          <PlayedNumbers play={slip} kind={game?.kind} mostPanels={PANELS_SHOWN} />
+        </Column>
+        <Row gap="none" style={styles.actions}>
+          <GlyphAction
+            icon="create-outline"
+            tone="quiet"
+            label={t('common.named', { action: t('common.edit'), name })}
+            onPress={() => stack.navigate('Editor', { gameId: slip.gameId, item })}
+            testID="basket-edit"
+          />
+          <GlyphAction
+            icon="trash-outline"
+            tone="quiet"
+            label={t('common.named', { action: t('common.remove'), name })}
+            onPress={() => remove(item.id)}
+            testID="basket-remove"
+          />
+        </Row>
+      </Row>
+      {inFlight && (
+        <Row>
+          <Pill tone="waiting" label={t('basket.held')} />
+        </Row>
+      )}
+      {item.earlierEntered && (
+        <Notice
+          tone="waiting"
+          icon="copy-outline"
+          text={t('basket.earlierEntered')}
+          testID="earlier-entered"
+        />
+      )}
+      <SlipChanges line={line} />
+    </Tile>
+  );
+}
+
+const styles = StyleSheet.create({
+  numbers: { justifyContent: 'flex-end' },
+  played: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
+  actions: { marginRight: -GAP.s, alignSelf: 'flex-end' },
+});

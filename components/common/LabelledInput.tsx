@@ -1,0 +1,67 @@
+// A text field of a form, with its label above and its error beside it.
+import type { ReactElement } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+
+import { scaledText } from '../../theme/textSize';
+import { CORNER, GAP, INK, TARGET, TEXT_SIZE, TYPEFACE } from '../../theme/tokens';
+import { Column } from './layout';
+import { ErrorLine } from './messages';
+import { Note } from './Txt';
+
+export interface OneField {
+  text: string;
+}
+
+export interface LabelledInputProps extends TextInputProps {
+  control: Control<OneField>;
+  label: string;
+  /** Gives the error, if there is one. */
+  validate: (text: string) => string | undefined;
+}
+
+export function LabelledInput({
+  control,
+  label,
+  validate,
+  ...props
+}: LabelledInputProps): ReactElement {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState: { error },
+  } = useController({ control, name: 'text', rules: { validate } });
+  return (
+    <Column gap="xs">
+      <Note aria-hidden>{label}</Note>
+      <TextInput
+        ref={ref}
+        value={value}
+        onChangeText={onChange}
+        onBlur={onBlur}
+        aria-label={label}
+        aria-invalid={error !== undefined}
+        keyboardAppearance="dark"
+        selectionColor={INK.link}
+        style={[styles.input, error && styles.wrong]}
+        {...props}
+      />
+      <ErrorLine text={error?.message} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    fontSize: scaledText(TEXT_SIZE.body).fontSize,
+    fontFamily: TYPEFACE.regular,
+    color: INK.text,
+    minHeight: TARGET.button,
+    paddingHorizontal: GAP.m,
+    paddingVertical: GAP.s,
+    borderRadius: CORNER.control,
+    borderWidth: 1,
+    borderColor: INK.outline,
+    backgroundColor: INK.input,
+  },
+  wrong: { borderColor: INK.wrong },
+});

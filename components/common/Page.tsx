@@ -1,0 +1,85 @@
+// A screen's frame: title bar, content and pinned footer.
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, type ReactElement, type ReactNode, type Ref } from 'react';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useWording } from '../../hooks/useWording';
+import { GAP, INK } from '../../theme/tokens';
+import { GlyphAction } from './buttons';
+import { Column, Row } from './layout';
+import { Heading } from './Txt';
+
+export interface PageProps {
+  title: string;
+  actions?: ReactNode;
+  footer?: ReactNode;
+  /** For a child that is a list and scrolls by itself. It takes `PAGE_SCROLL` as its props. */
+  list?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  children: ReactNode;
+}
+
+export function Page({
+  title,
+  actions,
+  footer,
+  list,
+  scrollRef,
+  children,
+}: PageProps): ReactElement {
+  const { t } = useWording();
+  const navigation = useContext(NavigationContext);
+  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View style={[styles.page, !isTab && { paddingBottom: bottom }]}>
+      <Row gap="xs" style={styles.header}>
+        {navigation && !isTab && (
+          <GlyphAction
+            icon="arrow-back"
+            label={t('common.back')}
+            onPress={() => navigation.goBack()}
+            style={styles.back}
+            testID="back"
+          />
+        )}
+        <Heading aria-level={1} size="title" weight="bold" mostScale={1.1} style={styles.title}>
+          {title}
+        </Heading>
+        {actions}
+      </Row>
+      {list ? (
+        children
+      ) : (
+        <ScrollView ref={scrollRef} {...PAGE_SCROLL}>
+          {children}
+        </ScrollView>
+      )}
+      {footer ? <Column style={styles.footer}>{footer}</Column> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: INK.page },
+  header: { minHeight: 60, paddingLeft: GAP.m, paddingRight: GAP.s, paddingVertical: GAP.xs },
+  back: { marginLeft: -10 },
+  title: { flex: 1 },
+  content: { paddingHorizontal: GAP.m, paddingBottom: GAP.l, gap: 12 },
+  footer: {
+    paddingHorizontal: GAP.m,
+    paddingTop: GAP.s,
+    paddingBottom: 12,
+    borderTopWidth: 1,
+    borderTopColor: INK.input,
+  },
+});
+
+export const PAGE_SCROLL = {
+  contentContainerStyle: styles.content,
+  keyboardShouldPersistTaps: 'handled',
+  // So that a keyboard can scroll a page that holds only text.
+  tabIndex: Platform.OS === 'web' ? 0 : undefined,
+} as const;

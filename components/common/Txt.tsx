@@ -1,0 +1,74 @@
+// All text: one typeface, six sizes, the theme's tones.
+import type { ReactElement } from 'react';
+import { Platform, StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
+
+import { scaledText } from '../../theme/textSize';
+import { INK, TEXT_SIZE, TYPEFACE, type Tone } from '../../theme/tokens';
+
+export interface TxtProps extends TextProps {
+  size?: keyof typeof TEXT_SIZE;
+  weight?: keyof typeof TYPEFACE;
+  tone?: Tone;
+  align?: 'center' | 'right';
+  /** Caps scaling, for text that is large already or sits in a cell of a grid. */
+  mostScale?: number;
+}
+
+const LARGE_TEXT_SCALE: Partial<Record<keyof typeof TEXT_SIZE, number>> = {
+  title: 1.3,
+  amount: 1.1,
+};
+const FALLBACK = Platform.OS === 'web' ? ', system-ui, sans-serif' : '';
+
+/** Registered once per look, so that the web gets a class and not an inline style on every text. */
+const looks = new Map<string, TextStyle>();
+
+function lookOf({
+  size = 'body',
+  weight = 'regular',
+  tone = 'text',
+  align,
+  mostScale,
+}: TxtProps): TextStyle {
+  const key = [size, weight, tone, align, mostScale].join();
+  const look =
+    looks.get(key) ??
+    StyleSheet.create({
+      look: {
+        ...scaledText(TEXT_SIZE[size], mostScale),
+        color: INK[tone],
+        fontFamily: TYPEFACE[weight] + FALLBACK,
+        fontVariant: ['tabular-nums'],
+        textAlign: align,
+        flexShrink: 1,
+      },
+    }).look;
+  looks.set(key, look);
+  return look;
+}
+
+export function Txt({
+  size = 'body',
+  weight,
+  tone,
+  align,
+  mostScale = LARGE_TEXT_SCALE[size],
+  style,
+  ...props
+}: TxtProps): ReactElement {
+  return (
+    <Text
+      maxFontSizeMultiplier={mostScale}
+      style={[lookOf({ size, weight, tone, align, mostScale }), style]}
+      {...props}
+    />
+  );
+}
+
+export function Heading(props: TxtProps): ReactElement {
+  return <Txt role="heading" aria-level={2} weight="medium" {...props} />;
+}
+
+export function Note(props: TxtProps): ReactElement {
+  return <Txt size="note" tone="quiet" {...props} />;
+}

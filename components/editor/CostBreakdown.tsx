@@ -1,0 +1,44 @@
+// How the draft's cost adds up, line by line.
+import type { ReactElement } from 'react';
+
+import { useDraftCost, useEditor } from '../../hooks/editorContext';
+import { useWording } from '../../hooks/useWording';
+import { Column, Rule } from '../common/layout';
+import { FactRow } from '../common/rows';
+
+export function CostBreakdown(): ReactElement {
+  const { t, format } = useWording();
+  const game = useEditor((state) => state.game);
+  const { panels, rowsPerPanel, draws, perDrawCents, stakeCents, addOns, feeCents, totalCents } =
+    useDraftCost();
+  const times = (what: string, cents: number): string =>
+    t('cost.times', { what, price: format.money(cents) });
+  const rows = [
+    t('slip.panels', { count: panels }),
+    ...(rowsPerPanel > 1 ? [t('slip.rows', { count: rowsPerPanel })] : []),
+  ];
+  const byRows = game.kind === 'lotto' || game.kind === 'jackpot';
+  return (
+    <Column testID="cost-breakdown">
+      <FactRow
+        label={byRows ? times(rows.join(' × '), game.panelPrice) : t('cost.perDraw')}
+        value={format.money(perDrawCents)}
+      />
+      <Rule />
+      <FactRow
+        label={times(t('slip.draws', { count: draws }), perDrawCents)}
+        value={format.money(stakeCents)}
+      />
+      {addOns.map((addOn) => (
+        <FactRow
+          key={addOn.id}
+          label={`${addOn.name}: ${times(t(addOn.per === 'week' ? 'slip.weeks' : 'slip.draws', { count: addOn.times }), addOn.priceCents)}`}
+          value={format.money(addOn.totalCents)}
+        />
+      ))}
+      {feeCents > 0 && <FactRow label={t('cost.fee')} value={format.money(feeCents)} />}
+      <Rule />
+      <FactRow strong label={t('cost.total')} value={format.money(totalCents)} />
+    </Column>
+  );
+}

@@ -1,0 +1,58 @@
+// The type and the stake of the Keno panel in view.
+import type { ReactElement } from 'react';
+
+import { withPanel } from '../../domain/draft';
+import { KENO_TYPES } from '../../domain/grids';
+import { useDraftEdit, useEditor } from '../../hooks/editorContext';
+import { useWording } from '../../hooks/useWording';
+import { Chip, ChipGroup } from '../common/Chip';
+import { Column } from '../common/layout';
+import { Note } from '../common/Txt';
+
+interface PanelChoiceProps {
+  field: 'kenoType' | 'stakeCents';
+  label: string;
+  values: readonly number[];
+  name: (value: number) => string;
+}
+
+function PanelChoice({ field, label, values, name }: PanelChoiceProps): ReactElement {
+  const edit = useDraftEdit();
+  const chosen = useEditor(({ draft, active }) => draft.panels[active][field]);
+  return (
+    <Column gap="xs">
+      <Note aria-hidden>{label}</Note>
+      <ChipGroup label={label}>
+        {values.map((value) => (
+          <Chip
+            key={value}
+            label={name(value)}
+            chosen={value === chosen}
+            onPress={() => edit((draft, _, active) => withPanel(draft, active, { [field]: value }))}
+            testID={`${field}-${value}`}
+          />
+        ))}
+      </ChipGroup>
+    </Column>
+  );
+}
+
+export function KenoChoices({ stakes }: { stakes: readonly number[] }): ReactElement {
+  const { t, format } = useWording();
+  return (
+    <>
+      <PanelChoice
+        field="kenoType"
+        label={t('editor.kenoType')}
+        values={KENO_TYPES}
+        name={String}
+      />
+      <PanelChoice
+        field="stakeCents"
+        label={t('editor.stake')}
+        values={stakes}
+        name={format.prize}
+      />
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+// The grid of the panel in view. Each cell watches only its own number.
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { range } from '../../domain/counting';
+import { withNumberToggled } from '../../domain/draft';
+import { GRIDS, type GridName } from '../../domain/grids';
+import { useEditor, useEditorStore } from '../../hooks/editorContext';
+import { CORNER, GAME_LOOK, INK } from '../../theme/tokens';
+import { Tappable } from '../common/Tappable';
+import { Txt } from '../common/Txt';
+
+const TEST_IDS: Record<GridName, string> = { numbers: 'number', extraNumbers: 'extra' };
+
+interface NumberCellProps {
+  grid: GridName;
+  number: number;
+  color: string;
+}
+
+const NumberCell = memo(function NumberCell({
+  grid,
+  number,
+  color,
+}: NumberCellProps): ReactElement {
+  const store = useEditorStore();
+  const picked = useEditor(({ draft, active }) => draft.panels[active][grid].includes(number));
+  const toggle = (): void =>
+    store.setState(({ draft, game, active }) => {
+      const next = withNumberToggled(draft, game, active, grid, number);
+      return { draft: next, refusedGrid: next === draft ? grid : undefined };
+    });
+  return (
+    <Tappable
+      role="checkbox"
+      aria-checked={picked}
+      onPress={toggle}
+      style={styles.cell}
+      testID={`${TEST_IDS[grid]}-${number}`}
+    >
+      <Txt
+        weight="medium"
+        align="center"
+        tone={picked ? 'page' : 'text'}
+        mostScale={1.6}
+        style={[styles.face, picked && [styles.picked, { backgroundColor: color }]]}
+      >
+        {number}
+      </Txt>
+    </Tappable>
+  );
+});
+
+export function NumberGrid({ grid, label }: { grid: GridName; label: string }): ReactElement {
+  const kind = useEditor(({ game }) => game.kind);
+  return (
+    <View role="group" aria-label={label} style={styles.grid}>
+      {range(1, GRIDS[kind][grid].highest).map((number) => (
+        <NumberCell key={number} grid={grid} number={number} color={GAME_LOOK[kind].color} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -2 },
+  // A seventh, rounded down: seven exact ones can overflow the row by a fraction of a pixel.
+  cell: { width: '14.28%', padding: 2 },
+  face: {
+    paddingVertical: 10.5,
+    borderRadius: CORNER.control,
+    backgroundColor: INK.card,
+    overflow: 'hidden',
+  },
+  picked: { borderRadius: CORNER.round },
+});

@@ -1,0 +1,90 @@
+// Everything about a slip's panels: system, chips, quick tips and the grids.
+import type { ReactElement } from 'react';
+
+import { range } from '../../domain/counting';
+import { withPanel, withQuickTip, withQuickTips } from '../../domain/draft';
+import { GRIDS } from '../../domain/grids';
+import { useDraftEdit, useEditor } from '../../hooks/editorContext';
+import { useWording } from '../../hooks/useWording';
+import { secureBytes } from '../../services/randomness';
+import { Action } from '../common/buttons';
+import { Chip, ChipGroup } from '../common/Chip';
+import { Column, Row, Tile } from '../common/layout';
+import { Heading } from '../common/Txt';
+import { KenoChoices } from './KenoChoices';
+import { NumberGrid } from './NumberGrid';
+import { PanelChips } from './PanelChips';
+import { PickCounter } from './PickCounter';
+import { ProblemLine } from './ProblemLine';
+import { SystemChoice } from './SystemChoice';
+
+const CLEARED = { numbers: [], extraNumbers: [], quickTip: false };
+const OTHER_PROBLEMS = [
+  'system',
+  'panelCount',
+  'kenoType',
+  'stake',
+  'numberRange',
+  'duplicateNumber',
+] as const;
+
+function QuickTipCounts({ most }: { most: number }): ReactElement {
+  const { t } = useWording();
+  const edit = useDraftEdit();
+  return (
+    <Tile>
+      <Heading>{t('editor.quickTips')}</Heading>
+      <ChipGroup role="group" label={t('editor.quickTips')}>
+        {range(2, most).map((count) => (
+          <Chip
+            key={count}
+            label={String(count)}
+            aria-label={t('editor.quickTipsFor', { count })}
+            onPress={() => edit((draft, game) => withQuickTips(draft, game, count, secureBytes))}
+            testID={`quick-tips-${count}`}
+          />
+        ))}
+      </ChipGroup>
+    </Tile>
+  );
+}
+
+export function PanelSection(): ReactElement {
+  const { t } = useWording();
+  const edit = useDraftEdit();
+  const { kind, stakes, maxPanels } = useEditor((state) => state.game);
+  return (
+    <Column>
+      <SystemChoice />
+      <PanelChips />
+      {kind === 'keno' && <KenoChoices stakes={stakes ?? []} />}
+      <ProblemLine problems={OTHER_PROBLEMS} />
+      <Row wrap>
+        <Action
+          grow
+          icon="shuffle"
+          label={t('editor.quickTip')}
+          onPress={() =>
+            edit((draft, game, active) => withQuickTip(draft, game, active, secureBytes))
+          }
+          testID="quick-tip"
+        />
+        <Action
+          label={t('editor.clear')}
+          onPress={() => edit((draft, _, active) => withPanel(draft, active, CLEARED))}
+          testID="clear-panel"
+        />
+      </Row>
+      <PickCounter grid="numbers" />
+      <NumberGrid grid="numbers" label={t('editor.numbers')} />
+      {GRIDS[kind].extraNumbers.highest > 0 && (
+        <>
+          <Heading>{t('slip.extraNumbers')}</Heading>
+          <PickCounter grid="extraNumbers" />
+          <NumberGrid grid="extraNumbers" label={t('slip.extraNumbers')} />
+        </>
+      )}
+      {maxPanels > 1 && <QuickTipCounts most={maxPanels} />}
+    </Column>
+  );
+}

@@ -1,0 +1,51 @@
+// The line above a grid: how many numbers are picked, and what is wrong with them.
+import type { ReactElement } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+
+import { picksNeeded, type GridName } from '../../domain/grids';
+import { useEditor } from '../../hooks/editorContext';
+import { useSpoken } from '../../hooks/useSpoken';
+import { useWording } from '../../hooks/useWording';
+import { draftFaults } from '../../stores/editorStore';
+import { Row } from '../common/layout';
+import { ErrorLine } from '../common/messages';
+import { Note } from '../common/Txt';
+
+const TEXTS = {
+  numbers: { problem: 'numberCount', few: 'problem.pick', many: 'problem.tooMany' },
+  extraNumbers: { problem: 'extraCount', few: 'problem.pickExtra', many: 'problem.tooManyExtra' },
+} as const;
+
+export function PickCounter({ grid }: { grid: GridName }): ReactElement {
+  const { t } = useWording();
+  const { picked, needed, isWrong, isRefused } = useEditor(
+    useShallow((state) => {
+      const { draft, game, active, tried, refusedGrid } = state;
+      const panel = draft.panels[active];
+      return {
+        picked: panel[grid].length,
+        needed: picksNeeded(game, draft.system, panel)[grid],
+        isWrong:
+          tried &&
+          draftFaults(state).some((f) => f.panel === active && f.problem === TEXTS[grid].problem),
+        isRefused: refusedGrid === grid,
+      };
+    })
+  );
+  const counted = t('editor.picked', { picked, needed });
+  const spoken = useSpoken(counted);
+
+  function error(): string | undefined {
+    // A smaller system or Keno type keeps every pick, and the player chooses which to drop.
+    if (picked > needed) return t(TEXTS[grid].many, { count: needed, surplus: picked - needed });
+    if (isWrong) return t(TEXTS[grid].few, { count: needed });
+    return isRefused ? t('editor.full') : undefined;
+  }
+
+  return (
+    <Row spread testID={`counter-${grid}`}>
+      <Note {...spoken}>{counted}</Note>
+      <ErrorLine text={error()} />
+    </Row>
+  );
+}

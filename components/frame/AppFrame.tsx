@@ -1,0 +1,70 @@
+// What surrounds every screen: the safe area, room for the keyboard, the demo strip, storage faults.
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useFeed } from '../../hooks/useOffer';
+import { useWording } from '../../hooks/useWording';
+import type { en } from '../../i18n/en';
+import { useDevice } from '../../stores/appStores';
+import { FEEDS } from '../../stores/contentStore';
+import { GAP, INK, WIDEST_PAGE } from '../../theme/tokens';
+import { Action } from '../common/buttons';
+import { Notice } from '../common/messages';
+import { Txt } from '../common/Txt';
+import { Toasts } from './Toasts';
+
+function DemoStrip(): ReactElement | null {
+  const { t } = useWording();
+  if (!useFeed(FEEDS.site)?.demo) return null;
+  return (
+    <Txt size="small" tone="demo" align="center" mostScale={1.5} style={styles.strip}>
+      {t('common.demo')}
+    </Txt>
+  );
+}
+
+function StorageFaults(): ReactElement | null {
+  const { t } = useWording();
+  const faults = useDevice((state) => state.faults);
+  if (faults.length === 0) return null;
+  const lines = faults.map(({ name, kind }) => {
+    const what = name.split('.')[0] as keyof typeof en.storage.what;
+    return t(`storage.${kind}`, { what: t(`storage.what.${what}`) });
+  });
+  return (
+    <ScrollView style={styles.faults}>
+      <Notice tone="wrong" text={[...new Set(lines)].join('\n')} testID="storage-fault">
+        <Action
+          kind="link"
+          label={t('common.dismiss')}
+          onPress={() => useDevice.setState({ faults: [] })}
+        />
+      </Notice>
+    </ScrollView>
+  );
+}
+
+export function AppFrame({ children }: { children: ReactNode }): ReactElement {
+  const { top, left, right } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.window}>
+      <View
+        role="main"
+        style={[styles.frame, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+      >
+        <DemoStrip />
+        <StorageFaults />
+        {children}
+        <Toasts />
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { flex: 1, backgroundColor: INK.page },
+  frame: { flex: 1, width: '100%', maxWidth: WIDEST_PAGE, alignSelf: 'center' },
+  strip: { flexShrink: 0, paddingVertical: GAP.xs, backgroundColor: INK.card },
+  faults: { flexGrow: 0, flexShrink: 0, maxHeight: '35%', margin: GAP.s },
+});

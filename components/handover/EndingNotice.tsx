@@ -1,0 +1,121 @@
+// How a handover ended. It stays until the player dismisses it or hands over again.
+import type { ReactElement } from 'react';
+
+import { findGame } from '../../domain/game';
+import type { HandoverEnding } from '../../domain/settlement';
+import { useStack } from '../../hooks/routes';
+import { useGames } from '../../hooks/useOffer';
+import { useWebsite } from '../../hooks/useWebsite';
+import { useWording } from '../../hooks/useWording';
+import { Action } from '../common/buttons';
+import { Column, Row } from '../common/layout';
+import { Notice } from '../common/messages';
+import { Note, Txt } from '../common/Txt';
+
+const ORDERS_SHOWN = 20;
+
+function hasMoved({ shownDate, firstDrawDate }: HandoverEnding['orders'][number]): boolean {
+  return Boolean(shownDate) && shownDate !== firstDrawDate;
+}
+
+function EnteredOrders({ orders }: Pick<HandoverEnding, 'orders'>): ReactElement {
+  const { t, format } = useWording();
+  const games = useGames();
+  const shown = [...orders.filter(hasMoved), ...orders.filter((order) => !hasMoved(order))].slice(
+    0,
+    ORDERS_SHOWN
+  );
+  return (
+    <>
+      {shown.map((order) => (
+        <Column key={order.itemId} gap="none" accessible testID="entered-order">
+          <Row spread>
+            <Txt size="note" weight="medium">
+              {findGame(games, order.gameId)?.name ?? order.gameId}
+            </Txt>
+            <Txt size="note" weight="medium">
+              {format.money(order.costCents)}
+            </Txt>
+          </Row>
+          <Note selectable>{t('handover.order', { number: order.orderNumber })}</Note>
+          <Note>{t('handover.firstDraw', { date: format.date(order.firstDrawDate) })}</Note>
+          {order.shownDate && hasMoved(order) && (
+            <Note tone="waiting">
+              {t('handover.otherFirstDraw', { date: format.date(order.shownDate) })}
+            </Note>
+          )}
+        </Column>
+      ))}
+      {orders.length > shown.length && (
+        <Note>{t('handover.moreOrders', { count: orders.length - shown.length })}</Note>
+      )}
+    </>
+  );
+}
+
+export interface EndingNoticeProps {
+  ending: HandoverEnding;
+  onDismiss: () => unknown;
+}
+
+export function EndingNotice({ ending, onDismiss }: EndingNoticeProps): ReactElement {
+  const { t } = useWording();
+  const stack = useStack();
+  const openWebsite = useWebsite();
+  const { status, message, orders, sentCount } = ending;
+  const testID = `handover-${status}`;
+  const dismiss = (
+    <Action kind="link" label={t('common.dismiss')} onPress={onDismiss} testID="handover-dismiss" />
+  );
+
+  if (status === 'refused') {
+    return (
+      <Notice tone="wrong" title={t('handover.refused')} text={message} testID={testID}>
+        <Row spread>
+          <Action
+            kind="link"
+            label={t('account.title')}
+            onPress={() => openWebsite('accountUrl')}
+          />
+          <Action
+            kind="link"
+            label={t('help.title')}
+            onPress={() => stack.navigate('ResponsiblePlay')}
+          />
+          {dismiss}
+        </Row>
+      </Notice>
+    );
+  }
+  if (status !== 'completed')
+    return (
+      <Notice tone="quiet" title={t(`handover.${status}`)} text={message} testID={testID}>
+        {dismiss}
+      </Notice>
+    );
+  const all = orders.length === sentCount;
+  return (
+    <Notice
+      tone={all ? 'good' : 'waiting'}
+      icon="checkmark-circle-outline"
+      title={
+        all
+          ? t('handover.entered', { count: sentCount })
+          : t('handover.enteredSome', { entered: orders.length, sent: sentCount })
+      }
+      text={[message, !all && t('handover.othersStay')].filter(Boolean).join('\n')}
+      testID={testID}
+    >
+      <EnteredOrders orders={orders} />
+      <Row spread>
+        <Action
+          kind="link"
+          label={t('check.history')}
+          onPress={() => stack.navigate('History')}
+          testID="to-history"
+        />
+        {dismiss}
+      </Row>
+    </Notice>
+  );
+}

@@ -1,0 +1,79 @@
+// One saved check in the history.
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { ReceiptCheck } from '../../domain/receiptCheck';
+import { useStack } from '../../hooks/routes';
+import { useGame } from '../../hooks/useOffer';
+import { useWording } from '../../hooks/useWording';
+import { useChecks } from '../../stores/appStores';
+import { showToast } from '../../stores/toastStore';
+import { GlyphAction } from '../common/buttons';
+import { Row, Tile } from '../common/layout';
+import { Pill } from '../common/messages';
+import { Tappable } from '../common/Tappable';
+import { Txt } from '../common/Txt';
+import { GameLine } from '../numbers/GameLine';
+
+const TONES = {
+  pending: 'waiting',
+  win: 'good',
+  noWin: 'quiet',
+  notFound: 'wrong',
+  error: 'wrong',
+} as const;
+
+export const HistoryCard = memo(function HistoryCard({
+  check,
+}: {
+  check: ReceiptCheck;
+}): ReactElement {
+  const { t, format } = useWording();
+  const stack = useStack();
+  const { orderNumber, source, status, winCents, detail, entered } = check;
+  const game = useGame(entered?.slip.gameId);
+  const order = t('handover.order', { number: orderNumber });
+  const first = detail?.draws[0].date ?? entered?.firstDrawDate;
+
+  async function remove(): Promise<void> {
+    const undo = await useChecks.getState().remove(orderNumber);
+    if (undo) showToast({ tone: 'quiet', text: t('check.deleted'), undo });
+  }
+
+  return (
+    <Tile gap="none" style={styles.card} testID="history-item">
+      <Tappable
+        onPress={() => stack.navigate('Receipt', { orderNumber, source })}
+        testID="history-open"
+      >
+        <GameLine
+          kind={detail?.gameKind ?? game?.kind}
+          title={detail?.gameName ?? game?.name ?? t('check.yourSlip')}
+          notes={[order, first && t('handover.firstDraw', { date: format.date(first) })]}
+          end={
+            winCents ? (
+              <Txt weight="bold" tone="good">
+                {format.money(winCents)}
+              </Txt>
+            ) : null
+          }
+        />
+      </Tappable>
+      <Row style={styles.foot}>
+        <Pill tone={TONES[status]} label={t(`check.status.${status}`)} />
+        <GlyphAction
+          icon="trash-outline"
+          tone="quiet"
+          label={t('common.named', { action: t('common.delete'), name: order })}
+          onPress={remove}
+          testID="history-delete"
+        />
+      </Row>
+    </Tile>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: 4 },
+  foot: { justifyContent: 'space-between', marginRight: -8 },
+});

@@ -1,0 +1,41 @@
+// Every screen's name and parameters.
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
+
+import type { BasketItem } from '../domain/basket';
+import type { Favourite } from '../domain/favourite';
+import type { CheckSource } from '../domain/receipt';
+import type { Play } from '../domain/slip';
+
+export type TabRoutes = Record<'Home' | 'Games' | 'Favourites' | 'Basket' | 'WinCheck', undefined>;
+
+export interface EditorParams {
+  gameId: string;
+  item?: BasketItem;
+  favourite?: Favourite;
+  /** A new slip that starts filled in. */
+  preset?: Play;
+}
+
+export type StackRoutes = Record<
+  'History' | 'Account' | 'Settings' | 'Reminders' | 'ResponsiblePlay',
+  undefined
+> & {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Editor: EditorParams;
+  News: { id: string };
+  Results: { gameId?: string } | undefined;
+  Receipt: { orderNumber: string; source: CheckSource };
+};
+
+export type RouteProps<Name extends keyof StackRoutes> = StackScreenProps<StackRoutes, Name>;
+
+export function useStack(): StackNavigationProp<StackRoutes> {
+  return useNavigation<StackNavigationProp<StackRoutes>>();
+}
+
+/** Closes whatever lies above the tabs. */
+export function useOpenTab(): (tab: keyof TabRoutes) => void {
+  const stack = useStack();
+  return (screen) => stack.navigate('Tabs', { screen }, { pop: true });
+}

@@ -1,0 +1,69 @@
+// Starts the app, and keeps its content, handovers and reminders current while it runs.
+import { useEffect, useState } from 'react';
+import { AppState, Platform } from 'react-native';
+
+import { MINUTE_MS } from '../domain/dates';
+import type { Language } from '../domain/handover';
+import { translator } from '../i18n/wording';
+import { onConnection, onForeground } from '../services/deviceEvents';
+import { claimStorage } from '../services/soleWindow';
+import { stores } from '../stores/appStores';
+import { loadTypefaces } from '../theme/fonts';
+
+const REFRESH_EVERY_MS = 5 * MINUTE_MS;
+
+export type AppPhase = 'starting' | 'ready' | 'elsewhere';
+
+function speak({ language }: { language: Language }): void {
+  if (translator.language !== language) void translator.changeLanguage(language);
+  if (Platform.OS === 'web') document.documentElement.lang = language;
+}
+
+function keepCurrent(): () => void {
+  const { basket, content, device, handover, preferences, reminders } = stores;
+  const refresh = (): void => void content.getState().refreshAll();
+  const syncReminders = (always: boolean): void => {
+    if (preferences.getState().reminders.length > 0) void reminders.getState().sync({ always });
+  };
+  const lookAgain = (): void => {
+    void handover.getState().settle();
+    refresh();
+    syncReminders(true);
+  };
+  void basket.getState().load();
+  lookAgain();
+  const timer = setInterval(
+    () => AppState.currentState === 'active' && refresh(),
+    REFRESH_EVERY_MS
+  );
+  const stops = [
+    () => clearInterval(timer),
+    onForeground(lookAgain),
+    onConnection((online) => {
+      const regained = online && !device.getState().online;
+      device.setState({ online });
+      if (regained) lookAgain();
+    }),
+    preferences.subscribe(speak),
+    preferences.subscribe(() => syncReminders(false)),
+    content.subscribe(() => syncReminders(false)),
+  ];
+  return () => stops.forEach((stop) => stop());
+}
+
+export function useAppStart(): AppPhase {
+  const [phase, setPhase] = useState<AppPhase>('starting');
+
+  useEffect(() => {
+    async function start(): Promise<void> {
+      if (!(await claimStorage(() => setPhase('elsewhere')))) return;
+      await Promise.all([stores.start(), loadTypefaces()]);
+      speak(stores.preferences.getState());
+      setPhase((before) => (before === 'starting' ? 'ready' : before));
+    }
+    void start();
+  }, []);
+
+  useEffect(() => (phase === 'ready' ? keepCurrent() : undefined), [phase]);
+  return phase;
+}

@@ -1,0 +1,124 @@
+// One visit to an editor: its draft, its two exits, and the question before leaving.
+import type { NavigationAction } from '@react-navigation/native';
+import { useEffect, useMemo, useRef, useState } from 'react';
+
+import { priceSlip } from '../domain/cost';
+import { finishedPlay, newDraft } from '../domain/draft';
+import { cleanName } from '../domain/favourite';
+import type { Game } from '../domain/game';
+import type { Slip } from '../domain/slip';
+import { firstDrawDateOf, startDates } from '../domain/term';
+import type { SlipProblem } from '../domain/validation';
+import { newId, secureBytes } from '../services/randomness';
+import { useBasket, useFavourites } from '../stores/appStores';
+import { createEditorStore, draftFaults, isEdited, type EditorStore } from '../stores/editorStore';
+import { showToast } from '../stores/toastStore';
+import { useOpenTab, useStack, type EditorParams } from './routes';
+import { useNow } from './useNow';
+import { useDraws } from './useOffer';
+import { useWording } from './useWording';
+
+export interface EditorSession {
+  store: EditorStore;
+  /** Whether the slip is valid. If not, its faults show and the first is brought into view. */
+  check: () => boolean;
+  /** The main exit: into the basket, or back into the basket item or favourite being edited. */
+  submit: () => Promise<void>;
+  saveFavourite: (name: string) => Promise<boolean>;
+  /** Set while the player is being asked whether to discard their changes. */
+  leaving?: { discard: () => void; stay: () => void };
+}
+
+export function useEditorSession(
+  game: Game,
+  { item, favourite, preset }: EditorParams,
+  reveal: (problem: SlipProblem) => void
+): EditorSession {
+  const { t } = useWording();
+  const stack = useStack();
+  const openTab = useOpenTab();
+  const draws = useDraws(game);
+  const now = useNow();
+  const original = item?.slip ?? favourite?.slip;
+  const starts = useMemo(() => startDates(game, draws, now), [game, draws, now]);
+  const [{ store, openedAt }] = useState(() => {
+    const play = original ?? preset ?? newDraft(game, draws, now, secureBytes);
+    const onItsDays = game.annual ? { ...play, drawDays: game.drawDays } : play;
+    return {
+      store: createEditorStore(game, onItsDays, starts, original !== undefined),
+      openedAt: now,
+    };
+  });
+  const submitted = useRef(false);
+  const [heldAction, setHeldAction] = useState<NavigationAction>();
+
+  useEffect(() => store.setState({ game, starts }), [store, game, starts]);
+
+  useEffect(
+    () =>
+      stack.addListener('beforeRemove', (event) => {
+        if (!isEdited(store.getState())) return;
+        event.preventDefault();
+        setHeldAction(event.data.action);
+      }),
+    [stack, store]
+  );
+
+  const markSaved = (): void => store.setState(({ draft }) => ({ saved: draft }));
+
+  function check(): boolean {
+    store.setState({ starts: startDates(game, draws, Date.now()) });
+    const [fault] = draftFaults(store.getState());
+    if (!fault) return true;
+    store.setState(({ active }) => ({
+      tried: true,
+      refusedGrid: undefined,
+      active: fault.panel ?? active,
+    }));
+    reveal(fault.problem);
+    return false;
+  }
+
+  function currentSlip(earlier: Slip | undefined): Slip {
+    const play = finishedPlay(store.getState().draft, game);
+    const updatedAt = new Date().toISOString();
+    const { id, createdAt } = earlier ?? { id: newId(), createdAt: updatedAt };
+    return { ...play, id, createdAt, updatedAt, costCents: priceSlip(play, game).totalCents };
+  }
+
+  function write(slip: Slip): Promise<boolean> {
+    if (favourite) return useFavourites.getState().replaceSlip(favourite.id, slip);
+    // As of opening, so that the basket points out a deadline that has passed since.
+    const shown = { slip, firstDrawDate: firstDrawDateOf(slip, draws, openedAt) };
+    return item ? useBasket.getState().replace(item, shown) : useBasket.getState().add(shown);
+  }
+
+  return {
+    store,
+    check,
+
+    async submit() {
+      // The editor can still take a tap while it slides away.
+      if (submitted.current || !check() || !(await write(currentSlip(original)))) return;
+      submitted.current = true;
+      markSaved();
+      openTab(favourite ? 'Favourites' : 'Basket');
+    },
+
+    async saveFavourite(name) {
+      if (!(await useFavourites.getState().save(name, currentSlip(undefined)))) return false;
+      if (!original) markSaved();
+      showToast({ tone: 'good', text: t('favourites.saved', { name: cleanName(name) }) });
+      return true;
+    },
+
+    leaving: heldAction && {
+      stay: () => setHeldAction(undefined),
+      discard() {
+        markSaved();
+        setHeldAction(undefined);
+        stack.dispatch(heldAction);
+      },
+    },
+  };
+}

@@ -1,0 +1,37 @@
+// A favourite against today's offer, and its way into the basket.
+import { priceSlip } from '../domain/cost';
+import type { Favourite } from '../domain/favourite';
+import type { Game } from '../domain/game';
+import { firstDrawDateOf } from '../domain/term';
+import { slipFaults, type SlipProblem } from '../domain/validation';
+import { newId } from '../services/randomness';
+import { useBasket, useContent } from '../stores/appStores';
+import { drawsOf, gamesOf } from '../stores/contentStore';
+import { useOpenTab } from './routes';
+import { useGame } from './useOffer';
+
+export interface FavouriteToday {
+  game: Game | undefined;
+  costCents: number;
+  problem: SlipProblem | 'unknownGame' | undefined;
+  addToBasket: () => Promise<void>;
+}
+
+export function useFavouriteToday({ slip }: Favourite): FavouriteToday {
+  const game = useGame(slip.gameId);
+  const offerIsKnown = useContent((state) => gamesOf(state).length > 0);
+  const openTab = useOpenTab();
+  const missing = offerIsKnown ? 'unknownGame' : undefined;
+  const problem = game ? slipFaults(slip, game).at(0)?.problem : missing;
+  const costCents = game && !problem ? priceSlip(slip, game).totalCents : slip.costCents;
+  return {
+    game,
+    costCents,
+    problem,
+    async addToBasket() {
+      const firstDrawDate = firstDrawDateOf(slip, drawsOf(useContent.getState(), game), Date.now());
+      const shown = { slip: { ...slip, id: newId(), costCents }, firstDrawDate };
+      if (await useBasket.getState().add(shown)) openTab('Basket');
+    },
+  };
+}

@@ -1,0 +1,41 @@
+// The translator and the formats of one language.
+import { createInstance, type TFunction } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import type { Language } from '../domain/handover';
+import { de } from './de';
+import { en } from './en';
+import { formatsFor, type Formats } from './formats';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+export const translator = createInstance();
+
+void translator.use(initReactI18next).init({
+  lng: 'de',
+  resources: { de: { translation: de }, en: { translation: en } },
+  initAsync: false,
+  // Nothing here is HTML, and escaping would turn "Oma's 6/49" into entities.
+  interpolation: { escapeValue: false },
+});
+
+export interface Wording {
+  language: Language;
+  t: TFunction;
+  format: Formats;
+}
+
+const wordings: Partial<Record<Language, Wording>> = {};
+
+function buildWording(language: Language): Wording {
+  const t = translator.getFixedT(language);
+  return { language, t, format: formatsFor(language, t) };
+}
+
+export function wordingFor(language: Language): Wording {
+  return (wordings[language] ??= buildWording(language));
+}

@@ -1,0 +1,64 @@
+// The stack above the tabs. A screen's code first runs when it is opened.
+import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useEffect, useState, type ReactElement } from 'react';
+import { enableScreens } from 'react-native-screens';
+
+import type { StackRoutes } from '../hooks/routes';
+import { useCalm } from '../hooks/useCalm';
+import { EditorScreen } from '../screens/editor/EditorScreen';
+import { AccountScreen } from '../screens/home/AccountScreen';
+import { NewsScreen } from '../screens/home/NewsScreen';
+import { ResultsScreen } from '../screens/results/ResultsScreen';
+import { RemindersScreen } from '../screens/settings/RemindersScreen';
+import { ResponsiblePlayScreen } from '../screens/settings/ResponsiblePlayScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { HistoryScreen } from '../screens/winCheck/HistoryScreen';
+import { ReceiptScreen } from '../screens/winCheck/ReceiptScreen';
+import { INK } from '../theme/tokens';
+import { guardScreen, rootNavigation } from './guardScreen';
+import { followLinks } from './links';
+import { Tabs } from './Tabs';
+
+// On the web this takes hidden screens out of the keyboard's reach.
+enableScreens();
+
+const { Navigator, Screen } = createStackNavigator<StackRoutes>();
+const THEME: Theme = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: INK.page, card: INK.card },
+};
+
+export function Screens(): ReactElement {
+  const calm = useCalm();
+  const [ready, setReady] = useState(false);
+  useEffect(() => (ready ? followLinks() : undefined), [ready]);
+  return (
+    <NavigationContainer
+      ref={rootNavigation}
+      theme={THEME}
+      documentTitle={{ enabled: false }}
+      onReady={() => setReady(true)}
+    >
+      <Navigator
+        screenLayout={guardScreen}
+        screenOptions={{
+          headerShown: false,
+          cardStyle: { flex: 1 },
+          ...(calm && { animation: 'none' }),
+        }}
+      >
+        <Screen name="Tabs" component={Tabs} />
+        <Screen name="Editor" getComponent={() => EditorScreen} />
+        <Screen name="News" getComponent={() => NewsScreen} />
+        <Screen name="Results" getComponent={() => ResultsScreen} />
+        <Screen name="Receipt" getComponent={() => ReceiptScreen} />
+        <Screen name="History" getComponent={() => HistoryScreen} />
+        <Screen name="Account" getComponent={() => AccountScreen} />
+        <Screen name="Settings" getComponent={() => SettingsScreen} />
+        <Screen name="Reminders" getComponent={() => RemindersScreen} />
+        <Screen name="ResponsiblePlay" getComponent={() => ResponsiblePlayScreen} />
+      </Navigator>
+    </NavigationContainer>
+  );
+}

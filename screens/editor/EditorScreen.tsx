@@ -1,0 +1,123 @@
+// The slip editor, and the annual ticket's: the same frame around different sections.
+import { useDeferredValue, useRef, type ReactElement, type ReactNode } from 'react';
+import { View, type ScrollView } from 'react-native';
+
+import { AnnualTerm } from '../../components/annual/AnnualTerm';
+import { PrizePlan } from '../../components/annual/PrizePlan';
+import { ShareChoice } from '../../components/annual/ShareChoice';
+import { GlyphAction } from '../../components/common/buttons';
+import { Tile } from '../../components/common/layout';
+import { FeedState } from '../../components/common/loadStates';
+import { BlankState } from '../../components/common/messages';
+import { Page } from '../../components/common/Page';
+import { Heading } from '../../components/common/Txt';
+import { AddOnSection } from '../../components/editor/AddOnSection';
+import { CostBreakdown } from '../../components/editor/CostBreakdown';
+import { EditorExits } from '../../components/editor/EditorExits';
+import { PanelSection } from '../../components/editor/PanelSection';
+import { SlipNumberSection } from '../../components/editor/SlipNumberSection';
+import { TermSection } from '../../components/editor/TermSection';
+import { FooterNotice } from '../../components/help/FooterNotice';
+import { drawGameId, type Game } from '../../domain/game';
+import { hasGrid } from '../../domain/grids';
+import type { SlipProblem } from '../../domain/validation';
+import { EditorContext } from '../../hooks/editorContext';
+import type { RouteProps } from '../../hooks/routes';
+import { useCalm } from '../../hooks/useCalm';
+import { useEditorSession } from '../../hooks/useEditorSession';
+import { useGame } from '../../hooks/useOffer';
+import { useWording } from '../../hooks/useWording';
+import { FEEDS } from '../../stores/contentStore';
+
+type SectionName = 'number' | 'term' | 'addOns';
+
+/** Any other problem shows at the top. */
+const SECTION_OF: Partial<Record<SlipProblem, SectionName>> = {
+  slipNumber: 'number',
+  drawDays: 'term',
+  weeks: 'term',
+  firstDraw: 'term',
+  addOn: 'addOns',
+};
+
+function Editor({
+  game,
+  route: { params },
+  navigation,
+}: RouteProps<'Editor'> & { game: Game }): ReactElement {
+  const { t } = useWording();
+  const calm = useCalm();
+  const scroller = useRef<ScrollView>(null);
+  const sections = useRef<Partial<Record<SectionName, View | null>>>({});
+  const top = useRef<View>(null);
+  const session = useEditorSession(game, params, (problem) => {
+    const scrollTo = (y: number): void => scroller.current?.scrollTo({ y, animated: !calm });
+    const name = SECTION_OF[problem];
+    if (!name || !top.current) return scrollTo(0);
+    sections.current[name]?.measureLayout(top.current, (_, y) => scrollTo(y));
+  });
+  // What lies below the grid follows once that is up.
+  const showsRest = useDeferredValue(true, !hasGrid(game.kind));
+  const section = (name: SectionName, content: ReactNode): ReactElement => (
+    <View ref={(view) => void (sections.current[name] = view)} collapsable={false}>
+      {content}
+    </View>
+  );
+  const number = section('number', <SlipNumberSection />);
+  const addOns =
+    game.addOns.length + session.store.getState().saved.addOns.length > 0 &&
+    section('addOns', <AddOnSection />);
+  return (
+    <EditorContext value={session.store}>
+      <Page
+        title={game.annual ? t('annual.title') : game.name}
+        actions={
+          <GlyphAction
+            icon="information-circle-outline"
+            label={t('editor.info')}
+            onPress={() => navigation.navigate('Results', { gameId: drawGameId(game) })}
+          />
+        }
+        footer={
+          <EditorExits session={session} editing={Boolean(params.item ?? params.favourite)} />
+        }
+        scrollRef={scroller}
+      >
+        <View ref={top} collapsable={false} style={{ gap: 12 }}>
+          {hasGrid(game.kind) ? <PanelSection /> : number}
+          {game.annual && <ShareChoice />}
+          {showsRest && (
+            <>
+              {section(
+                'term',
+                game.annual ? <AnnualTerm itemId={params.item?.id} /> : <TermSection />
+              )}
+              {addOns}
+              {hasGrid(game.kind) ? number : <PrizePlan />}
+              {game.annual && (
+                <Tile>
+                  <Heading>{t('cost.title')}</Heading>
+                  <CostBreakdown />
+                </Tile>
+              )}
+              <FooterNotice />
+            </>
+          )}
+        </View>
+      </Page>
+    </EditorContext>
+  );
+}
+
+export function EditorScreen(props: RouteProps<'Editor'>): ReactElement {
+  const { t } = useWording();
+  const game = useGame(props.route.params.gameId);
+  if (game) return <Editor {...props} game={game} />;
+  return (
+    <Page title={t('games.title')}>
+      <FeedState feed={FEEDS.games}>
+        <BlankState icon="grid-outline" title={t('games.unknown')} />
+      </FeedState>
+    </Page>
+  );
+}

@@ -1,0 +1,25 @@
+// The game overview.
+import type { ReactElement } from 'react';
+
+import { FeedState } from '../../components/common/loadStates';
+import { Page } from '../../components/common/Page';
+import { GameCard } from '../../components/games/GameCard';
+import { FooterNotice } from '../../components/help/FooterNotice';
+import { useGames } from '../../hooks/useOffer';
+import { useWording } from '../../hooks/useWording';
+import { FEEDS } from '../../stores/contentStore';
+
+export function GamesScreen(): ReactElement {
+  const { t } = useWording();
+  const games = useGames();
+  return (
+    <Page title={t('games.title')}>
+      <FeedState feed={FEEDS.games} also={games.map(({ id }) => FEEDS.draws(id))}>
+        {games.map((game) => (
+          <GameCard key={game.id} game={game} />
+        ))}
+      </FeedState>
+      <FooterNotice />
+    </Page>
+  );
+}

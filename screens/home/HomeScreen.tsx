@@ -1,0 +1,68 @@
+// Home: news, jackpots and the latest numbers.
+import { useDeferredValue, type ReactElement } from 'react';
+
+import { Action, GlyphAction } from '../../components/common/buttons';
+import { Row } from '../../components/common/layout';
+import { FeedState } from '../../components/common/loadStates';
+import { Page } from '../../components/common/Page';
+import { Heading, Note } from '../../components/common/Txt';
+import { HandoverHint } from '../../components/handover/HandoverHint';
+import { FooterNotice } from '../../components/help/FooterNotice';
+import { JackpotCard } from '../../components/home/JackpotCard';
+import { LatestNumbers } from '../../components/home/LatestNumbers';
+import { NewsCarousel } from '../../components/home/NewsCarousel';
+import { useStack } from '../../hooks/routes';
+import { useGames } from '../../hooks/useOffer';
+import { useWording } from '../../hooks/useWording';
+import { FEEDS } from '../../stores/contentStore';
+
+export function HomeScreen(): ReactElement {
+  const { t } = useWording();
+  const stack = useStack();
+  const games = useGames().filter((game) => !game.annual);
+  // What lies below the first screenful follows once that is up.
+  const showsRest = useDeferredValue(true, false);
+  const actions = (
+    <>
+      <GlyphAction
+        icon="person-outline"
+        label={t('account.title')}
+        onPress={() => stack.navigate('Account')}
+        testID="open-account"
+      />
+      <GlyphAction
+        icon="options-outline"
+        label={t('settings.title')}
+        onPress={() => stack.navigate('Settings')}
+        testID="open-settings"
+      />
+    </>
+  );
+  return (
+    <Page title={t('home.title')} actions={actions}>
+      <HandoverHint />
+      <FeedState feed={FEEDS.games} also={[FEEDS.news, ...games.map(({ id }) => FEEDS.draws(id))]}>
+        <NewsCarousel />
+        {games.map((game) => (
+          <JackpotCard key={game.id} game={game} />
+        ))}
+        <Row spread>
+          <Heading>{t('home.latest')}</Heading>
+          <Action
+            kind="link"
+            label={t('home.allResults')}
+            onPress={() => stack.navigate('Results')}
+            testID="open-results"
+          />
+        </Row>
+        {showsRest && games.map((game) => <LatestNumbers key={game.id} game={game} />)}
+        {showsRest && (
+          <Note size="small" align="center">
+            {t('common.noGuarantee')}
+          </Note>
+        )}
+      </FeedState>
+      {showsRest && <FooterNotice />}
+    </Page>
+  );
+}

@@ -1,0 +1,104 @@
+// A reminder per game, and how long before the deadline it comes.
+import { useEffect, type ReactElement } from 'react';
+import { Linking, Platform } from 'react-native';
+
+import { Action } from '../../components/common/buttons';
+import { Chip, ChipGroup } from '../../components/common/Chip';
+import { Tile } from '../../components/common/layout';
+import { FeedState } from '../../components/common/loadStates';
+import { Notice } from '../../components/common/messages';
+import { Page } from '../../components/common/Page';
+import { SwitchRow } from '../../components/common/rows';
+import { Note } from '../../components/common/Txt';
+import { LEAD_MINUTES, reminderFor } from '../../domain/reminders';
+import { useGames } from '../../hooks/useOffer';
+import { useWording } from '../../hooks/useWording';
+import { onForeground } from '../../services/deviceEvents';
+import { usePreferences, useReminders } from '../../stores/appStores';
+import { FEEDS } from '../../stores/contentStore';
+
+/** Android 12 brought the exact-alarm setting. */
+const HAS_EXACT_SETTING = Platform.OS === 'android' && Platform.Version >= 31;
+
+export function RemindersScreen(): ReactElement {
+  const { t } = useWording();
+  const games = useGames();
+  const settings = usePreferences((state) => state.reminders);
+  const { permission, failed, sync, choose } = useReminders();
+  const blocked = permission === 'denied' || permission === 'unsupported';
+  useEffect(() => {
+    void sync();
+    return onForeground(sync);
+  }, [sync]);
+  return (
+    <Page title={t('reminders.title')}>
+      <Note>{t('reminders.text')}</Note>
+      {blocked && (
+        <Notice tone="waiting" icon="notifications-off-outline" text={t(`reminders.${permission}`)}>
+          {permission === 'denied' && (
+            <Action
+              kind="link"
+              label={t('common.openSettings')}
+              onPress={() => Linking.openSettings()}
+            />
+          )}
+        </Notice>
+      )}
+      {failed && (
+        <Notice tone="wrong" text={t('reminders.failed')}>
+          <Action kind="link" label={t('common.retry')} onPress={() => sync()} />
+        </Notice>
+      )}
+      <FeedState feed={FEEDS.games}>
+        {games
+          .filter(({ annual }) => !annual)
+          .map(({ id, name }) => {
+            const { enabled, leadMin } = reminderFor(settings, id);
+            const on = enabled && permission === 'granted';
+            const note = games.some(({ annual }) => annual?.drawsOf === id)
+              ? t('reminders.alsoAnnual')
+              : undefined;
+            return (
+              <Tile key={id}>
+                <SwitchRow
+                  label={name}
+                  note={note}
+                  on={on}
+                  disabled={blocked}
+                  onPress={() => choose(id, { enabled: !on })}
+                  testID={`reminder-${id}`}
+                />
+                {on && (
+                  <ChipGroup label={t('reminders.lead', { game: name })}>
+                    {LEAD_MINUTES.map((count) => (
+                      <Chip
+                        key={count}
+                        grow
+                        label={t('reminders.minutes', { count })}
+                        chosen={count === leadMin}
+                        onPress={() => choose(id, { leadMin: count })}
+                        testID={`lead-${id}-${count}`}
+                      />
+                    ))}
+                  </ChipGroup>
+                )}
+              </Tile>
+            );
+          })}
+      </FeedState>
+      {HAS_EXACT_SETTING && settings.some(({ enabled }) => enabled) && (
+        <Notice silent tone="quiet" text={t('reminders.exact')}>
+          <Action
+            kind="link"
+            label={t('common.openSettings')}
+            onPress={() =>
+              Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM').catch(() =>
+                Linking.openSettings()
+              )
+            }
+          />
+        </Notice>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,89 @@
+// Settings: reminders, language, the camera's status, and deleting local data.
+import { useState, type ReactElement } from 'react';
+
+import { Action } from '../../components/common/buttons';
+import { Chip, ChipGroup } from '../../components/common/Chip';
+import { Tile } from '../../components/common/layout';
+import { ErrorLine, Notice } from '../../components/common/messages';
+import { Page } from '../../components/common/Page';
+import { LinkRow } from '../../components/common/rows';
+import { Sheet } from '../../components/common/Sheet';
+import { Heading, Txt } from '../../components/common/Txt';
+import { languageSchema } from '../../domain/handover';
+import { isUnsettled } from '../../domain/settlement';
+import type { RouteProps } from '../../hooks/routes';
+import { useCameraAccess } from '../../hooks/useCameraAccess';
+import { useWording } from '../../hooks/useWording';
+import { stores, useHandover, usePreferences } from '../../stores/appStores';
+
+const LANGUAGE_NAMES = { de: 'Deutsch', en: 'English' };
+
+function DeleteSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useWording();
+  const unsettled = useHandover(({ records }) => records.some(isUnsettled));
+  const [failed, setFailed] = useState(false);
+  return (
+    <Sheet title={t('settings.deleteTitle')} onClose={onClose}>
+      <Txt>{t('settings.deleteText')}</Txt>
+      {unsettled && <Notice tone="waiting" text={t('settings.deleteHandover')} />}
+      <ErrorLine text={failed ? t('settings.deleteFailed') : undefined} />
+      <Action
+        kind="danger"
+        label={t('common.delete')}
+        onPress={async () => setFailed(!(await stores.deleteLocalData()))}
+        testID="confirm-delete"
+      />
+      <Action label={t('common.cancel')} onPress={onClose} />
+    </Sheet>
+  );
+}
+
+export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactElement {
+  const { t, language: current } = useWording();
+  const { status, request, openSettings } = useCameraAccess();
+  const [deleting, setDeleting] = useState(false);
+  return (
+    <Page title={t('settings.title')}>
+      <Tile>
+        <LinkRow
+          label={t('reminders.title')}
+          onPress={() => navigation.navigate('Reminders')}
+          testID="open-reminders"
+        />
+        <LinkRow
+          label={t('settings.camera')}
+          value={status && t(`settings.cameraStatus.${status}`)}
+          onPress={status === 'undetermined' ? request : openSettings}
+        />
+        <LinkRow
+          label={t('help.title')}
+          onPress={() => navigation.navigate('ResponsiblePlay')}
+          testID="open-help"
+        />
+      </Tile>
+      <Tile>
+        <Heading>{t('settings.language')}</Heading>
+        <ChipGroup label={t('settings.language')}>
+          {languageSchema.options.map((language) => (
+            <Chip
+              key={language}
+              grow
+              label={LANGUAGE_NAMES[language]}
+              chosen={language === current}
+              onPress={() => usePreferences.getState().choose({ language })}
+              testID={`language-${language}`}
+            />
+          ))}
+        </ChipGroup>
+      </Tile>
+      <Action
+        kind="danger"
+        icon="trash-outline"
+        label={t('settings.deleteData')}
+        onPress={() => setDeleting(true)}
+        testID="delete-data"
+      />
+      {deleting && <DeleteSheet onClose={() => setDeleting(false)} />}
+    </Page>
+  );
+}

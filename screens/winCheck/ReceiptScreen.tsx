@@ -1,0 +1,119 @@
+// The result of a check, or the screen of an annual ticket.
+import type { ReactElement } from 'react';
+import { FlatList } from 'react-native';
+
+import { TicketPill, TicketReport } from '../../components/annual/TicketReport';
+import { Action } from '../../components/common/buttons';
+import { Column } from '../../components/common/layout';
+import { StaleNotice } from '../../components/common/loadStates';
+import { BlankState, Busy } from '../../components/common/messages';
+import { Page, PAGE_SCROLL } from '../../components/common/Page';
+import { Note } from '../../components/common/Txt';
+import { PlayedDrawTile } from '../../components/receipt/PlayedDrawTile';
+import { SlipVerdict } from '../../components/receipt/SlipVerdict';
+import type { RouteProps } from '../../hooks/routes';
+import { useReceipt, type KnownReceipt } from '../../hooks/useReceipt';
+import { useWording } from '../../hooks/useWording';
+import { useChecks } from '../../stores/appStores';
+import { showToast } from '../../stores/toastStore';
+
+function NoResult({ check, trouble, refresh }: KnownReceipt): ReactElement {
+  const { t } = useWording();
+  const retry = <Action kind="main" label={t('common.retry')} onPress={refresh} testID="retry" />;
+  if (trouble === 'offline')
+    return (
+      <BlankState
+        icon="cloud-offline-outline"
+        title={t('common.offline')}
+        text={t('check.offlineText')}
+      />
+    );
+  if (trouble === 'failed') {
+    return (
+      <BlankState
+        icon="alert-circle-outline"
+        title={t('check.status.error')}
+        text={t('check.errorText')}
+        testID="check-error"
+      >
+        {retry}
+      </BlankState>
+    );
+  }
+  if (!check) return <Busy />;
+  return (
+    <BlankState
+      icon="help-circle-outline"
+      title={t('check.notFoundTitle')}
+      text={t('check.notFound')}
+      testID="check-not-found"
+    >
+      {retry}
+    </BlankState>
+  );
+}
+
+export function ReceiptScreen({ route: { params } }: RouteProps<'Receipt'>): ReactElement {
+  const { t, format } = useWording();
+  const receipt = useReceipt(params.orderNumber, params.source);
+  const { check, isSaved, trouble, refresh } = receipt;
+  const order = (
+    <Note align="center" selectable>
+      {t('handover.order', { number: params.orderNumber })}
+    </Note>
+  );
+  if (!check || check.status === 'notFound') {
+    return (
+      <Page title={t('check.result')}>
+        <NoResult {...receipt} />
+        {order}
+      </Page>
+    );
+  }
+
+  const { detail } = check;
+  const ticket = detail?.gameKind === 'annuityYear' && { check, detail };
+  const checkedAt = Date.parse(check.checkedAt);
+  const save = async (): Promise<void> => {
+    if (await useChecks.getState().save([check]))
+      showToast({ tone: 'good', text: t('check.saved') });
+  };
+  return (
+    <Page
+      list
+      title={t(ticket ? 'annual.title' : 'check.result')}
+      actions={ticket && <TicketPill {...ticket} />}
+      footer={
+        !isSaved && (
+          <Action kind="main" label={t('check.save')} onPress={save} testID="save-check" />
+        )
+      }
+    >
+      <FlatList
+        {...PAGE_SCROLL}
+        data={ticket ? [] : detail?.draws}
+        keyExtractor={(_, position) => String(position)}
+        renderItem={({ item }) => detail && <PlayedDrawTile detail={detail} draw={item} />}
+        initialNumToRender={1}
+        maxToRenderPerBatch={3}
+        ListHeaderComponent={
+          <Column style={{ gap: 12 }}>
+            {trouble && (
+              <StaleNotice offline={trouble === 'offline'} asOf={checkedAt} onRetry={refresh} />
+            )}
+            {ticket ? <TicketReport {...ticket} /> : <SlipVerdict check={check} />}
+          </Column>
+        }
+        ListFooterComponent={
+          <Column gap="xs">
+            {order}
+            <Note
+              size="small"
+              align="center"
+            >{`${t('common.noGuarantee')} ${t('check.checkedAt', { time: format.stamp(checkedAt) })}`}</Note>
+          </Column>
+        }
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,65 @@
+// The win check's two ways in: Scan and Enter number.
+import { useState, type ReactElement } from 'react';
+
+import { Chip, ChipGroup } from '../../components/common/Chip';
+import { TILE } from '../../components/common/layout';
+import { Notice } from '../../components/common/messages';
+import { Page } from '../../components/common/Page';
+import { LinkRow } from '../../components/common/rows';
+import { FooterNotice } from '../../components/help/FooterNotice';
+import { OrderNumberForm } from '../../components/receipt/OrderNumberForm';
+import { ReceiptScanner } from '../../components/receipt/ReceiptScanner';
+import type { CheckSource } from '../../domain/receipt';
+import { useStack } from '../../hooks/routes';
+import { useWording } from '../../hooks/useWording';
+import { useDevice } from '../../stores/appStores';
+
+export function WinCheckScreen(): ReactElement {
+  const { t } = useWording();
+  const stack = useStack();
+  const online = useDevice((state) => state.online);
+  const [source, setSource] = useState<CheckSource>('scan');
+  const check = (orderNumber: string): void => stack.navigate('Receipt', { orderNumber, source });
+  return (
+    <Page title={t('check.title')}>
+      <ChipGroup role="tablist" label={t('check.title')}>
+        <Chip
+          grow
+          role="tab"
+          label={t('check.scan')}
+          chosen={source === 'scan'}
+          onPress={() => setSource('scan')}
+          testID="check-scan"
+        />
+        <Chip
+          grow
+          role="tab"
+          label={t('check.enter')}
+          chosen={source === 'manual'}
+          onPress={() => setSource('manual')}
+          testID="check-manual"
+        />
+      </ChipGroup>
+      {!online && (
+        <Notice
+          tone="waiting"
+          icon="cloud-offline-outline"
+          title={t('common.offline')}
+          text={t('check.offlineText')}
+          testID="offline-notice"
+        />
+      )}
+      {source === 'manual' && <OrderNumberForm disabled={!online} onNumber={check} />}
+      {source === 'scan' && online && (
+        <ReceiptScanner onNumber={check} onEnterNumber={() => setSource('manual')} />
+      )}
+      <LinkRow
+        label={t('check.history')}
+        onPress={() => stack.navigate('History')}
+        style={TILE}
+        testID="open-history"
+      />
+      <FooterNotice />
+    </Page>
+  );
+}

@@ -1,0 +1,99 @@
+// The app's calls to its backend. Every answer is checked before anyone believes it.
+import { create as createAxios, type AxiosAdapter, type AxiosRequestConfig } from 'axios';
+import type * as z from 'zod';
+
+import {
+  errorBodySchema,
+  handoverCreatedSchema,
+  handoverRefusalSchema,
+  handoverStateSchema,
+  type HandoverCreated,
+  type HandoverRequest,
+  type ItemProblem,
+} from '../domain/handover';
+import { receiptAnswerSchema, type CheckSource, type ReceiptAnswer } from '../domain/receipt';
+import type { BackendAnswer } from '../domain/settlement';
+
+const DEADLINE_MS = 10_000;
+/** A full round of slips is over a megabyte, which a slow uplink needs longer for. */
+const EXTRA_MS_PER_SLIP = 50;
+
+export type CreateResult =
+  | { kind: 'created'; handover: HandoverCreated }
+  | { kind: 'problems'; problems: ItemProblem[] }
+  | { kind: 'failed'; reason: 'noAnswer' | 'busy' | 'rejected' };
+
+/** No call throws. Undefined stands for a timeout, a refusal or an answer that is not valid. */
+export interface BackendClient {
+  fetchFeed: <T>(path: string, schema: z.ZodType<T>) => Promise<T | undefined>;
+  checkReceipt: (orderNumber: string, source: CheckSource) => Promise<ReceiptAnswer | undefined>;
+  createHandover: (key: string, request: HandoverRequest) => Promise<CreateResult>;
+  askHandover: (id: string, options: { cancel: boolean }) => Promise<BackendAnswer>;
+}
+
+interface Reply {
+  /** 0 when nothing came back. */
+  status: number;
+  data?: unknown;
+}
+
+export function backendClient(baseURL: string, adapter?: AxiosAdapter): BackendClient {
+  const http = createAxios({ baseURL, validateStatus: null, ...(adapter && { adapter }) });
+
+  // axios's own timeout only measures silence on some platforms, so a signal sets the deadline.
+  async function send(
+    request: AxiosRequestConfig,
+    deadlineMs: number = DEADLINE_MS
+  ): Promise<Reply> {
+    const abort = new AbortController();
+    const timer = setTimeout(() => abort.abort(), deadlineMs);
+    try {
+      return await http.request({ ...request, signal: abort.signal });
+    } catch {
+      return { status: 0 };
+    } finally {
+      clearTimeout(timer);
+    }
+  }
+
+  function read<T>({ status, data }: Reply, expected: number, schema: z.ZodType<T>): T | undefined {
+    return status === expected ? schema.safeParse(data).data : undefined;
+  }
+
+  return {
+    fetchFeed: async (url, schema) => read(await send({ url }), 200, schema),
+
+    async checkReceipt(orderNumber, source) {
+      const reply = await send({
+        method: 'POST',
+        url: '/receipt-checks',
+        data: { orderNumber, source },
+      });
+      return read(reply, 200, receiptAnswerSchema);
+    },
+
+    async createHandover(key, data) {
+      const reply = await send(
+        { method: 'POST', url: '/handovers', headers: { 'Idempotency-Key': key }, data },
+        DEADLINE_MS + data.items.length * EXTRA_MS_PER_SLIP
+      );
+      const handover = read(reply, 201, handoverCreatedSchema);
+      if (handover) return { kind: 'created', handover };
+      const refusal = read(reply, 422, handoverRefusalSchema);
+      if (refusal) return { kind: 'problems', problems: refusal.problems };
+      if (reply.status === 429) return { kind: 'failed', reason: 'busy' };
+      return { kind: 'failed', reason: reply.status >= 400 ? 'rejected' : 'noAnswer' };
+    },
+
+    async askHandover(id, { cancel }) {
+      const url = `/handovers/${encodeURIComponent(id)}`;
+      const reply = await send(
+        cancel ? { method: 'POST', url: `${url}/cancel`, data: {} } : { url }
+      );
+      // A proxy's or a hotspot's 404 says nothing about the handover.
+      if (read(reply, 404, errorBodySchema)?.code === 'unknownHandover')
+        return { status: 'unknown' };
+      return read(reply, 200, handoverStateSchema) ?? { status: 'noAnswer' };
+    },
+  };
+}

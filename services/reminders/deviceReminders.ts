@@ -1,0 +1,79 @@
+// Reminders as on-device notifications.
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+import type { ReminderPermission, ReminderService } from './reminderService';
+
+const CHANNEL_ID = 'deadlines';
+
+// Without a handler, nothing shows while the app is in the foreground.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
+/** A fresh Android 13 install reports `denied` before it has ever asked. */
+function permissionOf({
+  granted,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): ReminderPermission {
+  if (granted) return 'granted';
+  return canAskAgain ? 'undetermined' : 'denied';
+}
+
+let channelName: string | undefined;
+
+async function nameChannel(name: string): Promise<void> {
+  if (Platform.OS !== 'android' || name === channelName) return;
+  const importance = Notifications.AndroidImportance.HIGH;
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, { name, importance });
+  channelName = name;
+}
+
+export const deviceReminders: ReminderService = {
+  async schedule(gameId, fireAt, { title, body, channel }) {
+    await nameChannel(channel);
+    await Notifications.scheduleNotificationAsync({
+      identifier: `${gameId}@${fireAt.toISOString()}`,
+      content: { title, body, data: { gameId }, sound: true },
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.DATE,
+        date: fireAt,
+        channelId: CHANNEL_ID,
+      },
+    });
+  },
+
+  async cancel(gameId) {
+    if (gameId === undefined) return Notifications.cancelAllScheduledNotificationsAsync();
+    for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
+      if (identifier.startsWith(`${gameId}@`)) {
+        await Notifications.cancelScheduledNotificationAsync(identifier);
+      }
+    }
+  },
+
+  permission: async () => permissionOf(await Notifications.getPermissionsAsync()),
+
+  async requestPermission(channel) {
+    // Android shows its prompt only once a channel exists.
+    await nameChannel(channel);
+    return permissionOf(await Notifications.requestPermissionsAsync());
+  },
+
+  onTap(listener) {
+    const take = (response: Notifications.NotificationResponse | null): void => {
+      const gameId = response?.notification.request.content.data?.gameId;
+      if (typeof gameId !== 'string') return;
+      Notifications.clearLastNotificationResponse();
+      listener(gameId);
+    };
+    take(Notifications.getLastNotificationResponse());
+    const subscription = Notifications.addNotificationResponseReceivedListener(take);
+    return () => subscription.remove();
+  },
+};

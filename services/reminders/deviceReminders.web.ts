@@ -1,0 +1,5 @@
+// A browser cannot schedule notifications.
+import { memoryReminders } from './memoryReminders';
+import type { ReminderService } from './reminderService';
+
+export const deviceReminders: ReminderService = memoryReminders('unsupported');

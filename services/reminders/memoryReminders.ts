@@ -1,0 +1,22 @@
+// The reminder service that only records its calls: for tests, and for the web, which cannot schedule.
+import type { ReminderPermission, ReminderService, ReminderText } from './reminderService';
+
+export interface MemoryReminders extends ReminderService {
+  scheduled: () => { gameId: string; fireAt: Date; text: ReminderText }[];
+}
+
+export function memoryReminders(permission: ReminderPermission): MemoryReminders {
+  let scheduled: ReturnType<MemoryReminders['scheduled']> = [];
+  return {
+    scheduled: () => scheduled,
+    async schedule(gameId, fireAt, text) {
+      scheduled.push({ gameId, fireAt, text });
+    },
+    async cancel(gameId) {
+      scheduled = scheduled.filter((reminder) => reminder.gameId !== (gameId ?? reminder.gameId));
+    },
+    permission: async () => permission,
+    requestPermission: async () => permission,
+    onTap: () => () => undefined,
+  };
+}

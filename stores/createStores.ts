@@ -1,0 +1,89 @@
+// Builds every store on one platform. The app does so once; tests do it for each start they play.
+import { create } from 'zustand';
+
+import type { KeyValue } from '../services/storage/keyValue';
+import { openLocalData, type StorageFault } from '../services/storage/localData';
+import { createBasketStore, type BasketState } from './basketStore';
+import { createChecksStore, type ChecksState } from './checksStore';
+import { createContentStore, type ContentState } from './contentStore';
+import { createFavouritesStore, type FavouritesState } from './favouritesStore';
+import { createHandoverStore, type HandoverDriverState } from './handoverStore';
+import type { Platform } from './platform';
+import { createRemindersStore, type RemindersState } from './remindersStore';
+import { createPreferencesStore, type PreferencesState } from './settingsStore';
+import type { Bound } from './shelfState';
+
+export interface DeviceState {
+  online: boolean;
+  /** Shown until the player dismisses them. */
+  faults: StorageFault[];
+}
+
+export interface Stores {
+  device: Bound<DeviceState>;
+  preferences: Bound<PreferencesState>;
+  content: Bound<ContentState>;
+  basket: Bound<BasketState>;
+  favourites: Bound<FavouritesState>;
+  checks: Bound<ChecksState>;
+  handover: Bound<HandoverDriverState>;
+  reminders: Bound<RemindersState>;
+  /** Reads what the first screen needs. Favourites and checks wait for their own screens. */
+  start: () => Promise<void>;
+  deleteLocalData: () => Promise<boolean>;
+}
+
+export function createStores(keyValue: KeyValue, outside: Omit<Platform, 'data'>): Stores {
+  const device = create<DeviceState>(() => ({ online: true, faults: [] }));
+  const report = (fault: StorageFault): void =>
+    device.setState(({ faults }) => ({
+      faults: faults.some((f) => f.name === fault.name && f.kind === fault.kind)
+        ? faults
+        : [...faults, fault],
+    }));
+  const platform = { ...outside, data: openLocalData(keyValue, report) };
+  const preferences = createPreferencesStore(platform);
+  const content = createContentStore(platform);
+  const basket = createBasketStore(platform);
+  const favourites = createFavouritesStore(platform);
+  const checks = createChecksStore(platform);
+  const handover = createHandoverStore(platform, { basket, checks });
+  const reminders = createRemindersStore(platform, { preferences, content });
+
+  async function wipe(): Promise<void> {
+    await platform.data.wipe();
+    device.setState({ faults: [] });
+    handover.setState({ waits: {}, problems: [], failure: undefined });
+    checks.setState({ lookUps: {} });
+    await Promise.all(
+      [handover, basket, favourites, checks, preferences].map((s) => s.getState().load())
+    );
+    // A sync in flight could schedule again after the cancel.
+    await reminders.getState().sync();
+    await platform.reminders.cancel();
+  }
+
+  return {
+    device,
+    preferences,
+    content,
+    basket,
+    favourites,
+    checks,
+    handover,
+    reminders,
+
+    async start() {
+      await Promise.all([preferences.getState().load(), content.getState().loadCache()]);
+    },
+
+    async deleteLocalData() {
+      try {
+        await handover.getState().between(wipe);
+        return true;
+      } catch {
+        return false;
+      }
+    },
+  };
+}

@@ -1,0 +1,62 @@
+// One open editor's draft. Each editor has its own store, since one can open above another.
+import { createStore, type StoreApi } from 'zustand';
+
+import { blankPanel, finishedPlay } from '../domain/draft';
+import type { Game } from '../domain/game';
+import { hasGrid, isBlank, type GridName } from '../domain/grids';
+import { isSamePlay, type Play } from '../domain/slip';
+import { slipFaults, type SlipFault } from '../domain/validation';
+
+export interface EditorState {
+  game: Game;
+  /** The dates on which an annual ticket may start. */
+  starts: readonly string[];
+  draft: Play;
+  /** The draft as it was opened or last saved. */
+  saved: Play;
+  /** The position of the panel whose grid shows. */
+  active: number;
+  /** Faults show from the first try to leave with the slip. */
+  tried: boolean;
+  /** The grid that was too full for the last tap. */
+  refusedGrid?: GridName;
+}
+
+export type EditorStore = StoreApi<EditorState>;
+
+export function createEditorStore(
+  game: Game,
+  play: Play,
+  starts: readonly string[],
+  tried: boolean
+): EditorStore {
+  const draft = play.panels.length > 0 ? play : { ...play, panels: [blankPanel(game, 0)] };
+  return createStore<EditorState>(() => ({ game, starts, draft, saved: draft, active: 0, tried }));
+}
+
+const faultsByState = new WeakMap<EditorState, SlipFault[]>();
+
+/**
+ * Faults by the editor's panel positions, worked out once for all who ask. With every panel empty,
+ * the one in view is at fault, so that the player reads what to pick.
+ */
+export function draftFaults(state: EditorState): SlipFault[] {
+  const known = faultsByState.get(state);
+  if (known) return known;
+  const { draft, game, starts, active } = state;
+  const used = draft.panels.flatMap((panel, i) =>
+    hasGrid(game.kind) && isBlank(panel) ? [] : [i]
+  );
+  const positions = used.length > 0 ? used : [active];
+  const panels = positions.map((position) => draft.panels[position]);
+  const faults = slipFaults({ ...draft, panels }, game, starts).map(({ problem, panel }) => ({
+    problem,
+    panel: panel === undefined ? undefined : positions[panel],
+  }));
+  faultsByState.set(state, faults);
+  return faults;
+}
+
+export function isEdited({ draft, saved, game }: EditorState): boolean {
+  return !isSamePlay(finishedPlay(draft, game), finishedPlay(saved, game));
+}

@@ -1,0 +1,71 @@
+// Favourites. Only the pages that the list has reached are read, so their number costs nothing.
+import { create } from 'zustand';
+
+import {
+  cleanName,
+  favouriteSchema,
+  movedTo,
+  nameWithSuffix,
+  undated,
+  type Favourite,
+} from '../domain/favourite';
+import type { Slip } from '../domain/slip';
+import type { Platform } from './platform';
+import {
+  removeWithUndo,
+  shelfState,
+  withInserted,
+  type Bound,
+  type ShelfState,
+  type Undo,
+} from './shelfState';
+
+/** An edit concerns a favourite on screen, or the top of the list, so nothing more need be read. */
+const ALREADY_READ = 1;
+
+export interface FavouritesState extends ShelfState<Favourite> {
+  save: (name: string, slip: Slip) => Promise<boolean>;
+  rename: (id: string, name: string) => Promise<boolean>;
+  replaceSlip: (id: string, slip: Slip) => Promise<boolean>;
+  duplicate: (id: string, suffix: string) => Promise<boolean>;
+  move: (id: string, to: number) => Promise<boolean>;
+  remove: (id: string) => Promise<Undo | undefined>;
+}
+
+export function createFavouritesStore({ data, newId }: Platform): Bound<FavouritesState> {
+  const shelf = data.shelf({
+    name: 'favourites',
+    schema: favouriteSchema,
+    compare: (a, b) => a.sortOrder - b.sortOrder,
+  });
+  return create<FavouritesState>((set, get) => {
+    const edit = (id: string, change: Partial<Favourite>): Promise<boolean> =>
+      get().change((all) => all.map((f) => (f.id === id ? { ...f, ...change } : f)), ALREADY_READ);
+    return {
+      ...shelfState(shelf, set, get),
+
+      save: (name, slip) =>
+        get().change((all) => {
+          const sortOrder = (all[0]?.sortOrder ?? 1) - 1;
+          return [{ id: newId(), name: cleanName(name), slip: undated(slip), sortOrder }, ...all];
+        }, ALREADY_READ),
+
+      rename: (id, name) => edit(id, { name: cleanName(name) }),
+
+      replaceSlip: (id, slip) => edit(id, { slip: undated(slip) }),
+
+      duplicate: (id, suffix) =>
+        get().change((all) => {
+          const place = all.findIndex((favourite) => favourite.id === id);
+          if (place < 0) return all;
+          const { name, slip, sortOrder } = all[place];
+          const copy = { id: newId(), name: nameWithSuffix(name, suffix), sortOrder };
+          return withInserted(all, place + 1, { ...copy, slip: { ...slip, id: newId() } });
+        }, ALREADY_READ),
+
+      move: (id, to) => get().change((all) => movedTo(all, id, to), to + 1),
+
+      remove: (id) => removeWithUndo(get(), (favourite) => favourite.id === id, ALREADY_READ),
+    };
+  });
+}

@@ -1,0 +1,18 @@
+// What the stores are given of the outside world.
+import type { Language } from '../domain/handover';
+import type { BackendClient } from '../services/backendClient';
+import type { ReminderService } from '../services/reminders/reminderService';
+import type { LocalData } from '../services/storage/localData';
+import type { WebsiteBrowser } from '../services/websiteBrowser';
+
+export interface Platform {
+  data: LocalData;
+  backend: BackendClient;
+  browser: WebsiteBrowser;
+  reminders: ReminderService;
+  clock: () => number;
+  newId: () => string;
+  phoneLanguage: Language;
+  /** Shows the success toast. */
+  onEntered: (slips: number) => void;
+}

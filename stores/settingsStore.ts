@@ -1,0 +1,35 @@
+// The age confirmation, the language and the reminder settings.
+import * as z from 'zod';
+import { create } from 'zustand';
+
+import { languageSchema } from '../domain/handover';
+import { reminderSettingSchema } from '../domain/reminders';
+import type { Platform } from './platform';
+import type { Bound } from './shelfState';
+
+const preferencesSchema = z.object({
+  ageConfirmed: z.boolean(),
+  language: languageSchema,
+  reminders: z.array(reminderSettingSchema),
+});
+type Preferences = z.infer<typeof preferencesSchema>;
+
+export interface PreferencesState extends Preferences {
+  load: () => Promise<void>;
+  /** Holds at once, so that a full disk cannot keep anyone at the gate. A failed write is reported. */
+  choose: (change: Partial<Preferences>) => Promise<void>;
+}
+
+export function createPreferencesStore({ data, phoneLanguage }: Platform): Bound<PreferencesState> {
+  const stored = data.value('settings', preferencesSchema);
+  const defaults: Preferences = { ageConfirmed: false, language: phoneLanguage, reminders: [] };
+  return create<PreferencesState>((set, get) => ({
+    ...defaults,
+    load: async () => set((await stored.read()) ?? defaults),
+    async choose(change) {
+      set(change);
+      const { ageConfirmed, language, reminders } = get();
+      await stored.write({ ageConfirmed, language, reminders }).catch(() => undefined);
+    },
+  }));
+}

@@ -1,0 +1,55 @@
+// Every colour, size and typeface. LOOK.md explains them.
+import type { GameKind } from '../domain/game';
+
+export const INK = {
+  page: '#111015',
+  card: '#1D1C21',
+  input: '#28272C',
+  outline: '#6E6D74',
+  text: '#E6E6E9',
+  quiet: '#A3A2A8',
+  action: '#1858E4',
+  onAction: '#F4F4F6',
+  link: '#7FA6FF',
+  good: '#63B896',
+  waiting: '#F5A623',
+  wrong: '#F0788F',
+  demo: '#B9A2F9',
+  news: '#162E6E',
+  scrim: '#000000B3',
+} as const;
+
+export type Tone =
+  'text' | 'quiet' | 'link' | 'good' | 'waiting' | 'wrong' | 'onAction' | 'page' | 'demo';
+
+/** A tone as a faint background for text of the same tone. */
+export function wash(tone: Tone): string {
+  return `${INK[tone]}1F`;
+}
+
+export const GAME_LOOK: Record<GameKind, { color: string; mark: string }> = {
+  lotto: { color: '#FFD23F', mark: '6/49' },
+  jackpot: { color: '#F0A35E', mark: '5+2' },
+  annuity: { color: '#5CC8E8', mark: '7' },
+  annuityYear: { color: '#8FD6A8', mark: '52' },
+  keno: { color: '#D98BE0', mark: '70' },
+};
+
+export const GAP = { xs: 4, s: 8, m: 16, l: 24, xl: 32 } as const;
+export const CORNER = { control: 8, card: 12, sheet: 20, round: 999 } as const;
+export const TARGET = { least: 44, button: 48 } as const;
+export const WIDEST_PAGE = 560;
+
+export const TEXT_SIZE = {
+  small: 12,
+  note: 14,
+  body: 16,
+  lead: 20,
+  title: 26,
+  amount: 44,
+} as const;
+export const TYPEFACE = {
+  regular: 'Bricolage400',
+  medium: 'Bricolage600',
+  bold: 'Bricolage700',
+} as const;
