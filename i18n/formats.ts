@@ -11,8 +11,8 @@ const FORMS = {
   de: {
     tag: 'de-DE',
     locale: de,
-    day: 'EEE, dd.MM.',
-    date: 'EEE, dd.MM.yyyy',
+    day: 'EEEEEE, dd.MM.',
+    date: 'EEEEEE, dd.MM.yyyy',
     stamp: 'dd.MM.yyyy, HH:mm',
   },
   en: {

@@ -2,6 +2,7 @@
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect, useState, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
 import type { StackRoutes } from '../hooks/routes';
@@ -20,8 +21,8 @@ import { guardScreen, rootNavigation } from './guardScreen';
 import { followLinks } from './links';
 import { Tabs } from './Tabs';
 
-// On the web this takes hidden screens out of the keyboard's reach.
-enableScreens();
+// Takes hidden screens out of the keyboard's reach. Phones have it on already.
+if (Platform.OS === 'web') enableScreens();
 
 const { Navigator, Screen } = createStackNavigator<StackRoutes>();
 const THEME: Theme = {

@@ -1,28 +1,10 @@
-// The app's own stores, on the real device.
-import { getLocales } from 'expo-localization';
-
-import { wordingFor } from '../i18n/wording';
+// The app's one set of stores.
 import { BACKEND_URL } from '../services/backendAddress';
 import { backendClient } from '../services/backendClient';
-import { inAppBrowser } from '../services/inAppBrowser';
-import { newId } from '../services/randomness';
-import { deviceReminders } from '../services/reminders/deviceReminders';
 import { deviceKeyValue } from '../services/storage/device';
-import { createStores, type Stores } from './createStores';
-import { showToast } from './toastStore';
+import { deviceStores } from './deviceStores';
 
-export const stores: Stores = createStores(deviceKeyValue, {
-  backend: backendClient(BACKEND_URL),
-  browser: inAppBrowser,
-  reminders: deviceReminders,
-  clock: () => Date.now(),
-  newId,
-  phoneLanguage: getLocales()[0]?.languageCode === 'en' ? 'en' : 'de',
-  onEntered(count) {
-    const { t } = wordingFor(stores.preferences.getState().language);
-    showToast({ tone: 'good', text: t('handover.toast', { count }) });
-  },
-});
+export const stores = deviceStores(deviceKeyValue, backendClient(BACKEND_URL));
 
 export const {
   device: useDevice,

@@ -1,5 +1,6 @@
 // A bought annual ticket: what it has won beside what it cost, and how far its year is.
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { ticketProgress } from '../../domain/annualTicket';
 import type { ReceiptDetail } from '../../domain/receipt';
@@ -8,6 +9,7 @@ import { shareOf } from '../../domain/slip';
 import { useNow } from '../../hooks/useNow';
 import { useWording } from '../../hooks/useWording';
 import { joined, shareName } from '../../i18n/phrases';
+import { GAP } from '../../theme/tokens';
 import { Pill } from '../common/messages';
 import { Note } from '../common/Txt';
 import { AmountTile } from '../receipt/AmountTile';
@@ -24,8 +26,13 @@ export interface TicketReportProps {
 export function TicketPill({ check, detail }: TicketReportProps): ReactElement {
   const { t } = useWording();
   const { drawn } = ticketProgress(ownDraws(detail), useNow());
-  if (check.status !== 'pending') return <Pill tone="quiet" label={t('annual.ended')} />;
-  return <Pill tone="link" label={t(drawn > 0 ? 'annual.running' : 'annual.notStarted')} />;
+  const running = drawn > 0 ? 'running' : 'notStarted';
+  const standing = check.status === 'pending' ? running : 'ended';
+  return (
+    <View style={{ marginRight: GAP.s }}>
+      <Pill tone={standing === 'ended' ? 'quiet' : 'link'} label={t(`annual.${standing}`)} />
+    </View>
+  );
 }
 
 export function TicketReport({ check, detail }: TicketReportProps): ReactElement {

@@ -11,7 +11,7 @@ import { useWording } from '../../hooks/useWording';
 import { joined, slipOutline, termPhrase } from '../../i18n/phrases';
 import { GAP } from '../../theme/tokens';
 import { Action, GlyphAction } from '../common/buttons';
-import { Column, Row, Tile } from '../common/layout';
+import { Row, Tile } from '../common/layout';
 import { Notice, Pill } from '../common/messages';
 import { Txt } from '../common/Txt';
 import { GameLine } from '../numbers/GameLine';
@@ -87,10 +87,7 @@ export function BasketCard({ line }: { line: BasketLine }): ReactElement {
         ]}
         end={<Txt weight="bold">{format.money(costCents)}</Txt>}
       />
-      <Row gap="none" wrap style={styles.numbers}>
-        <Column style={styles.played}>
-          <PlayedNumbers play={slip} kind={game?.kind} mostPanels={PANELS_SHOWN} />
-        </Column>
+      <PlayedNumbers play={slip} kind={game?.kind} mostPanels={PANELS_SHOWN}>
         <Row gap="none" style={styles.actions}>
           <GlyphAction
             icon="create-outline"
@@ -107,7 +104,7 @@ export function BasketCard({ line }: { line: BasketLine }): ReactElement {
             testID="basket-remove"
           />
         </Row>
-      </Row>
+      </PlayedNumbers>
       {inFlight && (
         <Row>
           <Pill tone="waiting" label={t('basket.held')} />
@@ -126,8 +123,4 @@ export function BasketCard({ line }: { line: BasketLine }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  numbers: { justifyContent: 'flex-end' },
-  played: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
-  actions: { marginRight: -GAP.s, alignSelf: 'flex-end' },
-});
+const styles = StyleSheet.create({ actions: { marginRight: -GAP.s, marginVertical: -GAP.xs } });

@@ -12,7 +12,7 @@ import { Heading, Note, Txt } from './Txt';
 export function Pill({ label, tone }: { label: string; tone: Tone }): ReactElement {
   return (
     <View style={[styles.pill, { backgroundColor: wash(tone) }]}>
-      <Txt size="small" weight="medium" tone={tone}>
+      <Txt size="small" weight="medium" tone={tone} mostScale={1.4}>
         {label}
       </Txt>
     </View>

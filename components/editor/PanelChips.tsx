@@ -8,6 +8,7 @@ import { useEditor, useEditorStore } from '../../hooks/editorContext';
 import { useWording } from '../../hooks/useWording';
 import { draftFaults } from '../../stores/editorStore';
 import { Chip, ChipGroup } from '../common/Chip';
+import { Note } from '../common/Txt';
 
 const LOOKS = {
   done: { icon: 'checkmark', tone: 'good' },
@@ -50,6 +51,9 @@ export function PanelChips(): ReactElement {
     });
   return (
     <ChipGroup label={t('editor.panels')}>
+      <Note aria-hidden style={{ alignSelf: 'center' }}>
+        {t('editor.panels')}
+      </Note>
       {range(0, count - 1).map((position) => (
         <PanelChip key={position} position={position} />
       ))}

@@ -8,7 +8,7 @@ import { useSpoken } from '../../hooks/useSpoken';
 import { useWording } from '../../hooks/useWording';
 import { useLatestToast, type ToastMessage } from '../../stores/toastStore';
 import { CORNER, GAP, INK, TARGET } from '../../theme/tokens';
-import { Action } from '../common/buttons';
+import { Action, GlyphAction } from '../common/buttons';
 import { Glyph } from '../common/Glyph';
 import { Row } from '../common/layout';
 import { TONE_GLYPHS } from '../common/messages';
@@ -33,6 +33,9 @@ function ToastBody({ tone, text, undo }: ToastMessage): ReactElement {
         </Txt>
         {undo && <Action kind="link" label={t('common.undo')} onPress={takeBack} testID="undo" />}
       </Row>
+      {undo && (
+        <GlyphAction icon="close" tone="quiet" label={t('common.close')} onPress={Toast.hide} />
+      )}
     </Row>
   );
 }
@@ -50,7 +53,7 @@ export function Toasts(): ReactElement {
       Toast.show({ props: toast, visibilityTime: SHOWN_MS[toast.undo ? 'withUndo' : 'plain'] });
   }, [toast]);
   return (
-    <View style={styles.layer} {...liveRegion}>
+    <View style={[styles.layer, toast?.undo ? styles.tappable : styles.passive]} {...liveRegion}>
       <ToastManager
         useModal={false}
         showProgressBar={false}
@@ -62,14 +65,15 @@ export function Toasts(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  layer: { position: 'absolute', inset: 0 },
+  tappable: { pointerEvents: 'box-none' },
+  // A toast with nothing to tap lets taps through to the back button under it.
+  passive: { pointerEvents: 'none' },
   toast: {
     alignSelf: 'stretch',
     minHeight: TARGET.button + GAP.s,
-    // The back button stays free.
-    marginLeft: TARGET.button + GAP.xs,
-    marginRight: GAP.s,
-    paddingHorizontal: 12,
+    marginHorizontal: GAP.s,
+    paddingLeft: 12,
     paddingVertical: GAP.xs,
     borderRadius: CORNER.card,
     borderWidth: 1,

@@ -27,7 +27,7 @@ export function GameLine({ kind, title, notes = [], end, children }: GameLinePro
       </View>
       <Column gap="none" grow>
         <Row spread>
-          <Txt weight="medium" mostScale={1.6}>
+          <Txt weight="medium" mostScale={1.6} style={styles.title}>
             {title}
           </Txt>
           {end}
@@ -41,6 +41,7 @@ export function GameLine({ kind, title, notes = [], end, children }: GameLinePro
 
 const styles = StyleSheet.create({
   line: { gap: 12 },
+  title: { flexGrow: 1, flexBasis: 120 },
   badge: {
     width: 40,
     height: 40,

@@ -1,12 +1,12 @@
 // A slip's panels and its number, before any draw.
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import type { GameKind } from '../../domain/game';
 import { isBlank } from '../../domain/grids';
 import type { Play } from '../../domain/slip';
 import { useWording } from '../../hooks/useWording';
 import { joined } from '../../i18n/phrases';
-import { Column } from '../common/layout';
+import { Column, Row } from '../common/layout';
 import { Note } from '../common/Txt';
 import { Balls } from './Balls';
 import { Digits } from './Digits';
@@ -16,28 +16,38 @@ export interface PlayedNumbersProps {
   kind: GameKind | undefined;
   /** Further panels are only counted. */
   mostPanels?: number;
+  /** Stands beside the slip's number. */
+  children?: ReactNode;
 }
 
 export function PlayedNumbers({
   play,
   kind = 'lotto',
   mostPanels = Infinity,
+  children,
 }: PlayedNumbersProps): ReactElement {
   const { t } = useWording();
-  const { panels, slipNumber } = play;
-  if (panels.every(isBlank)) return <Digits digits={slipNumber} />;
+  const panels = play.panels.filter((panel) => !isBlank(panel));
   const hidden = panels.length - mostPanels;
+  const note = joined([
+    hidden > 0 && t('slip.morePanels', { count: hidden }),
+    `${t('slip.number')} ${play.slipNumber}`,
+  ]);
   return (
     <Column gap="xs">
       {panels.slice(0, mostPanels).map(({ numbers, extraNumbers }, position) => (
         <Balls key={position} kind={kind} numbers={numbers} extraNumbers={extraNumbers} />
       ))}
-      <Note size="small">
-        {joined([
-          hidden > 0 && t('slip.morePanels', { count: hidden }),
-          `${t('slip.number')} ${slipNumber}`,
-        ])}
-      </Note>
+      <Row gap="none">
+        <Column grow>
+          {panels.length > 0 ? (
+            <Note size="small">{note}</Note>
+          ) : (
+            <Digits digits={play.slipNumber} />
+          )}
+        </Column>
+        {children}
+      </Row>
     </Column>
   );
 }

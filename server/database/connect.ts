@@ -3,7 +3,7 @@ import { mkdirSync } from 'node:fs';
 import { dirname } from 'node:path';
 
 import Sqlite from 'better-sqlite3';
-import { Kysely, Migrator, PostgresDialect, SqliteDialect, type Dialect } from 'kysely';
+import { Kysely, Migrator, PostgresDialect, sql, SqliteDialect, type Dialect } from 'kysely';
 import { Pool } from 'pg';
 
 import { MIGRATIONS } from './migrations';
@@ -27,14 +27,31 @@ function postgresDialect(connectionString: string): Dialect {
   return new PostgresDialect({ pool });
 }
 
+async function migrate(db: Database, isPostgres: boolean): Promise<void> {
+  // Unless it is told its schema, the migrator mistakes another schema's tables for its own.
+  const own = isPostgres
+    ? await sql<{ name: string }>`select current_schema() as name`.execute(db)
+    : undefined;
+  const provider = { getMigrations: async (): Promise<typeof MIGRATIONS> => MIGRATIONS };
+  const { error } = await new Migrator({
+    db,
+    provider,
+    migrationTableSchema: own?.rows[0].name,
+  }).migrateToLatest();
+  if (error) throw error;
+}
+
 export async function connectDatabase(place: { url?: string; file: string }): Promise<Database> {
   const dialect = place.url
     ? postgresDialect(place.url)
     : new SqliteDialect({ database: openSqlite(place.file) });
   const db = new Kysely<Tables>({ dialect });
-  const provider = { getMigrations: async (): Promise<typeof MIGRATIONS> => MIGRATIONS };
-  const { error } = await new Migrator({ db, provider }).migrateToLatest();
-  if (!error) return db;
-  await db.destroy();
-  throw new Error(`Cannot open the database: ${(error as Error).message}`, { cause: error });
+  try {
+    await migrate(db, Boolean(place.url));
+    return db;
+  } catch (error) {
+    await db.destroy();
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new Error(`Cannot open the database: ${message || code}`, { cause: error });
+  }
 }

@@ -1,0 +1,28 @@
+// Wires the stores to the device's browser, notifications, clock and language.
+import { getLocales } from 'expo-localization';
+
+import { wordingFor } from '../i18n/wording';
+import type { BackendClient } from '../services/backendClient';
+import { inAppBrowser } from '../services/inAppBrowser';
+import { newId } from '../services/randomness';
+import { deviceReminders } from '../services/reminders/deviceReminders';
+import type { KeyValue } from '../services/storage/keyValue';
+import { createStores, type Stores } from './createStores';
+import { showToast } from './toastStore';
+
+export function deviceStores(keyValue: KeyValue, backend: BackendClient): Stores {
+  const stores: Stores = createStores(keyValue, {
+    backend,
+    browser: inAppBrowser,
+    reminders: deviceReminders,
+    clock: () => Date.now(),
+    newId,
+    phoneLanguage: getLocales()[0]?.languageCode === 'en' ? 'en' : 'de',
+    onEntered(count) {
+      const { t } = wordingFor(stores.preferences.getState().language);
+      showToast({ tone: 'good', text: t('handover.toast', { count }) });
+    },
+  });
+
+  return stores;
+}

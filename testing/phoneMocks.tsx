@@ -1,0 +1,102 @@
+// Stand-ins for the native side of each library. Their JavaScript, expo-web-browser's Android
+// polyfill included, runs as it does on a phone. `phoneState` holds what they read and record.
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default
+);
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock')
+);
+jest.mock('expo-font', () => ({ loadAsync: async () => undefined, isLoaded: () => true }));
+jest.mock('expo-haptics', () => ({ selectionAsync: async () => undefined }));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageCode: mockPhone().language }],
+}));
+
+jest.mock('expo-crypto', () => {
+  const { randomFillSync, randomUUID } = jest.requireActual('node:crypto');
+  return { getRandomValues: randomFillSync, randomUUID };
+});
+
+jest.mock('expo-network', () => ({
+  getNetworkStateAsync: async () => ({ isConnected: mockPhone().online }),
+  addNetworkStateListener: (listener) => mockPhone().listen('network', listener),
+}));
+
+jest.mock('expo-linking', () => ({
+  createURL: (path) => `app://${path}`,
+  addEventListener: (_, listener) => mockPhone().listen('url', listener),
+  getInitialURL: async () => mockPhone().initialUrl,
+  getLinkingURL: () => mockPhone().initialUrl,
+  openURL: async (url) => mockPhone().openedLinks.push(url),
+}));
+
+jest.mock('expo-web-browser/build/ExpoWebBrowser', () => {
+  const open = (url) => {
+    const phone = mockPhone();
+    if (!phone.hasBrowser || phone.closeSheet)
+      throw new Error('No browser, or one is open already');
+    phone.pages.push(url);
+  };
+  const ios = {
+    async openAuthSessionAsync(url) {
+      open(url);
+      return new Promise((resolve) => (mockPhone().closeSheet = resolve)).finally(
+        () => (mockPhone().closeSheet = undefined)
+      );
+    },
+    dismissAuthSession: () => mockPhone().closeSheet?.({ type: 'dismiss' }),
+  };
+  const android = { openBrowserAsync: async (url) => open(url) ?? { type: 'opened' } };
+  return { __esModule: true, default: process.env.EXPO_OS === 'ios' ? ios : android };
+});
+
+jest.mock('expo-camera', () => {
+  const { useCallback, useState } = jest.requireActual('react');
+  return {
+    CameraView: 'CameraView',
+    useCameraPermissions() {
+      const [status, setStatus] = useState(mockPhone().camera);
+      const look = useCallback(
+        async () => setStatus(mockPhone().camera) ?? { granted: mockPhone().camera === 'granted' },
+        []
+      );
+      return [{ status, granted: status === 'granted' }, look, look];
+    },
+  };
+});
+
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6 },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  setNotificationHandler: (handler) => (mockPhone().lasting.notificationHandler = handler),
+  setNotificationChannelAsync: async (id) => mockPhone().lasting.channels.add(id),
+  getPermissionsAsync: async () => mockPhone().notificationPermission,
+  requestPermissionsAsync: async () =>
+    (mockPhone().notificationPermission = mockPhone().notificationAnswer),
+  scheduleNotificationAsync: async (request) =>
+    mockPhone().notifications.set(request.identifier, request),
+  getAllScheduledNotificationsAsync: async () => [...mockPhone().notifications.values()],
+  cancelScheduledNotificationAsync: async (id) => mockPhone().notifications.delete(id),
+  cancelAllScheduledNotificationsAsync: async () => mockPhone().notifications.clear(),
+  getLastNotificationResponse: () => mockPhone().tappedNotification,
+  clearLastNotificationResponse: () => (mockPhone().tappedNotification = null),
+  addNotificationResponseReceivedListener: (listener) =>
+    mockPhone().listen('notification', listener),
+}));
+
+// Each start of the app gets stores of its own, so that a test can kill and restart it.
+jest.mock('../stores/appStores', () => {
+  const nameOf = (hook) => hook[3].toLowerCase() + hook.slice(4);
+  const get = (_, key) =>
+    key === 'stores' ? mockPhone().stores : key === '__esModule' || mockPhone().stores[nameOf(key)];
+  return new Proxy({}, { get });
+});
+
+function mockPhone() {
+  return jest.requireActual('./phoneState').phone;
+}
+
+// Hermes has neither.
+delete Intl.PluralRules;
+delete Intl.RelativeTimeFormat;

@@ -1,0 +1,35 @@
+// The state of the phone that the native stand-ins play.
+export const phone = {
+  lasting: { channels: new Set() },
+
+  reset() {
+    Object.assign(phone, {
+      listeners: {},
+      language: 'en',
+      online: true,
+      initialUrl: null,
+      openedLinks: [],
+      hasBrowser: true,
+      pages: [],
+      closeSheet: undefined,
+      camera: 'undetermined',
+      // What a fresh Android 13 install reports.
+      notificationPermission: { status: 'denied', granted: false, canAskAgain: true },
+      notificationAnswer: { status: 'granted', granted: true, canAskAgain: true },
+      notifications: new Map(),
+      tappedNotification: null,
+    });
+  },
+
+  listen(event, listener) {
+    const listeners = (phone.listeners[event] ??= new Set());
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  },
+
+  emit(event, value) {
+    for (const listener of [...(phone.listeners[event] ?? [])]) listener(value);
+  },
+};
+
+phone.reset();
