@@ -3,7 +3,7 @@ import * as z from 'zod';
 
 import { slipSchema, type Slip } from './slip';
 
-export const FAVOURITE_NAME_LENGTH = 40;
+const FAVOURITE_NAME_LENGTH = 40;
 
 /** One character as people count them: a flag, or a base with its marks and joined emoji. */
 const CHARACTER =

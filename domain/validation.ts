@@ -43,7 +43,7 @@ function gridProblem(panel: Panel, grid: GridName, game: Game, needed: number): 
   return hasDuplicates(picks) ? ['duplicateNumber'] : [];
 }
 
-export function panelProblems(panel: Panel, game: Game, system: Play['system']): SlipProblem[] {
+function panelProblems(panel: Panel, game: Game, system: Play['system']): SlipProblem[] {
   const isKeno = game.kind === 'keno';
   const { kenoType, stakeCents } = panel;
   if (isKeno ? !KENO_TYPES.includes(kenoType ?? 0) : kenoType != null) return ['kenoType'];

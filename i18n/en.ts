@@ -194,7 +194,6 @@ export const en = {
   },
   cost: {
     title: 'How it adds up',
-    label: 'Cost {{price}}. {{summary}}. Show how it adds up',
     fee: 'Fee',
     total: 'Total',
     times: '{{what}} × {{price}}',

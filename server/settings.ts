@@ -13,7 +13,7 @@ const secretSchema = z
   .min(SECRET_LENGTH, `must have ${SECRET_LENGTH} characters or more`);
 
 /** Secrets and tokens travel to these addresses, so only loopback may go without https. */
-export const secureUrlSchema = z
+const secureUrlSchema = z
   .string(required)
   .refine((text) => {
     const url = URL.parse(text);
@@ -31,7 +31,7 @@ function wholeNumber(min: number, max: number): z.ZodType<number> {
 
 const listSchema = z.string().transform((text) => text.split(/\s*,\s*/).filter(Boolean));
 
-export const commonSettingsSchema = z.object({
+const commonSettingsSchema = z.object({
   PORT: wholeNumber(0, 65_535).default(8080),
   HOST: z.string().default('127.0.0.1'),
   DATA_DIR: z.string().default('data'),

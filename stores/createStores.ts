@@ -10,7 +10,7 @@ import { createFavouritesStore, type FavouritesState } from './favouritesStore';
 import { createHandoverStore, type HandoverDriverState } from './handoverStore';
 import type { Platform } from './platform';
 import { createRemindersStore, type RemindersState } from './remindersStore';
-import { createPreferencesStore, type PreferencesState } from './settingsStore';
+import { createPreferencesStore, type PreferencesState } from './preferencesStore';
 import type { Bound } from './shelfState';
 
 export interface DeviceState {

@@ -8,7 +8,7 @@ import type { ReminderPermission } from '../services/reminders/reminderService';
 import { serial } from '../utils/serial';
 import { drawsOf, gamesOf, type ContentState } from './contentStore';
 import type { Platform } from './platform';
-import type { PreferencesState } from './settingsStore';
+import type { PreferencesState } from './preferencesStore';
 import type { Bound } from './shelfState';
 
 export interface RemindersState {

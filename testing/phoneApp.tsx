@@ -1,5 +1,5 @@
 // The whole app, rendered on a pretend phone against the real backend.
-import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, AppState, Linking, Platform } from 'react-native';
 
 import { LotteryApp } from '../App';
@@ -66,7 +66,7 @@ export const app = {
     run = undefined;
     // Ends the browser session, which the library would otherwise carry into the next run.
     await app.rest(() => app.browserCloses());
-    cleanup();
+    await cleanupAsync();
     useLatestToast.setState({ toast: undefined });
   },
 
@@ -143,9 +143,11 @@ export const app = {
 
 export function setUpPhoneApp() {
   let stopWatching;
+  let timers;
   beforeEach(async () => {
     jest.useFakeTimers({ now: NOW, doNotFake: TIMERS });
     phone.reset();
+    timers = jest.spyOn(globalThis, 'setTimeout');
     // Lists and toasts have real timers, which also fire while a test talks to the backend.
     globalThis.IS_REACT_ACT_ENVIRONMENT = false;
     jest
@@ -173,6 +175,9 @@ export function setUpPhoneApp() {
     await app.kill();
     stopWatching();
     await app.api.close();
+    // A killed app's timers die with it.
+    timers.mock.results.forEach(({ value }) => clearTimeout(value));
+    timers.mockRestore();
     jest.useRealTimers();
   });
 }

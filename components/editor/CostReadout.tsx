@@ -46,7 +46,7 @@ export function CostReadout(): ReactElement {
         }
       />
       <Tappable
-        aria-label={t('cost.label', { price, summary })}
+        accessibilityHint={t('cost.title')}
         onPress={() => setExplaining(true)}
         style={styles.readout}
         testID="cost-details"

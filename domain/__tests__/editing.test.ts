@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { GAMES, many, panel, slipOf } from '../../testing/samples';
 import { range } from '../counting';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { scheduledDraws } from '../../server/content/schedule';
 import { annualSlip, GAMES, NOW, panel, slipOf } from '../../testing/samples';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { SAMPLE_GAMES } from '../../server/demo/sampleDraws';
 import { annualSlip, GAMES, panel, slipOf } from '../../testing/samples';

@@ -10,7 +10,7 @@ import { startDemo } from '../../server/demo/start';
 import { demoSettingsSchema, readSettings } from '../../server/settings';
 
 /** A Wednesday morning. Lotto closes at 18:00. */
-export const NOW = '2027-01-06T10:00:00+01:00';
+const NOW = '2027-01-06T10:00:00+01:00';
 const BACKOFFICE_SECRET = 'b'.repeat(32);
 
 class Player {

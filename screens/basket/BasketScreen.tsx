@@ -28,7 +28,8 @@ export function BasketScreen(): ReactElement {
   const toTop = (): void => list.current?.scrollToOffset({ offset: 0, animated: false });
   const toGames = (): void => openTab('Games');
   // A new slip comes first, and should be in view.
-  useEffect(toTop, [records[0]?.id]);
+  const newestId = records.at(0)?.id;
+  useEffect(toTop, [newestId]);
   const hasSlips = lines.length > 0;
   return (
     <Page

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import winCases from '../../domain/__tests__/cases/wins.json';
 import { describeApi } from '../../scripts/describeApi';

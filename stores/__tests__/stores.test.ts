@@ -1,6 +1,6 @@
 import { createServer } from 'node:http';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { MINUTE_MS } from '../../domain/dates';
 import { wordingFor } from '../../i18n/wording';

@@ -1,0 +1,86 @@
+// Lint, with the import rules that keep the layers apart and the APIs that Hermes lacks.
+const expo = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+const globals = require('globals');
+
+/** Imports run down this list, never up. */
+const LAYERS = [
+  'navigation',
+  'screens',
+  'components',
+  'hooks',
+  'stores',
+  'services',
+  'theme',
+  'i18n',
+  'utils',
+  'domain',
+];
+const TOOLING = ['scripts', 'bench', 'testing', 'e2e'];
+const TESTS = ['**/__tests__/**', 'testing/**', 'e2e/**'];
+const paths = (folders) => folders.map((folder) => `./${folder}`);
+
+const zones = [
+  ...LAYERS.map((layer, position) => ({
+    target: `./${layer}`,
+    from: paths([...LAYERS.slice(0, position), 'server', ...TOOLING]),
+  })),
+  { target: './server', from: paths([...LAYERS.slice(0, -1), ...TOOLING]) },
+];
+
+const NOT_IN_HERMES = [
+  ...['toSorted', 'toReversed', 'toSpliced', 'formatToParts'].map((property) => ({ property })),
+  ...[
+    'Object.groupBy',
+    'Map.groupBy',
+    'Intl.PluralRules',
+    'Intl.RelativeTimeFormat',
+    'Intl.Segmenter',
+  ].map((name) => {
+    const [object, property] = name.split('.');
+    return { object, property };
+  }),
+].map((entry) => ({ ...entry, message: "The phone's JavaScript engine does not have it." }));
+
+const IMPURE = [
+  { object: 'Date', property: 'now', message: 'Time is passed in.' },
+  { object: 'Math', property: 'random', message: 'Randomness is passed in.' },
+];
+
+module.exports = defineConfig([
+  { ignores: ['dist', 'android', 'ios', '.expo'] },
+  expo,
+  { files: ['*.js', '**/*.mjs'], languageOptions: { globals: globals.node } },
+  { rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      'import/no-restricted-paths': ['error', { zones }],
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
+  {
+    files: LAYERS.map((layer) => `${layer}/**`),
+    ignores: TESTS,
+    rules: {
+      'no-restricted-properties': ['error', ...NOT_IN_HERMES],
+      'no-restricted-imports': [
+        'error',
+        { name: '@date-fns/tz', message: 'It is unreliable on Hermes.' },
+      ],
+    },
+  },
+  {
+    files: ['domain/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-properties': ['error', ...NOT_IN_HERMES, ...IMPURE],
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: '^(?!zod$|\\./)', message: 'Only zod.' }] },
+      ],
+    },
+  },
+]);
