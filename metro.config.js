@@ -8,8 +8,10 @@ const backendUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
 const UNUSED = [
   // Ten icon fonts, for a default toast that the app replaces.
   [/toastify-react-native/, /^react-native-vector-icons/],
-  // Error texts in fifty languages, and converters that only the backend uses.
-  [/zod[\\/]v4/, /locales\/index\.c?js$|from-json-schema|\/(de)?serialize\.c?js$/],
+  // Error texts in fifty languages, converters, and a compiler that needs `new Function`.
+  [/zod[\\/]v4/, /\/(locales\/index|from-json-schema|(de)?serialize|compile)\.c?js$/],
+  // Ready-made entering, exiting and layout animations. Neither the app nor its libraries name one.
+  [/reanimated.*layoutReanimation[\\/]index/, /^\.\/default(Animations|Transitions)/],
 ];
 
 config.resolver.resolveRequest = (context, moduleName, platform) => {

@@ -5,7 +5,7 @@ import { ROOT, runExpo } from './expoCommand';
 
 export const PHONE_EXPORT_DIR = join(ROOT, 'dist/phones');
 
-export function exportPhones(): void {
+export function exportPhones(...flags: string[]): void {
   // The Hermes compiler ships for macOS, Windows and x64 Linux only.
   const hasCompiler = process.platform !== 'linux' || process.arch === 'x64';
   const platforms = ['--platform', 'ios', '--platform', 'android'];
@@ -13,6 +13,7 @@ export function exportPhones(): void {
     [
       'export',
       ...platforms,
+      ...flags,
       '--output-dir',
       PHONE_EXPORT_DIR,
       ...(hasCompiler ? [] : ['--no-bytecode']),
