@@ -30,7 +30,11 @@ const config: ExpoConfig = {
   backgroundColor: PAGE_COLOR,
   icon: './assets/icon.png',
   locales: { de: localeOf('de'), en: localeOf('en') },
-  ios: { bundleIdentifier: APP_ID, infoPlist: { CFBundleAllowMixedLocalizations: true } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    // AsyncStorage would otherwise keep favourites and tickets out of the phone's backup.
+    infoPlist: { CFBundleAllowMixedLocalizations: true, RCTAsyncStorageExcludeFromBackup: false },
+  },
   android: {
     package: APP_ID,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: PAGE_COLOR },

@@ -472,3 +472,62 @@ test('a slip that has become invalid says why, and can be mended in the editor',
   await app.tap('basket-edit', 'add-on-super6', 'add-to-basket');
   expect((await app.handOver()).totalCents).toBe(120);
 });
+
+describe('a slip that was edited while its earlier version was paid', () => {
+  async function payWhileEditing() {
+    await app.start(1);
+    const basket = await app.handOver();
+    await app.tap('basket-edit', 'weeks-2', 'add-to-basket');
+    shows('The website has the earlier version');
+    await app.closeBrowser();
+    await app.pay(basket);
+  }
+
+  test('is not sent by a tap that came before the result', async () => {
+    await payWhileEditing();
+    const { settle, handOver } = phone.stores.handover.getState();
+    await app.rest(() => Promise.all([settle(), handOver('en')]));
+    expect(phone.pages).toHaveLength(1);
+    shows('Your slip was entered');
+  });
+
+  test.each([/^basket\/page/, /^handovers\/page/])(
+    'keeps its note through a read error on %s',
+    async (keys) => {
+      await payWhileEditing();
+      app.disk.unreadable = keys;
+      await app.launch();
+      await app.rest(() => phone.stores.handover.getState().handOver('en'));
+      expect(phone.pages).toHaveLength(1);
+      app.disk.unreadable = undefined;
+      await app.launch();
+      expect(await app.stored('basket')).toMatchObject([{ earlierEntered: true }]);
+    }
+  );
+
+  test('gets its note also where only the backend knew', async () => {
+    await app.start(1);
+    await app.pay(await app.api.opened(await app.stored('basket')));
+    await app.tap('hand-over', 'basket-edit', 'weeks-2', 'add-to-basket');
+    shows('The earlier version of this slip was entered');
+  });
+});
+
+test('an accepted price stays on show while the cached offer is behind', async () => {
+  await app.start(1);
+  await app.api.publish({ games: [{ ...GAMES.lotto, panelPrice: 150 }] });
+  app.setClock('2027-01-06T10:01:00+01:00');
+  app.intercept = async ({ url }, send) =>
+    url === '/games' ? { status: 503, headers: {} } : send();
+  await app.tap('hand-over', 'accept-change');
+  expect(screen.getByTestId('basket-total')).toHaveTextContent('€1.50');
+  expect(screen.queryByTestId('slip-changes')).toBeNull();
+});
+
+test('saving a slip in the editor takes over its new price', async () => {
+  await app.start(1);
+  await app.api.publish({ games: [{ ...GAMES.lotto, panelPrice: 150 }] });
+  await app.tap('hand-over', 'basket-edit', 'add-to-basket');
+  expect(screen.queryByTestId('slip-changes')).toBeNull();
+  expect((await app.handOver()).totalCents).toBe(150);
+});

@@ -71,6 +71,19 @@ describe('reminders', () => {
     expect(screen.queryByTestId('reminder-annuityYear')).toBeNull();
   });
 
+  test('a tap above an open editor leaves that slip as it is', async () => {
+    await app.start();
+    await app.tap('jackpot-lotto', 'number-7');
+    await app.rest(() =>
+      phone.emit('notification', {
+        notification: { request: { content: { data: { gameId: 'keno' } } } },
+      })
+    );
+    await app.tap('quick-tip', 'add-to-basket');
+    expect(await app.stored('basket')).toMatchObject([{ slip: { gameId: 'keno' } }]);
+    shows('1 of 6 picked');
+  });
+
   test('a tap opens the game, also from a cold start', async () => {
     phone.tappedNotification = {
       notification: { request: { content: { data: { gameId: 'keno' } } } },

@@ -109,6 +109,18 @@ export function mayBeCancelled(wait: Wait | undefined): boolean {
   return !wait || wait.phase === 'unfinished' || wait.phase === 'unconfirmed';
 }
 
+/** An entry or a refusal that came after the player's tap must be read before anything else is sent. */
+export function hasUnreadEnding(
+  records: readonly HandoverRecord[],
+  seen: readonly HandoverRecord[]
+): boolean {
+  return records.some(
+    ({ key, ending }) =>
+      (ending?.status === 'completed' || ending?.status === 'refused') &&
+      !seen.some((record) => record.key === key && record.ending)
+  );
+}
+
 /** The ids in handovers that may yet turn out to be paid. */
 export function idsInFlight(records: readonly HandoverRecord[]): Set<string> {
   return new Set(records.filter(isUnsettled).flatMap(({ items }) => items.map((item) => item.id)));

@@ -100,7 +100,8 @@ function playDraw(
   if (!draw || !hasResult(lottery, draw)) {
     return { ...played, state: stateWithoutResult(drawAt, now) };
   }
-  const final = isFinal(lottery, draw, game);
+  // A result published before its draw is a mistake, and must decide nothing.
+  const final = Date.parse(drawAt) <= now && isFinal(lottery, draw, game);
   const paid = new Set(final ? payoutTable(lottery, draw).map((row) => row.class) : []);
   const { panels, ...digitHits } = slipHits(lottery, order.slip, draw);
   const result = {

@@ -7,7 +7,7 @@ import { itemProblems, type ItemProblem } from '../domain/handover';
 import { idsInFlight, mayBeCancelled } from '../domain/settlement';
 import { firstDrawDateOf, missedDeadline } from '../domain/term';
 import { useBasket, useContent, useHandover } from '../stores/appStores';
-import { drawsOf, gamesOf, type ContentState } from '../stores/contentStore';
+import { drawsOf, entryOf, FEEDS, gamesOf, type ContentState } from '../stores/contentStore';
 import { useNow } from './useNow';
 
 export interface BasketLine {
@@ -17,8 +17,8 @@ export interface BasketLine {
   firstDrawDate: string | undefined;
   problems: ItemProblem[];
   missedDeadline?: string;
-  /** Part of a handover that is not settled. */
-  inFlight?: boolean;
+  /** A handover that is not settled holds this slip, or its version before an edit. */
+  inFlight?: 'itself' | 'earlier';
   /** A new handover would leave it behind, since the one it is in cannot be cancelled. */
   held?: boolean;
 }
@@ -26,16 +26,14 @@ export interface BasketLine {
 function lineOf(
   item: BasketItem,
   feed: Pick<ContentState, 'entries'>,
-  refused: ItemProblem[],
+  refused: ItemProblem[] | undefined,
   now: number
 ): BasketLine {
   const { slip } = item;
   const games = gamesOf(feed);
   const game = findGame(games, slip.gameId);
   const draws = drawsOf(feed, game);
-  // The backend's word comes before the cache's, and without a cache nothing is known to be wrong.
-  const problems =
-    refused.length > 0 || games.length === 0 ? refused : itemProblems(item, game, draws, now);
+  const problems = refused ?? itemProblems(item, game, draws, now);
   const when = { now, addedAt: Date.parse(item.addedAt), shownDate: item.firstDrawDate };
   return {
     item,
@@ -57,18 +55,17 @@ export function useBasketLines(): BasketLine[] {
   const entries = useContent((state) => state.entries);
   const records = useHandover((state) => state.records);
   const refused = useHandover((state) => state.problems);
+  const refusedAt = useHandover((state) => state.refusedAt);
   const waits = useHandover((state) => state.waits);
   const now = useNow();
   return useMemo(() => {
+    // The backend's word comes before the cache's, which has none if it is missing or behind.
+    const trustsCache = (entryOf({ entries }, FEEDS.games).fetchedAt ?? -1) >= refusedAt;
     const sent = idsInFlight(records);
     const held = idsInFlight(records.filter(({ key }) => !mayBeCancelled(waits[key])));
     const lines = items.map((item): BasketLine => {
-      const line = lineOf(
-        item,
-        { entries },
-        refused.filter(({ itemId }) => itemId === item.id),
-        now
-      );
+      const own = refused.filter(({ itemId }) => itemId === item.id);
+      const line = lineOf(item, { entries }, own.length > 0 || !trustsCache ? own : undefined, now);
       if (!isAmong(item, sent)) return line;
       const { slip, firstDrawDate } = item;
       const asSent = {
@@ -78,8 +75,12 @@ export function useBasketLines(): BasketLine[] {
         firstDrawDate,
         problems: [],
       };
-      return { ...asSent, inFlight: true, held: isAmong(item, held) };
+      return {
+        ...asSent,
+        inFlight: sent.has(item.id) ? 'itself' : 'earlier',
+        held: isAmong(item, held),
+      };
     });
     return lines.sort((a, b) => Math.sign(b.problems.length) - Math.sign(a.problems.length));
-  }, [items, entries, records, waits, refused, now]);
+  }, [items, entries, records, waits, refused, refusedAt, now]);
 }

@@ -10,7 +10,7 @@ import type { Slip } from '../domain/slip';
 import { firstDrawDateOf, startDates } from '../domain/term';
 import type { SlipProblem } from '../domain/validation';
 import { newId, secureBytes } from '../services/randomness';
-import { useBasket, useFavourites } from '../stores/appStores';
+import { useBasket, useFavourites, useHandover } from '../stores/appStores';
 import { createEditorStore, draftFaults, isEdited, type EditorStore } from '../stores/editorStore';
 import { showToast } from '../stores/toastStore';
 import { useOpenTab, useStack, type EditorParams } from './routes';
@@ -90,7 +90,7 @@ export function useEditorSession(
     if (favourite) return useFavourites.getState().replaceSlip(favourite.id, slip);
     // As of opening, so that the basket points out a deadline that has passed since.
     const shown = { slip, firstDrawDate: firstDrawDateOf(slip, draws, openedAt) };
-    return item ? useBasket.getState().replace(item, shown) : useBasket.getState().add(shown);
+    return item ? useHandover.getState().edit(item, shown) : useBasket.getState().add(shown);
   }
 
   return {
@@ -102,7 +102,11 @@ export function useEditorSession(
       if (submitted.current || !check() || !(await write(currentSlip(original)))) return;
       submitted.current = true;
       markSaved();
-      openTab(favourite ? 'Favourites' : 'Basket');
+      // A reminder can open this editor above another, whose slip must not be closed with it.
+      const editors = stack.getState().routes.filter(({ name }) => name === 'Editor');
+      if (editors.length === 1) return openTab(favourite ? 'Favourites' : 'Basket');
+      stack.goBack();
+      showToast({ tone: 'good', text: t('editor.added') });
     },
 
     async saveFavourite(name) {

@@ -140,6 +140,7 @@ export const de: typeof en = {
     morePanels_other: 'und {{count}} weitere Tippfelder',
     panel: 'Tippfeld {{number}}',
     system: 'System {{id}}',
+    keno: 'Typ {{type}}, Einsatz {{stake}}',
     from: 'ab {{date}}',
     fromNext: 'ab der nächsten Ziehung',
     term: '{{first}} bis {{last}}',
@@ -168,7 +169,7 @@ export const de: typeof en = {
     addPanel: 'Tippfeld hinzufügen',
     panelState: { done: 'vollständig', open: 'unvollständig', wrong: 'bitte prüfen' },
     picked: '{{picked}} von {{needed}} gewählt',
-    full: 'Erst eine abwählen',
+    full: 'Das Tippfeld ist voll',
     numbers: 'Zahlen',
     quickTip: 'Quicktipp',
     clear: 'Leeren',
@@ -189,6 +190,7 @@ export const de: typeof en = {
     superNumberIs: 'Die letzte Ziffer ist Ihre Superzahl.',
     info: 'Gewinnchancen und Quoten',
     add: 'In den Warenkorb',
+    added: 'In den Warenkorb gelegt',
     saveChanges: 'Änderungen speichern',
     saveFavourite: 'Als Favorit speichern',
     leaveTitle: 'Änderungen verwerfen?',
@@ -229,7 +231,7 @@ export const de: typeof en = {
       'Dieser Spielschein wurde bereits abgegeben oder wird gerade bezahlt. Sie finden ihn in Ihrem Konto.',
     priceChanged: 'Der Preis hat sich von {{before}} auf {{now}} geändert',
     newFirstDraw: 'Neue erste Ziehung: {{date}}',
-    deadline: 'Annahmeschluss ist um {{time}}, der Spielschein gilt für die nächste Ziehung',
+    deadline: 'Annahmeschluss war um {{time}}. Der Spielschein gilt für die nächste Ziehung.',
   },
   annual: {
     title: 'Jahreslos',
@@ -257,7 +259,7 @@ export const de: typeof en = {
       'Diese Losnummer nimmt ab {{first}} schon an {{count}} dieser Ziehungen teil, im Warenkorb oder mit einem Ihrer Lose.',
     running: 'Läuft',
     ended: 'Beendet',
-    notStarted: 'Beginnt noch',
+    notStarted: 'Beginnt bald',
     wonSoFar: 'Bisher gewonnen',
     wonInAll: 'Insgesamt gewonnen',
     stake: 'Einsatz {{price}}',
@@ -294,7 +296,8 @@ export const de: typeof en = {
     acceptAll: 'Alle Änderungen übernehmen',
     review_one: 'Bitte prüfen Sie vor der Übergabe 1 Spielschein',
     review_other: 'Bitte prüfen Sie vor der Übergabe {{count}} Spielscheine',
-    held: 'Übergeben',
+    held: 'Abgabe nicht bestätigt',
+    earlierSent: 'An die Website ging die frühere Fassung, nicht diese geänderte.',
     heldBack_one: '1 Spielschein wird zurückgehalten, bis seine Übergabe geklärt ist.',
     heldBack_other: '{{count}} Spielscheine werden zurückgehalten, bis ihre Übergabe geklärt ist.',
     earlierEntered:
@@ -317,9 +320,9 @@ export const de: typeof en = {
       rejected:
         'Der Dienst nimmt gerade keine Warenkörbe an. Es wurde nichts abgebucht, Ihr Warenkorb bleibt erhalten.',
       storage:
-        'Die Übergabe ließ sich auf diesem Gerät nicht speichern, deshalb wurde die Website nicht geöffnet. Ihr Warenkorb bleibt erhalten.',
+        'Wegen eines Speicherfehlers auf diesem Gerät wurde die Website nicht geöffnet. Ihr Warenkorb bleibt erhalten.',
       browser:
-        'Die Website konnte nicht geöffnet werden. Erlauben Sie Pop-ups oder schließen Sie offene Browserfenster. Ihr Warenkorb bleibt erhalten.',
+        'Die Website konnte nicht geöffnet werden. Vielleicht ist der Browser noch offen oder blockiert das neue Fenster. Ihr Warenkorb bleibt erhalten.',
     },
     openWebsite: 'Website öffnen',
     open: 'Offen',
@@ -360,8 +363,9 @@ export const de: typeof en = {
     othersStay: 'Alles Übrige bleibt im Warenkorb.',
     order: 'Spielauftrag {{number}}',
     firstDraw: 'Erste Ziehung: {{date}}',
-    otherFirstDraw: 'Die erste Ziehung ist nicht wie angezeigt am {{date}}.',
-    moreOrders: 'und {{count}} weitere im Prüfverlauf',
+    otherFirstDraw: 'Die erste Ziehung weicht vom angezeigten Termin ({{date}}) ab.',
+    moreOrders_one: 'und 1 weiterer Spielauftrag im Prüfverlauf',
+    moreOrders_other: 'und {{count}} weitere Spielaufträge im Prüfverlauf',
     cancelled: 'Übergabe abgebrochen. Es wurde nichts abgegeben.',
     expired: 'Die Übergabe ist abgelaufen. Es wurde nichts abgegeben.',
     refused: 'Die Website hat den Warenkorb nicht angenommen',
@@ -369,7 +373,7 @@ export const de: typeof en = {
   favourites: {
     title: 'Favoriten',
     empty: 'Noch keine Favoriten',
-    emptyText: 'Speichern Sie einen Spielschein beim Ausfüllen mit dem Stern.',
+    emptyText: 'Tippen Sie beim Ausfüllen eines Spielscheins auf den Stern.',
     name: 'Name',
     nameError: {
       empty: 'Geben Sie einen Namen ein',
@@ -400,7 +404,7 @@ export const de: typeof en = {
     scanTitle: 'Spielquittung scannen',
     cameraAsk:
       'Die Kamera liest den Barcode auf Ihrer Spielquittung. Es wird kein Bild gespeichert.',
-    allowCamera: 'Kamera erlauben',
+    allowCamera: 'Kamerazugriff erlauben',
     cameraDeniedTitle: 'Kein Zugriff auf die Kamera',
     cameraDenied:
       'Zum Scannen wird die Kamera gebraucht. Erlauben Sie den Zugriff in den Einstellungen oder geben Sie die Nummer ein.',

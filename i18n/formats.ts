@@ -52,7 +52,7 @@ function numberForm(tag: string, options: Intl.NumberFormatOptions): (value: num
 
 export function formatsFor(language: Language, t: TFunction): Formats {
   const { tag, locale, ...patterns } = FORMS[language];
-  const count = numberForm(tag, { maximumFractionDigits: 1 });
+  const count = numberForm(tag, { maximumFractionDigits: 2 });
   const euros = numberForm(tag, { style: 'currency', currency: 'EUR' });
   const money = (cents: number): string => euros(cents / 100);
   const prize = (cents: number): string => money(cents).replace(/[.,]00(?!\d)/, '');
@@ -74,7 +74,7 @@ export function formatsFor(language: Language, t: TFunction): Formats {
     shortOdds(chance) {
       const millions = 1 / chance / MILLION;
       if (millions < 1) return odds(chance);
-      const value = count(millions < 10 ? millions : Math.round(millions));
+      const value = count(millions < 10 ? Math.round(millions * 10) / 10 : Math.round(millions));
       return t('format.odds', { value: t('format.million', { value }) });
     },
     day: calendar(patterns.day),

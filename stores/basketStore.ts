@@ -14,7 +14,7 @@ export interface ShownSlip {
 
 export interface BasketState extends ShelfState<BasketItem> {
   add: (shown: ShownSlip) => Promise<boolean>;
-  replace: (original: BasketItem, shown: ShownSlip) => Promise<boolean>;
+  replace: (original: BasketItem, shown: ShownSlip, wasEntered?: boolean) => Promise<boolean>;
   remove: (id: string) => Promise<Undo | undefined>;
   accept: (problems: readonly ItemProblem[]) => Promise<boolean>;
 }
@@ -29,15 +29,16 @@ export function createBasketStore({ data, newId, clock }: Platform): Bound<Baske
       return get().change((items) => [item, ...items]);
     },
 
-    replace: (original, shown) =>
+    replace: (original, shown, wasEntered = false) =>
       get().change((items) => {
-        const edit = (item: BasketItem): BasketItem => editedItem(item, shown, newId());
-        if (items.some(({ id }) => id === original.id)) {
-          return items.map((item) => (item.id === original.id ? edit(item) : item));
-        }
-        // The slip was entered while the editor was open. Only a real edit is worth keeping.
-        const edited = edit(original);
-        return edited.id === original.id ? items : [{ ...edited, earlierEntered: true }, ...items];
+        const current = items.find(({ id }) => id === original.id);
+        const edited = editedItem(current ?? original, shown, newId());
+        const isNew = edited.id !== original.id;
+        // An item that is gone was entered while the editor was open.
+        const marked =
+          isNew && (wasEntered || !current) ? { ...edited, earlierEntered: true } : edited;
+        if (current) return items.map((item) => (item === current ? marked : item));
+        return isNew ? [marked, ...items] : items;
       }),
 
     remove: (id) => removeWithUndo(get(), (item) => item.id === id),

@@ -2,10 +2,11 @@
 // repeat, so a kill between any two of them is mended by settling again.
 import { create } from 'zustand';
 
-import { withoutEntered } from '../domain/basket';
+import { withoutEntered, type BasketItem } from '../domain/basket';
 import type { HandoverItem, ItemProblem, Language } from '../domain/handover';
 import {
   handoverRecordSchema,
+  hasUnreadEnding,
   idsInFlight,
   isUnsettled,
   nextRound,
@@ -17,7 +18,7 @@ import {
   type Wait,
 } from '../domain/settlement';
 import { serial } from '../utils/serial';
-import type { BasketState } from './basketStore';
+import type { BasketState, ShownSlip } from './basketStore';
 import type { ChecksState } from './checksStore';
 import type { Platform } from './platform';
 import { shelfState, type Bound, type ShelfState } from './shelfState';
@@ -37,11 +38,15 @@ export interface HandoverDriverState extends ShelfState<HandoverRecord> {
   failure?: HandoverFailure;
   /** Why the backend turned the last basket down. */
   problems: ItemProblem[];
+  /** When it did. An offer cached before then is known to be behind. */
+  refusedAt: number;
   handOver: (language: Language) => Promise<void>;
   /** Opens the one-time URL. A blocked pop-up needs this to run straight from a tap. */
   visit: (url: string) => void;
   /** Takes over a new price or first draw. */
   accept: (problems: readonly ItemProblem[]) => Promise<void>;
+  /** Stores an edit of a basket slip, which answers what the backend had against it. */
+  edit: (item: BasketItem, shown: ShownSlip) => Promise<boolean>;
   settle: () => Promise<void>;
   cancel: (key: string) => Promise<void>;
   /** Ends the wait for a handover that the backend does not know, on the player's word. */
@@ -70,8 +75,14 @@ export function createHandoverStore(
     const store = (record: HandoverRecord): Promise<boolean> =>
       get().change((all) => all.map((other) => (other.key === record.key ? record : other)));
 
-    const removeFromBasket = (items: readonly HandoverItem[]): Promise<boolean> =>
-      basket.getState().change((all) => withoutEntered(all, new Set(items.map(({ id }) => id))));
+    /** False too while part of the basket cannot be read, since the slips may be in that part. */
+    async function removeFromBasket(items: readonly HandoverItem[]): Promise<boolean> {
+      const ids = new Set(items.map(({ id }) => id));
+      return (
+        (await basket.getState().change((all) => withoutEntered(all, ids))) &&
+        basket.getState().intact
+      );
+    }
 
     async function end(
       record: HandoverRecord,
@@ -79,32 +90,30 @@ export function createHandoverStore(
       entered: EnteredSlip[]
     ): Promise<boolean> {
       if (entered.length > 0) {
-        if (!(await removeFromBasket(entered.map(({ item }) => item)))) return false;
-        if (!(await checks.getState().addEntered(entered))) return false;
+        const removed = await removeFromBasket(entered.map(({ item }) => item));
+        if (!(await checks.getState().addEntered(entered)) || !removed) return false;
       }
       if (!(await store({ ...record, items: [], ending }))) return false;
       if (ending.status === 'completed') platform.onEntered(entered.length);
       return true;
     }
 
-    /** Asks about each unsettled record, and gives the endings that came of it. */
-    async function askAll(cancel: (key: string) => boolean): Promise<HandoverEnding[]> {
+    async function askAll(cancel: (key: string) => boolean): Promise<void> {
       await get().load();
-      const endings: HandoverEnding[] = [];
+
       const waits: Record<string, Wait> = {};
       for (const record of get().records.filter(isUnsettled)) {
         const before = get().waits[record.key];
         const answer = await backend.askHandover(record.id, { cancel: cancel(record.key) });
         const step = nextStep(record, before, answer, clock());
         if (step.kind === 'wait') waits[record.key] = step.wait;
-        else if (await end(record, step.ending, step.entered)) endings.push(step.ending);
+        else if (await end(record, step.ending, step.entered)) set({ failure: undefined });
         else waits[record.key] = { phase: 'unsaved', asks: (before?.asks ?? 0) + 1 };
       }
-      set({ waits, ...(endings.length > 0 && { failure: undefined }) });
+      set({ waits });
       const pause = Math.min(...Object.values(waits).map((wait) => pauseAfter(wait) ?? Infinity));
       clearTimeout(askAgain);
       if (pause < Infinity) askAgain = setTimeout(get().settle, pause);
-      return endings;
     }
 
     function recordFor(items: HandoverItem[]): HandoverRecord {
@@ -118,10 +127,14 @@ export function createHandoverStore(
     }
 
     /** Gives the one-time URL, once a record that leads back to it is stored. */
-    async function send(language: Language): Promise<string | void> {
-      const endings = await askAll(() => true);
-      // The player should read this before anything else is sent.
-      if (endings.some(({ status }) => status === 'completed' || status === 'refused')) return;
+    async function send(
+      language: Language,
+      seen: readonly HandoverRecord[]
+    ): Promise<string | void> {
+      await askAll(() => true);
+      // A record that cannot be read may hold slips that are paid.
+      if (!get().intact) return set({ failure: { reason: 'storage' } });
+      if (hasUnreadEnding(get().records, seen)) return;
       await basket.getState().load();
       const round = nextRound(basket.getState().records, idsInFlight(get().records));
       if (round.length === 0) return;
@@ -133,7 +146,7 @@ export function createHandoverStore(
       if (!stored) return set({ failure: { reason: 'storage' } });
       const request = { items: record.items, returnUrl: browser.returnUrl(), language };
       const result = await backend.createHandover(record.key, request);
-      if (result.kind === 'problems') return set({ problems: result.problems });
+      if (result.kind === 'problems') return set({ problems: result.problems, refusedAt: clock() });
       if (result.kind === 'failed') {
         // A rejection may concern the key itself, as when the language has changed since.
         if (result.reason === 'rejected') await get().dismiss(record.key);
@@ -147,11 +160,13 @@ export function createHandoverStore(
       ...shelfState(shelf, set, get),
       waits: {},
       problems: [],
+      refusedAt: 0,
 
       async handOver(language) {
         if (get().progress) return;
         set({ progress: 'checking', failure: undefined, problems: [] });
-        const url = await queue(() => send(language));
+        const seen = get().records;
+        const url = await queue(() => send(language, seen));
         if (url) get().visit(url);
         else set({ progress: undefined });
       },
@@ -174,6 +189,15 @@ export function createHandoverStore(
       async accept(accepted) {
         if (!(await basket.getState().accept(accepted))) return;
         set({ problems: get().problems.filter((problem) => !accepted.includes(problem)) });
+      },
+
+      async edit(item, shown) {
+        const own = get().problems.filter(({ itemId }) => itemId === item.id);
+        const answered = own.filter(({ problem }) => problem !== 'alreadySent');
+        if (!(await basket.getState().replace(item, shown, own.length > answered.length)))
+          return false;
+        set({ problems: get().problems.filter((problem) => !answered.includes(problem)) });
+        return true;
       },
 
       // Prompts that arrive together share one run.

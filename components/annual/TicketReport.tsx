@@ -23,11 +23,11 @@ export interface TicketReportProps {
   detail: ReceiptDetail;
 }
 
-export function TicketPill({ check, detail }: TicketReportProps): ReactElement {
+export function TicketPill({ detail }: { detail: ReceiptDetail }): ReactElement {
   const { t } = useWording();
-  const { drawn } = ticketProgress(ownDraws(detail), useNow());
+  const { drawn, next } = ticketProgress(ownDraws(detail), useNow());
   const running = drawn > 0 ? 'running' : 'notStarted';
-  const standing = check.status === 'pending' ? running : 'ended';
+  const standing = next ? running : 'ended';
   return (
     <View style={{ marginRight: GAP.s }}>
       <Pill tone={standing === 'ended' ? 'quiet' : 'link'} label={t(`annual.${standing}`)} />

@@ -105,7 +105,8 @@ export function BasketCard({ line }: { line: BasketLine }): ReactElement {
           />
         </Row>
       </PlayedNumbers>
-      {inFlight && (
+      {inFlight === 'earlier' && <Notice silent tone="waiting" text={t('basket.earlierSent')} />}
+      {inFlight === 'itself' && (
         <Row>
           <Pill tone="waiting" label={t('basket.held')} />
         </Row>

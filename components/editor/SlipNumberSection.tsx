@@ -1,6 +1,6 @@
 // The seven-digit number: typed, pasted, changed digit by digit, or drawn anew.
-import { useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
 
 import { range } from '../../domain/counting';
 import { randomSlipNumber } from '../../domain/quickTip';
@@ -17,7 +17,8 @@ import { Heading, Note, Txt } from '../common/Txt';
 
 const LAST = SLIP_NUMBER_LENGTH - 1;
 
-export function SlipNumberSection(): ReactElement {
+/** `reveal` brings the section into view, which the keyboard may have taken away. */
+export function SlipNumberSection({ reveal }: { reveal: () => void }): ReactElement {
   const { t } = useWording();
   const edit = useDraftEdit();
   const kind = useEditor(({ game }) => game.kind);
@@ -27,6 +28,12 @@ export function SlipNumberSection(): ReactElement {
   const [focused, setFocused] = useState<number>();
   const [refused, setRefused] = useState(false);
   const { color } = GAME_LOOK[kind];
+
+  useEffect(() => {
+    if (focused === undefined) return undefined;
+    const subscription = Keyboard.addListener('keyboardDidShow', reveal);
+    return () => subscription.remove();
+  }, [focused, reveal]);
 
   function show(next: string): void {
     setRefused(false);
@@ -91,7 +98,9 @@ export function SlipNumberSection(): ReactElement {
               <TextInput
                 ref={(input) => void (inputs.current[position] = input)}
                 value=""
-                caretHidden
+                // Not `caretHidden`, which also hides Android's paste menu.
+                cursorColor="transparent"
+                selectionColor="transparent"
                 inputMode="numeric"
                 autoComplete="off"
                 keyboardAppearance="dark"

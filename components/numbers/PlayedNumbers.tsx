@@ -1,11 +1,11 @@
 // A slip's panels and its number, before any draw.
-import type { ReactElement, ReactNode } from 'react';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
 
 import type { GameKind } from '../../domain/game';
 import { isBlank } from '../../domain/grids';
 import type { Play } from '../../domain/slip';
 import { useWording } from '../../hooks/useWording';
-import { joined } from '../../i18n/phrases';
+import { joined, kenoTerms } from '../../i18n/phrases';
 import { Column, Row } from '../common/layout';
 import { Note } from '../common/Txt';
 import { Balls } from './Balls';
@@ -26,7 +26,8 @@ export function PlayedNumbers({
   mostPanels = Infinity,
   children,
 }: PlayedNumbersProps): ReactElement {
-  const { t } = useWording();
+  const wording = useWording();
+  const { t } = wording;
   const panels = play.panels.filter((panel) => !isBlank(panel));
   const hidden = panels.length - mostPanels;
   const note = joined([
@@ -36,7 +37,10 @@ export function PlayedNumbers({
   return (
     <Column gap="xs">
       {panels.slice(0, mostPanels).map(({ numbers, extraNumbers }, position) => (
-        <Balls key={position} kind={kind} numbers={numbers} extraNumbers={extraNumbers} />
+        <Fragment key={position}>
+          {kind === 'keno' && <Note size="small">{kenoTerms(wording, panels[position])}</Note>}
+          <Balls kind={kind} numbers={numbers} extraNumbers={extraNumbers} />
+        </Fragment>
       ))}
       <Row gap="none">
         <Column grow>

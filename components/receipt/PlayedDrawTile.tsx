@@ -5,7 +5,7 @@ import { playsGrid } from '../../domain/hits';
 import type { PlayedDraw, ReceiptDetail } from '../../domain/receipt';
 import { lotteryOf } from '../../domain/receiptCheck';
 import { useWording } from '../../hooks/useWording';
-import { className, joined } from '../../i18n/phrases';
+import { className, joined, kenoTerms } from '../../i18n/phrases';
 import { Column, Row, Rule, Tile } from '../common/layout';
 import { Heading, Note } from '../common/Txt';
 import { Balls } from '../numbers/Balls';
@@ -46,7 +46,11 @@ export const PlayedDrawTile = memo(function PlayedDrawTile({
               return (
                 <Column key={position} gap="xs">
                   <Note tone={classes.length > 0 ? 'good' : 'quiet'}>
-                    {joined([t('slip.panel', { number: position + 1 }), ...classes])}
+                    {joined([
+                      t('slip.panel', { number: position + 1 }),
+                      rule === 'keno' && kenoTerms(wording, panels[position]),
+                      ...classes,
+                    ])}
                   </Note>
                   <Balls
                     kind={rule}

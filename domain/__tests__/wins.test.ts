@@ -113,6 +113,7 @@ describe('nothing but final draws reads "No win"', () => {
 
   test.each([
     ['payouts not final', { status: 'drawn' }],
+    ['a result published before its draw', { drawAt: '2026-10-09T19:25:00+02:00' }],
     ['a class missing', { payouts: final.payouts.slice(1) }],
     ['no super number', { superNumber: undefined }],
     ['five numbers', { numbers: final.numbers.slice(1) }],

@@ -50,12 +50,15 @@ function Editor({
   const scroller = useRef<ScrollView>(null);
   const sections = useRef<Partial<Record<SectionName, View | null>>>({});
   const top = useRef<View>(null);
-  const session = useEditorSession(game, params, (problem) => {
+
+  function reveal(name: SectionName | undefined): void {
     const scrollTo = (y: number): void => scroller.current?.scrollTo({ y, animated: !calm });
-    const name = SECTION_OF[problem];
+
     if (!name || !top.current) return scrollTo(0);
     sections.current[name]?.measureLayout(top.current, (_, y) => scrollTo(y));
-  });
+  }
+
+  const session = useEditorSession(game, params, (problem) => reveal(SECTION_OF[problem]));
   // What lies below the grid follows once that is up.
   const showsRest = useDeferredValue(true, !hasGrid(game.kind));
   const section = (name: SectionName, content: ReactNode): ReactElement => (
@@ -63,7 +66,7 @@ function Editor({
       {content}
     </View>
   );
-  const number = section('number', <SlipNumberSection />);
+  const number = section('number', <SlipNumberSection reveal={() => reveal('number')} />);
   const addOns =
     game.addOns.length + session.store.getState().saved.addOns.length > 0 &&
     section('addOns', <AddOnSection />);

@@ -82,7 +82,7 @@ export function ReceiptScreen({ route: { params } }: RouteProps<'Receipt'>): Rea
     <Page
       list
       title={t(ticket ? 'annual.title' : 'check.result')}
-      actions={ticket && <TicketPill {...ticket} />}
+      actions={ticket && <TicketPill detail={ticket.detail} />}
       footer={
         !isSaved && (
           <Action kind="main" label={t('check.save')} onPress={save} testID="save-check" />

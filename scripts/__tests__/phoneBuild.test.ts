@@ -67,6 +67,7 @@ test('iOS: the scheme, the camera text in both languages, no microphone, icon an
     .replace('.xcodeproj', '')}`;
   const plist = read(`${project}/Info.plist`);
   expect(plist).toMatch(/<key>CFBundleURLSchemes<\/key>\s*<array>\s*<string>app<\/string>/);
+  expect(plist).toMatch(/RCTAsyncStorageExcludeFromBackup<\/key>\s*<false/);
   expect(plist.match(/NS\w+UsageDescription/g)).toEqual(['NSCameraUsageDescription']);
   expect(read(`${project}/Supporting/de.lproj/InfoPlist.strings`)).toContain('Die Kamera liest');
   expect(read(`${project}/Supporting/en.lproj/InfoPlist.strings`)).toContain('The camera reads');

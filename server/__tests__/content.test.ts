@@ -109,6 +109,7 @@ onEachDatabase((newUrl) => {
       ['addOnPayouts.game77', { ...lotto, addOnPayouts: { super6: lotto.addOnPayouts.super6 } }],
       ['numbers', { ...lotto, status: 'upcoming' }],
       ['id', { ...lotto, id: 'keno-2026-10-03' }],
+      ['drawAt', { ...lotto, id: 'lotto-2026-09-26' }],
       ['gameId', { ...annuity, gameId: 'annuityYear' }],
       ['deadlineAt', { ...lotto, deadlineAt: '2026-10-04T19:00:00+02:00' }],
       ['addOnTerms.game77', { ...GAMES.keno, addOns: ['game77'] }],

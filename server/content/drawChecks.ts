@@ -1,6 +1,6 @@
 // Holds a published draw to its game. A mistake here would tell winners that they lost.
 import { hasDuplicates } from '../../domain/counting';
-import { dateSchema } from '../../domain/dates';
+import { dateSchema, DAY_MS } from '../../domain/dates';
 import { drawDate, drawIdOf, type Draw } from '../../domain/draw';
 import { findGame, type Game, type GameFault } from '../../domain/game';
 import { GRID_NAMES, GRIDS } from '../../domain/grids';
@@ -15,6 +15,8 @@ import {
   type Lottery,
 } from '../../domain/lotteries';
 import { faultList } from './gameChecks';
+
+const FURTHEST_MOVE_DAYS = 6;
 
 function upcomingFaults(draw: Draw): GameFault[] {
   const { faults, expect } = faultList();
@@ -75,6 +77,15 @@ export function drawFaults(draw: Draw, offer: readonly Game[]): GameFault[] {
   const named = draw.id === drawIdOf(game.id, date) && dateSchema.safeParse(date).success;
   expect(named, 'id', `Use ${game.id}-<YYYY-MM-DD>`);
   expect(Date.parse(draw.deadlineAt) <= Date.parse(draw.drawAt), 'deadlineAt', 'Lies after drawAt');
+  // A copy of last week's file with its old id would replace last week's result.
+  const isNear =
+    Math.abs(Date.parse(draw.drawAt.slice(0, 10)) - Date.parse(date)) <=
+    FURTHEST_MOVE_DAYS * DAY_MS;
+  expect(
+    !named || isNear,
+    'drawAt',
+    `Lies over ${FURTHEST_MOVE_DAYS} days from the date in the id`
+  );
   if (draw.status === 'upcoming') return [...faults, ...upcomingFaults(draw)];
 
   // A withdrawn add-on may be left out, but what a draw says of it must be whole.

@@ -164,6 +164,7 @@ describe('with the backend', () => {
       [200, 0],
     ]) {
       const before = playerWith(disk);
+      await before.handover.getState().settle();
       await before.handover.getState().handOver('de');
       await before.handover.getState().settle();
       const { id, items } = (await api.redeem(before.opened[0])).body;
