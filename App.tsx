@@ -7,6 +7,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { AppFrame } from './components/frame/AppFrame';
 import { useAppStart } from './hooks/useAppStart';
+import { WordingProvider } from './hooks/useWording';
 import { Screens } from './navigation/Screens';
 import { AgeGateScreen } from './screens/gate/AgeGateScreen';
 import { OtherWindowScreen } from './screens/gate/OtherWindowScreen';
@@ -24,7 +25,9 @@ export function LotteryApp(): ReactElement {
       <StatusBar style="light" />
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         {phase !== 'starting' && (
-          <AppFrame>{phase === 'ready' ? admitted : <OtherWindowScreen />}</AppFrame>
+          <WordingProvider>
+            <AppFrame>{phase === 'ready' ? admitted : <OtherWindowScreen />}</AppFrame>
+          </WordingProvider>
         )}
       </SafeAreaProvider>
     </GestureHandlerRootView>

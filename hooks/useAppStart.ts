@@ -1,5 +1,5 @@
 // Starts the app, and keeps its content, handovers and reminders current while it runs.
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { AppState, Platform } from 'react-native';
 
 import { MINUTE_MS } from '../domain/dates';
@@ -64,6 +64,8 @@ export function useAppStart(): AppPhase {
     void start();
   }, []);
 
-  useEffect(() => (phase === 'ready' ? keepCurrent() : undefined), [phase]);
+  // The network waits until the first screen has been drawn.
+  const drawn = useDeferredValue(phase) === 'ready';
+  useEffect(() => (drawn ? keepCurrent() : undefined), [drawn]);
   return phase;
 }

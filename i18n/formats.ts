@@ -6,6 +6,7 @@ import type { TFunction } from 'i18next';
 
 import { MINUTE_MS, offsetOf } from '../domain/dates';
 import type { Language } from '../domain/handover';
+import { remembered } from '../utils/remembered';
 
 const FORMS = {
   de: {
@@ -77,8 +78,8 @@ export function formatsFor(language: Language, t: TFunction): Formats {
       const value = count(millions < 10 ? Math.round(millions * 10) / 10 : Math.round(millions));
       return t('format.odds', { value: t('format.million', { value }) });
     },
-    day: calendar(patterns.day),
-    date: calendar(patterns.date),
+    day: remembered(calendar(patterns.day)),
+    date: remembered(calendar(patterns.date)),
     clock(instant) {
       const phoneOffset = -new Date(instant).getTimezoneOffset() * MINUTE_MS;
       const form = phoneOffset === offsetOf(instant) ? 'format.clock' : 'format.operatorClock';

@@ -1,8 +1,8 @@
 // The translator and the formats of one language.
 import { createInstance, type TFunction } from 'i18next';
-import { initReactI18next } from 'react-i18next';
 
 import type { Language } from '../domain/handover';
+import { remembered } from '../utils/remembered';
 import { de } from './de';
 import { en } from './en';
 import { formatsFor, type Formats } from './formats';
@@ -15,7 +15,7 @@ declare module 'i18next' {
 
 export const translator = createInstance();
 
-void translator.use(initReactI18next).init({
+void translator.init({
   lng: 'de',
   resources: { de: { translation: de }, en: { translation: en } },
   initAsync: false,
@@ -32,7 +32,10 @@ export interface Wording {
 const wordings: Partial<Record<Language, Wording>> = {};
 
 function buildWording(language: Language): Wording {
-  const t = translator.getFixedT(language);
+  // A look-up with plurals and placeholders costs more than rendering the text that it gives.
+  const t = remembered(
+    translator.getFixedT(language) as (key: never) => string
+  ) as unknown as TFunction;
   return { language, t, format: formatsFor(language, t) };
 }
 

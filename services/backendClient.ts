@@ -1,5 +1,10 @@
 // The app's calls to its backend. Every answer is checked before anyone believes it.
-import { create as createAxios, type AxiosAdapter, type AxiosRequestConfig } from 'axios';
+import {
+  create as createAxios,
+  type AxiosAdapter,
+  type AxiosInstance,
+  type AxiosRequestConfig,
+} from 'axios';
 import type * as z from 'zod';
 
 import {
@@ -38,7 +43,8 @@ interface Reply {
 }
 
 export function backendClient(baseURL: string, adapter?: AxiosAdapter): BackendClient {
-  const http = createAxios({ baseURL, validateStatus: null, ...(adapter && { adapter }) });
+  // Set up at the first call, which comes after the first screen.
+  let http: AxiosInstance | undefined;
 
   // axios's own timeout only measures silence on some platforms, so a signal sets the deadline.
   async function send(
@@ -48,6 +54,7 @@ export function backendClient(baseURL: string, adapter?: AxiosAdapter): BackendC
     const abort = new AbortController();
     const timer = setTimeout(() => abort.abort(), deadlineMs);
     try {
+      http ??= createAxios({ baseURL, validateStatus: null, ...(adapter && { adapter }) });
       return await http.request({ ...request, signal: abort.signal });
     } catch {
       return { status: 0 };

@@ -20,7 +20,7 @@ export interface BasketState extends ShelfState<BasketItem> {
 }
 
 export function createBasketStore({ data, newId, clock }: Platform): Bound<BasketState> {
-  const shelf = data.shelf({ name: 'basket', schema: basketItemSchema });
+  const shelf = data.shelf({ name: 'basket', schema: () => basketItemSchema });
   return create<BasketState>((set, get) => ({
     ...shelfState(shelf, set, get),
 

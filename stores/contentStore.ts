@@ -11,7 +11,7 @@ import type { Platform } from './platform';
 import type { Bound } from './shelfState';
 
 /** Enough for the latest results. Results asks for more when the player goes further back. */
-const RECENT_DAYS = 14;
+const RECENT_DAYS = 8;
 
 export interface Feed<T> {
   key: string;

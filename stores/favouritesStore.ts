@@ -35,7 +35,7 @@ export interface FavouritesState extends ShelfState<Favourite> {
 export function createFavouritesStore({ data, newId }: Platform): Bound<FavouritesState> {
   const shelf = data.shelf({
     name: 'favourites',
-    schema: favouriteSchema,
+    schema: () => favouriteSchema,
     compare: (a, b) => a.sortOrder - b.sortOrder,
   });
   return create<FavouritesState>((set, get) => {

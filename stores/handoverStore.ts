@@ -66,7 +66,7 @@ export function createHandoverStore(
   { basket, checks }: Neighbours
 ): Bound<HandoverDriverState> {
   const { backend, browser, clock } = platform;
-  const shelf = platform.data.shelf({ name: 'handovers', schema: handoverRecordSchema });
+  const shelf = platform.data.shelf({ name: 'handovers', schema: () => handoverRecordSchema });
   const queue = serial();
   let waitingSettle: Promise<void> | undefined;
   let askAgain: ReturnType<typeof setTimeout> | undefined;

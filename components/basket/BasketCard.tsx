@@ -6,7 +6,7 @@ import { isAcceptable } from '../../domain/basket';
 import type { ItemProblem } from '../../domain/handover';
 import { useStack } from '../../hooks/routes';
 import { useBasketActions } from '../../hooks/useBasketActions';
-import type { BasketLine } from '../../hooks/useBasketLines';
+import { useLineTerm, type BasketLine } from '../../hooks/useBasketLines';
 import { useWording } from '../../hooks/useWording';
 import { joined, slipOutline, termPhrase } from '../../i18n/phrases';
 import { GAP } from '../../theme/tokens';
@@ -19,10 +19,16 @@ import { PlayedNumbers } from '../numbers/PlayedNumbers';
 
 const PANELS_SHOWN = 2;
 
-function SlipChanges({ line }: { line: BasketLine }): ReactElement | null {
+function SlipChanges({
+  line,
+  deadline,
+}: {
+  line: BasketLine;
+  deadline?: string;
+}): ReactElement | null {
   const { t, format } = useWording();
   const { accept, remove } = useBasketActions();
-  const { item, problems, missedDeadline } = line;
+  const { item, problems } = line;
 
   function describe({ problem, costCents = 0, firstDrawDate }: ItemProblem): string[] {
     if (problem === 'priceChanged') {
@@ -39,10 +45,8 @@ function SlipChanges({ line }: { line: BasketLine }): ReactElement | null {
       : cause;
   }
 
-  const deadline = missedDeadline
-    ? [t('problem.deadline', { time: format.clock(missedDeadline) })]
-    : [];
-  const lines = [...deadline, ...problems.flatMap(describe)];
+  const closed = deadline ? [t('problem.deadline', { time: format.clock(deadline) })] : [];
+  const lines = [...closed, ...problems.flatMap(describe)];
   if (lines.length === 0) return null;
   const acceptable = problems.every(isAcceptable);
   return (
@@ -71,7 +75,8 @@ export function BasketCard({ line }: { line: BasketLine }): ReactElement {
   const { t, format } = wording;
   const stack = useStack();
   const { remove } = useBasketActions();
-  const { item, game, costCents, firstDrawDate, inFlight } = line;
+  const { item, game, costCents, inFlight } = line;
+  const { firstDrawDate, deadline } = useLineTerm(line);
   const { slip } = item;
   const name = game?.name ?? slip.gameId;
   return (
@@ -119,7 +124,7 @@ export function BasketCard({ line }: { line: BasketLine }): ReactElement {
           testID="earlier-entered"
         />
       )}
-      <SlipChanges line={line} />
+      <SlipChanges line={line} deadline={deadline} />
     </Tile>
   );
 }

@@ -1,5 +1,5 @@
 // A game's results for the draw date that the player picks.
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 
 import { drawDate } from '../../domain/draw';
@@ -24,6 +24,8 @@ export function GameResults({ game }: { game: Game }): ReactElement {
   const { draws, older, loadOlder } = usePastDraws(game.id);
   const [chosenId, setChosenId] = useState<string>();
   const [choosing, setChoosing] = useState(false);
+  // The add-ons' tables lie below the first screenful, and follow once that is up.
+  const showsAddOns = useDeferredValue(true, false);
   const draw = draws.find(({ id }) => id === chosenId) ?? draws.at(0);
 
   function choose(id: string): void {
@@ -48,7 +50,10 @@ export function GameResults({ game }: { game: Game }): ReactElement {
       </BlankState>
     );
 
-  const lotteries = [mainLottery(game), ...addOnsDrawnWith(game.id, games, { withdrawn: true })];
+  const lotteries = [
+    mainLottery(game),
+    ...(showsAddOns ? addOnsDrawnWith(game.id, games, { withdrawn: true }) : []),
+  ];
   return (
     <>
       <LinkRow

@@ -59,8 +59,8 @@ function Editor({
   }
 
   const session = useEditorSession(game, params, (problem) => reveal(SECTION_OF[problem]));
-  // What lies below the grid follows once that is up.
-  const showsRest = useDeferredValue(true, !hasGrid(game.kind));
+  // What lies below the first screenful follows once that is up.
+  const showsRest = useDeferredValue(true, false);
   const section = (name: SectionName, content: ReactNode): ReactElement => (
     <View ref={(view) => void (sections.current[name] = view)} collapsable={false}>
       {content}
@@ -89,12 +89,13 @@ function Editor({
         <View ref={top} collapsable={false} style={{ gap: 12 }}>
           {hasGrid(game.kind) ? <PanelSection /> : number}
           {game.annual && <ShareChoice />}
+          {(showsRest || !hasGrid(game.kind)) &&
+            section(
+              'term',
+              game.annual ? <AnnualTerm itemId={params.item?.id} /> : <TermSection />
+            )}
           {showsRest && (
             <>
-              {section(
-                'term',
-                game.annual ? <AnnualTerm itemId={params.item?.id} /> : <TermSection />
-              )}
               {addOns}
               {hasGrid(game.kind) ? number : <PrizePlan />}
               {game.annual && (

@@ -16,7 +16,7 @@ function open(disk, link = disk.connect()) {
   return {
     data,
     faults,
-    shelf: data.shelf({ name: 'list', schema, compare: (a, b) => a.n - b.n }),
+    shelf: data.shelf({ name: 'list', schema: () => schema, compare: (a, b) => a.n - b.n }),
   };
 }
 

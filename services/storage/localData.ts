@@ -35,7 +35,7 @@ export function openLocalData(store: KeyValue, report: (fault: StorageFault) => 
     shelf,
 
     value(name, schema) {
-      const single = shelf({ name, schema });
+      const single = shelf({ name, schema: () => schema });
       return {
         read: async () => (await single.read()).records[0],
         async write(value) {

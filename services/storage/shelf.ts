@@ -11,7 +11,8 @@ export type StorageFaultKind = 'damaged' | 'unreadable' | 'newer' | 'writeFailed
 
 export interface ShelfOptions<T> {
   name: string;
-  schema: z.ZodType<T>;
+  /** Asked for at the first read, since building a schema would hold up the app's start. */
+  schema: () => z.ZodType<T>;
   /** Restores the order of pages after the index was lost. */
   compare?: (a: T, b: T) => number;
 }
@@ -74,7 +75,7 @@ export function openShelf<T>(
     page.tried = true;
     try {
       const text = (await store.get(pageKey(page.id))) ?? '';
-      const { records, whole } = decodePage(text, schema);
+      const { records, whole } = decodePage(text, schema());
       page.records = records;
       if (whole) return;
       page.damaged = text;
@@ -126,9 +127,8 @@ export function openShelf<T>(
     } catch (error) {
       return reportRead(error);
     }
-    if (count === Infinity) await Promise.all(pages.filter((page) => !page.records).map(readPage));
     let known = 0;
-    for (const page of count === Infinity ? [] : pages) {
+    for (const page of pages) {
       if (known >= count && !page.tried) break;
       if (!page.records) await readPage(page);
       known += page.records?.length ?? 0;
