@@ -74,6 +74,18 @@ test('a pending check in the history refreshes after its draw, is saved once, an
   await expect(player.text('No checks yet')).toBeVisible();
 });
 
+test('an error far down the slip is brought into view', async ({ player }) => {
+  await player.start();
+  await player.tap(
+    'jackpot-jackpot',
+    ...[1, 2, 3, 4, 5].map((n) => `number-${n}`),
+    'add-to-basket'
+  );
+  await expect(player.text('Pick 2 Euro numbers')).toBeInViewport();
+  await player.tap('day-fri', 'quick-tip', 'add-to-basket');
+  await expect(player.text('Choose at least one draw day')).toBeInViewport();
+});
+
 test.describe('from Home to the website', () => {
   const ways = {
     'a quick-tip slip takes 4 taps': [['jackpot-lotto', 'quick-tip', 'add-to-basket'], '€1.20'],

@@ -4,7 +4,7 @@ import type { Draw } from '../domain/draw';
 import type { Annuity, Game } from '../domain/game';
 import { hasGrid } from '../domain/grids';
 import { splitKenoClass, type WinRule } from '../domain/lotteries';
-import { shareOf, type Panel, type Play } from '../domain/slip';
+import { shareOf, type Play } from '../domain/slip';
 import { playedDates } from '../domain/term';
 import type { Wording } from './wording';
 
@@ -69,8 +69,4 @@ export function className(
 
 export function annuityPhrase({ t, format }: Wording, { monthlyCents, years }: Annuity): string {
   return t('annual.annuity', { monthly: format.prize(monthlyCents), years });
-}
-
-export function kenoTerms({ t, format }: Wording, { kenoType, stakeCents }: Panel): string {
-  return t('slip.keno', { type: kenoType, stake: format.prize(stakeCents ?? 0) });
 }

@@ -18,20 +18,12 @@ import { basketReview } from './handover/review';
 import { appHandoverRoutes, websiteHandoverRoutes } from './handover/routes';
 import { answerError, loggable, Refusal } from './http/refusal';
 import type { Clock, Router } from './http/routing';
+import { SECURITY_HEADERS } from './http/securityHeaders';
 import { receiptRoutes } from './receipts/routes';
 import type { BackendSettings } from './settings';
 
 const SMALL_BODY_BYTES = 16 * 1024;
 const CLEAN_UP_EVERY_MS = 10 * MINUTE_MS;
-
-/** For JSON answers. The demo's pages widen the content security policy for themselves. */
-const SECURITY_HEADERS = {
-  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
-  'strict-transport-security': 'max-age=31536000',
-  'x-content-type-options': 'nosniff',
-  'referrer-policy': 'no-referrer',
-  'cache-control': 'no-store',
-};
 
 export interface BackendOptions {
   db: Database;
@@ -93,6 +85,8 @@ export async function buildBackend(options: BackendOptions): Promise<Router> {
   const router = Fastify({
     logger: { level: settings.LOG_LEVEL, stream: options.logStream },
     logController: new LogController({ disableRequestLogging: true }),
+    // A request logs one line, so it needs no logger of its own.
+    childLoggerFactory: (logger) => logger,
     trustProxy: settings.TRUST_PROXY.length > 0 && settings.TRUST_PROXY,
     bodyLimit: SMALL_BODY_BYTES,
     requestTimeout: 2 * MINUTE_MS,

@@ -56,9 +56,9 @@ export function TicketReport({ check, detail }: TicketReportProps): ReactElement
           {joined([
             shareName(wording, shareOf(slip)),
             slip.costCents != null && t('annual.stake', { price: format.money(slip.costCents) }),
-            `${t('slip.number')} ${slip.slipNumber}`,
           ])}
         </Note>
+        <Note align="center">{`${t('slip.number')} ${slip.slipNumber}`}</Note>
       </AmountTile>
       {progress.isEnding && <TicketEnding slip={slip} progress={progress} now={now} />}
       <TicketYear draws={draws} prizes={prizes} progress={progress} />

@@ -41,6 +41,9 @@ function lookOf({
         fontVariant: ['tabular-nums'],
         textAlign: align,
         flexShrink: 1,
+        // A browser breaks a word that is too long only within a width that it has been given.
+        maxWidth: '100%',
+        minWidth: 0,
       },
     }).look;
   looks.set(key, look);

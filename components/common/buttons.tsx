@@ -33,6 +33,7 @@ export function Action({
         weight="medium"
         size={isLink ? 'note' : 'body'}
         tone={TONES[kind]}
+        mostScale={isLink ? undefined : 1.6}
         align={isLink ? undefined : 'center'}
       >
         {label}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { range } from '../../domain/counting';
 import { withPanel, withQuickTip, withQuickTips } from '../../domain/draft';
-import { GRIDS } from '../../domain/grids';
+import { GRIDS, type GridName } from '../../domain/grids';
 import { useDraftEdit, useEditor } from '../../hooks/editorContext';
 import { useWording } from '../../hooks/useWording';
 import { secureBytes } from '../../services/randomness';
@@ -49,7 +49,12 @@ function QuickTipCounts({ most }: { most: number }): ReactElement {
   );
 }
 
-export function PanelSection(): ReactElement {
+export interface PanelSectionProps {
+  /** Wraps a grid's counter, so that the editor can bring its error into view. */
+  mark: (grid: GridName, counter: ReactElement) => ReactElement;
+}
+
+export function PanelSection({ mark }: PanelSectionProps): ReactElement {
   const { t } = useWording();
   const edit = useDraftEdit();
   const { kind, stakes, maxPanels } = useEditor((state) => state.game);
@@ -75,12 +80,12 @@ export function PanelSection(): ReactElement {
           testID="clear-panel"
         />
       </Row>
-      <PickCounter grid="numbers" />
+      {mark('numbers', <PickCounter grid="numbers" />)}
       <NumberGrid grid="numbers" label={t('editor.numbers')} />
       {GRIDS[kind].extraNumbers.highest > 0 && (
         <>
           <Heading>{t('slip.extraNumbers')}</Heading>
-          <PickCounter grid="extraNumbers" />
+          {mark('extraNumbers', <PickCounter grid="extraNumbers" />)}
           <NumberGrid grid="extraNumbers" label={t('slip.extraNumbers')} />
         </>
       )}

@@ -5,7 +5,7 @@ import type { GameKind } from '../../domain/game';
 import { isBlank } from '../../domain/grids';
 import type { Play } from '../../domain/slip';
 import { useWording } from '../../hooks/useWording';
-import { joined, kenoTerms } from '../../i18n/phrases';
+import { joined } from '../../i18n/phrases';
 import { Column, Row } from '../common/layout';
 import { Note } from '../common/Txt';
 import { Balls } from './Balls';
@@ -26,8 +26,7 @@ export function PlayedNumbers({
   mostPanels = Infinity,
   children,
 }: PlayedNumbersProps): ReactElement {
-  const wording = useWording();
-  const { t } = wording;
+  const { t, format } = useWording();
   const panels = play.panels.filter((panel) => !isBlank(panel));
   const hidden = panels.length - mostPanels;
   const note = joined([
@@ -36,12 +35,18 @@ export function PlayedNumbers({
   ]);
   return (
     <Column gap="xs">
-      {panels.slice(0, mostPanels).map(({ numbers, extraNumbers }, position) => (
-        <Fragment key={position}>
-          {kind === 'keno' && <Note size="small">{kenoTerms(wording, panels[position])}</Note>}
-          <Balls kind={kind} numbers={numbers} extraNumbers={extraNumbers} />
-        </Fragment>
-      ))}
+      {panels
+        .slice(0, mostPanels)
+        .map(({ numbers, extraNumbers, kenoType, stakeCents }, position) => (
+          <Fragment key={position}>
+            {kind === 'keno' && (
+              <Note size="small">
+                {t('slip.keno', { type: kenoType, stake: format.prize(stakeCents ?? 0) })}
+              </Note>
+            )}
+            <Balls kind={kind} numbers={numbers} extraNumbers={extraNumbers} />
+          </Fragment>
+        ))}
       <Row gap="none">
         <Column grow>
           {panels.length > 0 ? (

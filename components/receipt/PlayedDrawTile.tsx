@@ -5,7 +5,7 @@ import { playsGrid } from '../../domain/hits';
 import type { PlayedDraw, ReceiptDetail } from '../../domain/receipt';
 import { lotteryOf } from '../../domain/receiptCheck';
 import { useWording } from '../../hooks/useWording';
-import { className, joined, kenoTerms } from '../../i18n/phrases';
+import { className, joined } from '../../i18n/phrases';
 import { Column, Row, Rule, Tile } from '../common/layout';
 import { Heading, Note } from '../common/Txt';
 import { Balls } from '../numbers/Balls';
@@ -42,13 +42,13 @@ export const PlayedDrawTile = memo(function PlayedDrawTile({
               const classes = marked.classes.map((won) =>
                 className(wording, rule, won.class, won.count)
               );
-              const { numbers, extraNumbers } = panels[position];
+              const { numbers, extraNumbers, stakeCents } = panels[position];
               return (
                 <Column key={position} gap="xs">
                   <Note tone={classes.length > 0 ? 'good' : 'quiet'}>
                     {joined([
                       t('slip.panel', { number: position + 1 }),
-                      rule === 'keno' && kenoTerms(wording, panels[position]),
+                      stakeCents != null && t('annual.stake', { price: format.prize(stakeCents) }),
                       ...classes,
                     ])}
                   </Note>

@@ -19,7 +19,7 @@ import { SlipNumberSection } from '../../components/editor/SlipNumberSection';
 import { TermSection } from '../../components/editor/TermSection';
 import { FooterNotice } from '../../components/help/FooterNotice';
 import { drawGameId, type Game } from '../../domain/game';
-import { hasGrid } from '../../domain/grids';
+import { hasGrid, type GridName } from '../../domain/grids';
 import type { SlipProblem } from '../../domain/validation';
 import { EditorContext } from '../../hooks/editorContext';
 import type { RouteProps } from '../../hooks/routes';
@@ -29,10 +29,15 @@ import { useGame } from '../../hooks/useOffer';
 import { useWording } from '../../hooks/useWording';
 import { FEEDS } from '../../stores/contentStore';
 
-type SectionName = 'number' | 'term' | 'addOns';
+/** Keeps the panel's chips in view above its grid. */
+const ROOM_ABOVE = 170;
+
+type SectionName = GridName | 'number' | 'term' | 'addOns';
 
 /** Any other problem shows at the top. */
 const SECTION_OF: Partial<Record<SlipProblem, SectionName>> = {
+  numberCount: 'numbers',
+  extraCount: 'extraNumbers',
   slipNumber: 'number',
   drawDays: 'term',
   weeks: 'term',
@@ -55,7 +60,9 @@ function Editor({
     const scrollTo = (y: number): void => scroller.current?.scrollTo({ y, animated: !calm });
 
     if (!name || !top.current) return scrollTo(0);
-    sections.current[name]?.measureLayout(top.current, (_, y) => scrollTo(y));
+    sections.current[name]?.measureLayout(top.current, (_, y) =>
+      scrollTo(Math.max(0, y - (name === 'numbers' ? ROOM_ABOVE : 0)))
+    );
   }
 
   const session = useEditorSession(game, params, (problem) => reveal(SECTION_OF[problem]));
@@ -87,7 +94,7 @@ function Editor({
         scrollRef={scroller}
       >
         <View ref={top} collapsable={false} style={{ gap: 12 }}>
-          {hasGrid(game.kind) ? <PanelSection /> : number}
+          {hasGrid(game.kind) ? <PanelSection mark={section} /> : number}
           {game.annual && <ShareChoice />}
           {(showsRest || !hasGrid(game.kind)) &&
             section(

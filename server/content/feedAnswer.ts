@@ -1,31 +1,59 @@
-// A feed answer, serialised and compressed once and then sent many times.
+// A feed answer, serialised and compressed once, headers included, and then sent many times.
 import { hash } from 'node:crypto';
+import type { OutgoingHttpHeaders } from 'node:http';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 
 import { negotiate } from '@fastify/accept-negotiator';
 import type { FastifyReply } from 'fastify';
 
-export interface FeedAnswer {
-  tag: string;
-  plain: Buffer;
-  gzipped: Buffer;
+import { SECURITY_HEADERS } from '../http/securityHeaders';
+
+interface Variant {
+  status: number;
+  headers: OutgoingHttpHeaders;
+  body?: Buffer;
 }
 
-const ENCODINGS = ['gzip'];
+export interface FeedAnswer extends Record<'unchanged' | 'plain' | 'gzip', Variant> {
+  tag: string;
+}
+
+const ENCODINGS = ['gzip' as const];
 
 export async function prepareAnswer(records: unknown): Promise<FeedAnswer> {
   const plain = Buffer.from(JSON.stringify(records));
   const tag = `"${hash('sha1', plain, 'base64url')}"`;
-  return { tag, plain, gzipped: await promisify(gzip)(plain) };
+  // `no-cache` has clients ask each time, so a corrected result shows at once. Most asks get a 304.
+  const headers = {
+    ...SECURITY_HEADERS,
+    etag: `W/${tag}`,
+    'cache-control': 'public, no-cache',
+    vary: 'accept-encoding',
+  };
+  const carrying = (body: Buffer, more?: OutgoingHttpHeaders): Variant => ({
+    status: 200,
+    body,
+    headers: {
+      ...headers,
+      'content-type': 'application/json; charset=utf-8',
+      'content-length': body.length,
+      ...more,
+    },
+  });
+  return {
+    tag,
+    unchanged: { status: 304, headers },
+    plain: carrying(plain),
+    gzip: carrying(await promisify(gzip)(plain), { 'content-encoding': 'gzip' }),
+  };
 }
 
-/** `no-cache` has clients ask each time, so a corrected result shows at once; most asks get a 304. */
-export function sendAnswer(reply: FastifyReply, { tag, plain, gzipped }: FeedAnswer): void {
-  const { headers } = reply.request;
-  reply.headers({ etag: `W/${tag}`, 'cache-control': 'public, no-cache', vary: 'accept-encoding' });
-  if (headers['if-none-match']?.includes(tag)) return void reply.status(304).send();
-  const compress = negotiate(headers['accept-encoding'] ?? '', ENCODINGS) === 'gzip';
-  if (compress) reply.header('content-encoding', 'gzip');
-  reply.header('content-type', 'application/json; charset=utf-8').send(compress ? gzipped : plain);
+export function sendAnswer(reply: FastifyReply, answer: FeedAnswer): void {
+  const { 'if-none-match': known, 'accept-encoding': accepted = '' } = reply.request.headers;
+  const variant = known?.includes(answer.tag)
+    ? 'unchanged'
+    : (negotiate(accepted, ENCODINGS) ?? 'plain');
+  const { status, headers, body } = answer[variant];
+  reply.hijack().raw.writeHead(status, headers).end(body);
 }
