@@ -9,7 +9,10 @@ export const DAY_MS = 24 * 60 * MINUTE_MS;
 
 export const weekdaySchema = z.enum(WEEKDAYS);
 export const dateSchema = z.iso.date();
-export const instantSchema = z.iso.datetime({ offset: true });
+export const instantSchema = z.iso.datetime({
+  offset: true,
+  error: 'Use a time with its offset, such as 2027-01-09T19:25:00+01:00',
+});
 
 export function shiftDate(date: string, days: number): string {
   return new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);

@@ -13,7 +13,7 @@ import { NewsScreen } from '../screens/home/NewsScreen';
 import { ResultsScreen } from '../screens/results/ResultsScreen';
 import { RemindersScreen } from '../screens/settings/RemindersScreen';
 import { ResponsiblePlayScreen } from '../screens/settings/ResponsiblePlayScreen';
-import { PreferencesScreen } from '../screens/settings/PreferencesScreen';
+import { SettingsOverviewScreen } from '../screens/settings/SettingsOverviewScreen';
 import { HistoryScreen } from '../screens/winCheck/HistoryScreen';
 import { ReceiptScreen } from '../screens/winCheck/ReceiptScreen';
 import { INK } from '../theme/tokens';
@@ -56,7 +56,7 @@ export function Screens(): ReactElement {
         <Screen name="Receipt" getComponent={() => ReceiptScreen} />
         <Screen name="History" getComponent={() => HistoryScreen} />
         <Screen name="Account" getComponent={() => AccountScreen} />
-        <Screen name="Settings" getComponent={() => PreferencesScreen} />
+        <Screen name="Settings" getComponent={() => SettingsOverviewScreen} />
         <Screen name="Reminders" getComponent={() => RemindersScreen} />
         <Screen name="ResponsiblePlay" getComponent={() => ResponsiblePlayScreen} />
       </Navigator>

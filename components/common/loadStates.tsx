@@ -9,6 +9,20 @@ import { BlankState, Busy, Notice } from './messages';
 
 const refreshAll = (): Promise<void> => useContent.getState().refreshAll();
 
+/** `text` says what cannot be done without a connection. */
+export function OfflineNotice({ text }: { text?: string }): ReactElement {
+  const { t } = useWording();
+  return (
+    <Notice
+      tone="waiting"
+      icon="cloud-offline-outline"
+      title={t('common.offline')}
+      text={text}
+      testID="offline-notice"
+    />
+  );
+}
+
 export interface StaleNoticeProps {
   offline: boolean;
   asOf: number;

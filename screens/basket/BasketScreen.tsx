@@ -7,8 +7,8 @@ import { BasketFooter } from '../../components/basket/BasketFooter';
 import { BasketReview } from '../../components/basket/BasketReview';
 import { Action } from '../../components/common/buttons';
 import { Column } from '../../components/common/layout';
-import { EmptyShelf } from '../../components/common/loadStates';
-import { BlankState, Notice } from '../../components/common/messages';
+import { EmptyShelf, OfflineNotice } from '../../components/common/loadStates';
+import { BlankState } from '../../components/common/messages';
 import { Page, PAGE_SCROLL } from '../../components/common/Page';
 import { Note } from '../../components/common/Txt';
 import { HandoverStanding } from '../../components/handover/HandoverStanding';
@@ -47,15 +47,7 @@ export function BasketScreen(): ReactElement {
         windowSize={7}
         ListHeaderComponent={
           <Column>
-            {!online && hasSlips && (
-              <Notice
-                tone="waiting"
-                icon="cloud-offline-outline"
-                title={t('common.offline')}
-                text={t('basket.offlineText')}
-                testID="offline-notice"
-              />
-            )}
+            {!online && hasSlips && <OfflineNotice text={t('basket.offlineText')} />}
             <HandoverStanding />
             <BasketReview lines={lines} />
           </Column>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Action } from '../../components/common/buttons';
 import { Tile } from '../../components/common/layout';
-import { Notice } from '../../components/common/messages';
+import { OfflineNotice } from '../../components/common/loadStates';
 import { Page } from '../../components/common/Page';
 import { Heading, Note, Txt } from '../../components/common/Txt';
 import { FooterNotice } from '../../components/help/FooterNotice';
@@ -17,9 +17,7 @@ export function AccountScreen(): ReactElement {
   const online = useDevice((state) => state.online);
   return (
     <Page title={t('account.title')}>
-      {!online && (
-        <Notice tone="waiting" icon="cloud-offline-outline" title={t('common.offline')} />
-      )}
+      {!online && <OfflineNotice />}
       <Txt>{t('account.text')}</Txt>
       <Action
         kind="main"

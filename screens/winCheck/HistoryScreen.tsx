@@ -3,8 +3,8 @@ import { useEffect, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 
 import { Action } from '../../components/common/buttons';
-import { EmptyShelf } from '../../components/common/loadStates';
-import { BlankState, Notice } from '../../components/common/messages';
+import { EmptyShelf, OfflineNotice } from '../../components/common/loadStates';
+import { BlankState } from '../../components/common/messages';
 import { Page, PAGE_SCROLL } from '../../components/common/Page';
 import { HistoryCard } from '../../components/receipt/HistoryCard';
 import { useOpenTab } from '../../hooks/routes';
@@ -34,11 +34,7 @@ export function HistoryScreen(): ReactElement {
         renderItem={({ item }) => <HistoryCard check={item} />}
         initialNumToRender={FIRST_SCREENFUL}
         windowSize={7}
-        ListHeaderComponent={
-          online ? null : (
-            <Notice tone="waiting" icon="cloud-offline-outline" title={t('common.offline')} />
-          )
-        }
+        ListHeaderComponent={online ? null : <OfflineNotice />}
         ListEmptyComponent={
           <EmptyShelf loaded={loaded} intact={intact} onRetry={() => load()}>
             <BlankState

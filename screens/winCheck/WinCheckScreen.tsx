@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import { Chip, ChipGroup } from '../../components/common/Chip';
 import { TILE } from '../../components/common/layout';
-import { Notice } from '../../components/common/messages';
+import { OfflineNotice } from '../../components/common/loadStates';
 import { Page } from '../../components/common/Page';
 import { LinkRow } from '../../components/common/rows';
 import { FooterNotice } from '../../components/help/FooterNotice';
@@ -40,15 +40,7 @@ export function WinCheckScreen(): ReactElement {
           testID="check-manual"
         />
       </ChipGroup>
-      {!online && (
-        <Notice
-          tone="waiting"
-          icon="cloud-offline-outline"
-          title={t('common.offline')}
-          text={t('check.offlineText')}
-          testID="offline-notice"
-        />
-      )}
+      {!online && <OfflineNotice text={t('check.offlineText')} />}
       {source === 'manual' && <OrderNumberForm disabled={!online} onNumber={check} />}
       {source === 'scan' && online && (
         <ReceiptScanner onNumber={check} onEnterNumber={() => setSource('manual')} />

@@ -38,7 +38,7 @@ function DeleteSheet({ onClose }: { onClose: () => void }): ReactElement {
   );
 }
 
-export function PreferencesScreen({ navigation }: RouteProps<'Settings'>): ReactElement {
+export function SettingsOverviewScreen({ navigation }: RouteProps<'Settings'>): ReactElement {
   const { t, language: current } = useWording();
   const { status, request, openSettings } = useCameraAccess();
   const [deleting, setDeleting] = useState(false);
