@@ -79,17 +79,13 @@ export function BasketCard({ line }: { line: BasketLine }): ReactElement {
   const { firstDrawDate, deadline } = useLineTerm(line);
   const { slip } = item;
   const name = game?.name ?? slip.gameId;
+  const notes = [slipOutline(wording, slip, game), termPhrase(wording, slip, game, firstDrawDate)];
   return (
     <Tile testID="basket-item">
       <GameLine
         kind={game?.kind}
         title={name}
-        notes={[
-          joined([
-            slipOutline(wording, slip, game),
-            termPhrase(wording, slip, game, firstDrawDate),
-          ]),
-        ]}
+        notes={slip.annual ? notes : [joined(notes)]}
         end={<Txt weight="bold">{format.money(costCents)}</Txt>}
       />
       <PlayedNumbers play={slip} kind={game?.kind} mostPanels={PANELS_SHOWN}>
