@@ -63,18 +63,12 @@ async function takePaymentStep(
   const { items } = await basketOf(parts, id);
   const reviewed = await parts.review(items, now);
   const closed = items.some((item, i) => item.firstDrawDate !== reviewed[i].firstDrawDate);
+  const itemIds = items.map((item) => item.id);
   return parts.db.transaction().execute(async (trx) => {
-    if (!(await advance(trx, id, ['opened'], { status: 'paying', attempt_hash }, now)))
-      return undefined;
-    if (
-      !closed &&
-      (await claim(
-        trx,
-        id,
-        items.map((item) => item.id)
-      ))
-    )
-      return undefined;
+    const wonStep = await advance(trx, id, ['opened'], { status: 'paying', attempt_hash }, now);
+    if (!wonStep) return undefined;
+    const mayCharge = !closed && (await claim(trx, id, itemIds));
+    if (mayCharge) return undefined;
     await release(trx, id, []);
     await advance(trx, id, ['paying'], { status: 'cancelled' }, now);
     return closed ? 'drawClosed' : 'alreadySent';
