@@ -3,9 +3,8 @@ import { createInstance, type TFunction } from 'i18next';
 
 import type { Language } from '../domain/handover';
 import { remembered } from '../utils/remembered';
-import { de } from './de';
-import { en } from './en';
 import { formatsFor, type Formats } from './formats';
+import { de, en } from './texts';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

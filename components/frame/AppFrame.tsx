@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useFeed } from '../../hooks/useOffer';
 import { useWording } from '../../hooks/useWording';
-import type { en } from '../../i18n/en';
+import type { en } from '../../i18n/texts';
 import { useDevice } from '../../stores/appStores';
 import { FEEDS } from '../../stores/contentStore';
 import { GAP, INK, WIDEST_PAGE } from '../../theme/tokens';

@@ -1,0 +1,176 @@
+// Texts of the basket and the handover.
+export const en = {
+  basket: {
+    title: 'Basket',
+    empty: 'Your basket is empty',
+    emptyText: 'Choose a game and fill in a slip.',
+    addAnother: 'Add another slip',
+    handOver: 'Hand over to website',
+    hint: 'You sign in and pay on the operator’s website. Nothing is entered before that.',
+    offlineText: 'Handing over needs a connection.',
+    removed: 'Slip removed',
+    accept: 'Accept',
+    acceptAll: 'Accept all changes',
+    review_one: '1 slip needs a look before the handover',
+    review_other: '{{count}} slips need a look before the handover',
+    held: 'Entry not confirmed',
+    earlierSent: 'The website has the earlier version, not this changed one.',
+    heldBack_one: '1 slip is held back until its handover is settled.',
+    heldBack_other: '{{count}} slips are held back until their handover is settled.',
+    earlierEntered: 'The earlier version of this slip was entered. This changed one was not.',
+    rounds:
+      'One handover takes {{most}} slips. Your basket goes in {{rounds}} rounds; this one costs {{price}}.',
+  },
+  handover: {
+    toast_one: '1 slip entered',
+    toast_other: '{{count}} slips entered',
+    progress: {
+      checking: 'Preparing …',
+      sending: 'Sending the basket …',
+      opening: 'Opening the website …',
+    },
+    failure: {
+      noAnswer: 'The basket could not be sent. Nothing was charged, and your basket is kept.',
+      busy: 'Too many requests at the moment. Please try again in a minute. Your basket is kept.',
+      rejected:
+        'The service is not taking baskets at the moment. Nothing was charged, and your basket is kept.',
+      storage: 'This phone’s storage failed, so the website was not opened. Your basket is kept.',
+      browser:
+        'The website could not be opened. The browser may still be open, or may block the new window. Your basket is kept.',
+    },
+    openWebsite: 'Open the website',
+    open: 'Open',
+    title: {
+      away: 'On the website',
+      unfinished: 'Not finished',
+      paying: 'Waiting for the website',
+      overdue: 'Waiting for the website',
+      unconfirmed: "We can't confirm this yet",
+      unknown: "We can't confirm this yet",
+      unsaved: 'Could not save the result',
+    },
+    advice: {
+      away: 'The result shows here when you are back.',
+      unfinished: 'Nothing has been paid so far. You can open the website afresh.',
+      paying: 'Please don’t buy these slips again.',
+      overdue:
+        'This is taking over 30 minutes. Please look in your account, or contact the operator.',
+      unconfirmed: 'There is no answer yet. The app asks again by itself.',
+      unknown:
+        'The service does not know this handover. Please look in your account whether the slips were entered.',
+      unsaved: 'The handover has ended, but this phone could not store that. Free some storage.',
+    },
+    step: {
+      sent: 'Basket handed over',
+      paymentStarted: 'Payment started',
+      onWebsite: 'On the operator’s website',
+      unconfirmed: 'Entry not confirmed yet',
+    },
+    continue: 'Continue',
+    checkAgain: 'Check again',
+    wereEntered: 'They were entered',
+    wereNot: 'They were not',
+    entered_one: 'Your slip was entered',
+    entered_other: 'Your {{count}} slips were entered',
+    enteredSome: '{{entered}} of {{sent}} slips entered',
+    othersStay: 'The others stay in your basket.',
+    order: 'Order {{number}}',
+    firstDraw: 'First draw {{date}}',
+    otherFirstDraw: 'The first draw is not {{date}}, as was shown here.',
+    moreOrders_one: 'and 1 more order in Check history',
+    moreOrders_other: 'and {{count}} more orders in Check history',
+    cancelled: 'Handover cancelled. Nothing was entered.',
+    expired: 'The handover has expired. Nothing was entered.',
+    refused: 'The website did not accept the basket',
+  },
+};
+
+export const de: typeof en = {
+  basket: {
+    title: 'Warenkorb',
+    empty: 'Ihr Warenkorb ist leer',
+    emptyText: 'Wählen Sie ein Spiel und füllen Sie einen Spielschein aus.',
+    addAnother: 'Weiteren Spielschein hinzufügen',
+    handOver: 'An die Website übergeben',
+    hint: 'Anmeldung und Zahlung erfolgen auf der Website des Anbieters. Vorher wird nichts abgegeben.',
+    offlineText: 'Für die Übergabe brauchen Sie eine Verbindung.',
+    removed: 'Spielschein entfernt',
+    accept: 'Übernehmen',
+    acceptAll: 'Alle Änderungen übernehmen',
+    review_one: 'Bitte prüfen Sie vor der Übergabe 1 Spielschein',
+    review_other: 'Bitte prüfen Sie vor der Übergabe {{count}} Spielscheine',
+    held: 'Abgabe nicht bestätigt',
+    earlierSent: 'An die Website ging die frühere Fassung, nicht diese geänderte.',
+    heldBack_one: '1 Spielschein wird zurückgehalten, bis seine Übergabe geklärt ist.',
+    heldBack_other: '{{count}} Spielscheine werden zurückgehalten, bis ihre Übergabe geklärt ist.',
+    earlierEntered:
+      'Die frühere Fassung dieses Spielscheins wurde abgegeben, diese geänderte nicht.',
+    rounds:
+      'Eine Übergabe fasst {{most}} Spielscheine. Ihr Warenkorb wird in {{rounds}} Runden übergeben; diese kostet {{price}}.',
+  },
+  handover: {
+    toast_one: '1 Spielschein abgegeben',
+    toast_other: '{{count}} Spielscheine abgegeben',
+    progress: {
+      checking: 'Wird vorbereitet …',
+      sending: 'Warenkorb wird gesendet …',
+      opening: 'Website wird geöffnet …',
+    },
+    failure: {
+      noAnswer:
+        'Der Warenkorb konnte nicht gesendet werden. Es wurde nichts abgebucht, Ihr Warenkorb bleibt erhalten.',
+      busy: 'Gerade gibt es zu viele Anfragen. Bitte versuchen Sie es in einer Minute erneut. Ihr Warenkorb bleibt erhalten.',
+      rejected:
+        'Der Dienst nimmt gerade keine Warenkörbe an. Es wurde nichts abgebucht, Ihr Warenkorb bleibt erhalten.',
+      storage:
+        'Wegen eines Speicherfehlers auf diesem Gerät wurde die Website nicht geöffnet. Ihr Warenkorb bleibt erhalten.',
+      browser:
+        'Die Website konnte nicht geöffnet werden. Vielleicht ist der Browser noch offen oder blockiert das neue Fenster. Ihr Warenkorb bleibt erhalten.',
+    },
+    openWebsite: 'Website öffnen',
+    open: 'Offen',
+    title: {
+      away: 'Auf der Website',
+      unfinished: 'Nicht abgeschlossen',
+      paying: 'Warten auf die Website',
+      overdue: 'Warten auf die Website',
+      unconfirmed: 'Wir können das noch nicht bestätigen',
+      unknown: 'Wir können das noch nicht bestätigen',
+      unsaved: 'Ergebnis nicht gespeichert',
+    },
+    advice: {
+      away: 'Das Ergebnis sehen Sie hier, sobald Sie zurück sind.',
+      unfinished: 'Bisher wurde nichts bezahlt. Sie können die Website neu öffnen.',
+      paying: 'Bitte kaufen Sie diese Spielscheine nicht noch einmal.',
+      overdue:
+        'Es dauert schon über 30 Minuten. Bitte sehen Sie in Ihrem Konto nach oder wenden Sie sich an den Anbieter.',
+      unconfirmed: 'Es gibt noch keine Antwort. Die App fragt von selbst wieder nach.',
+      unknown:
+        'Der Dienst kennt diese Übergabe nicht. Bitte sehen Sie in Ihrem Konto nach, ob die Spielscheine abgegeben wurden.',
+      unsaved:
+        'Die Übergabe ist beendet, aber dieses Gerät konnte das nicht speichern. Bitte geben Sie Speicher frei.',
+    },
+    step: {
+      sent: 'Warenkorb übergeben',
+      paymentStarted: 'Zahlung begonnen',
+      onWebsite: 'Auf der Website des Anbieters',
+      unconfirmed: 'Abgabe noch nicht bestätigt',
+    },
+    continue: 'Fortsetzen',
+    checkAgain: 'Erneut prüfen',
+    wereEntered: 'Wurden abgegeben',
+    wereNot: 'Wurden nicht abgegeben',
+    entered_one: 'Ihr Spielschein wurde abgegeben',
+    entered_other: 'Ihre {{count}} Spielscheine wurden abgegeben',
+    enteredSome: '{{entered}} von {{sent}} Spielscheinen abgegeben',
+    othersStay: 'Alles Übrige bleibt im Warenkorb.',
+    order: 'Spielauftrag {{number}}',
+    firstDraw: 'Erste Ziehung: {{date}}',
+    otherFirstDraw: 'Die erste Ziehung weicht vom angezeigten Termin ({{date}}) ab.',
+    moreOrders_one: 'und 1 weiterer Spielauftrag im Prüfverlauf',
+    moreOrders_other: 'und {{count}} weitere Spielaufträge im Prüfverlauf',
+    cancelled: 'Übergabe abgebrochen. Es wurde nichts abgegeben.',
+    expired: 'Die Übergabe ist abgelaufen. Es wurde nichts abgegeben.',
+    refused: 'Die Website hat den Warenkorb nicht angenommen',
+  },
+};
