@@ -25,7 +25,7 @@ export const handoverItemSchema = z.object({
 export type HandoverItem = z.infer<typeof handoverItemSchema>;
 
 export const handoverRequestSchema = z.object({
-  items: z.array(handoverItemSchema).min(1).max(MAX_HANDOVER_SLIPS),
+  items: z.array(handoverItemSchema),
   returnUrl: z.string(),
   language: languageSchema,
 });
@@ -49,6 +49,10 @@ export const handoverStateSchema = z.object({
   status: z.enum(['created', 'opened', 'paying', 'completed', 'cancelled', 'refused', 'expired']),
   message: z.string().optional(),
   orders: z.array(enteredOrderSchema).optional(),
+  /** With `cancelled`: a price or the offer changed between the redeem and the payment. */
+  reason: z.literal('offerChanged').optional(),
+  /** With `paying`: when the website announced the payment. */
+  payingSince: instantSchema.optional(),
 });
 export type HandoverState = z.infer<typeof handoverStateSchema>;
 export type HandoverStatus = HandoverState['status'];

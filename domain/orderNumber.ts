@@ -20,6 +20,7 @@ export function readOrderNumber(text: string): string | null {
 /** Parses to the bare digits. */
 export const orderNumberSchema = z
   .string()
+  .max(200)
   .overwrite(withoutSeparators)
   .refine((text) => readOrderNumber(text) !== null, {
     error: `An order number has ${ORDER_NUMBER_DIGITS.min} to ${ORDER_NUMBER_DIGITS.max} digits`,

@@ -35,7 +35,8 @@ export async function knownHandover(
   return head;
 }
 
-export function stateOf({ status, outcome }: HandoverHead): HandoverState {
+export function stateOf({ status, outcome, changed_at }: HandoverHead): HandoverState {
+  if (status === 'paying') return { status, payingSince: new Date(changed_at).toISOString() };
   return { status, ...(JSON.parse(outcome ?? '{}') as object) };
 }
 

@@ -1,16 +1,19 @@
 // The handover's HTTP calls, for the app and for the website.
 import * as z from 'zod';
 
-import { instantSchema } from '../../domain/dates';
+import { boundedList } from '../../domain/bounds';
 import {
   errorBodySchema,
   handoverCreatedSchema,
+  handoverItemSchema,
   handoverRefusalSchema,
   handoverRequestSchema,
   handoverStateSchema,
+  MAX_HANDOVER_SLIPS,
 } from '../../domain/handover';
 import { requireBearer } from '../http/bearer';
 import { LARGE_BODY_BYTES, RATE_LIMITED, type Router } from '../http/routing';
+import { boundedSlipSchema } from '../http/slipBounds';
 import {
   cancelHandover,
   createHandover,
@@ -27,9 +30,18 @@ import {
   startPayment,
 } from './websiteSteps';
 
-const params = z.object({ id: z.string() });
+const keySchema = z.string().max(255);
+const ownIdSchema = keySchema.min(1);
+const params = z.object({ id: keySchema });
 const stateAnswers = { 200: handoverStateSchema, '4xx': errorBodySchema };
-const ownIdSchema = z.string().min(1).max(255);
+
+const basketSchema = handoverRequestSchema.extend({
+  items: boundedList(handoverItemSchema.extend({ slip: boundedSlipSchema }), {
+    min: 1,
+    max: MAX_HANDOVER_SLIPS,
+  }),
+  returnUrl: z.string().max(2000),
+});
 
 export function appHandoverRoutes(router: Router, parts: HandoverParts): void {
   const tags = ['app'];
@@ -42,7 +54,7 @@ export function appHandoverRoutes(router: Router, parts: HandoverParts): void {
         summary: 'Validate and price a basket, and get its one-time URL',
         tags,
         headers: z.looseObject({ 'idempotency-key': ownIdSchema }),
-        body: handoverRequestSchema,
+        body: basketSchema,
         response: {
           201: handoverCreatedSchema,
           422: handoverRefusalSchema,
@@ -91,7 +103,7 @@ export function websiteHandoverRoutes(router: Router, parts: HandoverParts): voi
       schema: {
         ...website,
         summary: 'Exchange the one-time token for the basket',
-        body: z.object({ token: z.string() }),
+        body: z.object({ token: keySchema }),
         response: { 200: redeemedSchema, '4xx': errorBodySchema },
       },
     },
@@ -123,7 +135,7 @@ export function websiteHandoverRoutes(router: Router, parts: HandoverParts): voi
     async (request) => stateOf(await knownHandover(parts, request.params.id))
   );
 
-  const overdueSchema = handoverStateSchema.extend({ id: z.string(), payingSince: instantSchema });
+  const overdueSchema = handoverStateSchema.extend({ id: z.string() });
   router.get(
     '/operator/handovers',
     {
@@ -136,10 +148,9 @@ export function websiteHandoverRoutes(router: Router, parts: HandoverParts): voi
       },
     },
     async () =>
-      (await overdueHandovers(parts.db, parts.clock())).map(({ id, status, changed_at }) => ({
-        id,
-        status,
-        payingSince: new Date(changed_at).toISOString(),
+      (await overdueHandovers(parts.db, parts.clock())).map((head) => ({
+        id: head.id,
+        ...stateOf(head),
       }))
   );
 }

@@ -9,11 +9,13 @@ import {
   enteredOrderSchema,
   handoverItemSchema,
   languageSchema,
+  MAX_HANDOVER_SLIPS,
   type HandoverState,
 } from '../../domain/handover';
 import { Refusal } from '../http/refusal';
 import { knownHandover, stateOf, type HandoverParts } from './appSteps';
 import { advance, claim, findHandover, release } from './ledger';
+import type { ReviewedItem } from './review';
 
 export const redeemedSchema = z.object({
   id: z.string(),
@@ -27,7 +29,7 @@ export type Redeemed = z.infer<typeof redeemedSchema>;
 export const outcomeSchema = z.object({
   status: z.enum(['completed', 'cancelled', 'refused']),
   message: z.string().max(10_000).nullish(),
-  orders: z.array(enteredOrderSchema).nullish(),
+  orders: z.array(enteredOrderSchema).max(MAX_HANDOVER_SLIPS).nullish(),
 });
 export type WebsiteOutcome = z.infer<typeof outcomeSchema>;
 
@@ -53,25 +55,40 @@ export async function redeemToken(parts: HandoverParts, token: string): Promise<
   throw new Refusal(410, 'gone', 'The link is unknown, used, cancelled or expired');
 }
 
+type Obstacle = 'offerChanged' | 'drawClosed' | 'alreadySent';
+
+/** Why the basket can no longer be sold as the player saw it. */
+function changeSinceRedeem(
+  items: Redeemed['items'],
+  reviewed: ReviewedItem[]
+): Obstacle | undefined {
+  const problems = reviewed.flatMap((item) => item.problems).map(({ problem }) => problem);
+  if (problems.some((problem) => problem !== 'drawClosed' && problem !== 'firstDraw')) {
+    return 'offerChanged';
+  }
+  const moved = items.some((item, i) => item.firstDrawDate !== reviewed[i].firstDrawDate);
+  return moved || problems.length > 0 ? 'drawClosed' : undefined;
+}
+
 /** Takes `opened` to `paying`, or to `cancelled` with the reason as the result. */
 async function takePaymentStep(
   parts: HandoverParts,
   id: string,
   attempt_hash: string
-): Promise<'drawClosed' | 'alreadySent' | undefined> {
+): Promise<Obstacle | undefined> {
   const now = parts.clock();
   const { items } = await basketOf(parts, id);
-  const reviewed = await parts.review(items, now);
-  const closed = items.some((item, i) => item.firstDrawDate !== reviewed[i].firstDrawDate);
+  const change = changeSinceRedeem(items, await parts.review(items, now));
   const itemIds = items.map((item) => item.id);
   return parts.db.transaction().execute(async (trx) => {
     const wonStep = await advance(trx, id, ['opened'], { status: 'paying', attempt_hash }, now);
     if (!wonStep) return undefined;
-    const mayCharge = !closed && (await claim(trx, id, itemIds));
+    const mayCharge = !change && (await claim(trx, id, itemIds));
     if (mayCharge) return undefined;
     await release(trx, id, []);
-    await advance(trx, id, ['paying'], { status: 'cancelled' }, now);
-    return closed ? 'drawClosed' : 'alreadySent';
+    const outcome = change === 'offerChanged' ? JSON.stringify({ reason: change }) : null;
+    await advance(trx, id, ['paying'], { status: 'cancelled', outcome }, now);
+    return change ?? 'alreadySent';
   });
 }
 
