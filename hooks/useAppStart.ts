@@ -20,8 +20,11 @@ function speak({ language }: { language: Language }): void {
 }
 
 function keepCurrent(): () => void {
-  const { basket, content, device, handover, preferences, reminders } = stores;
-  const refresh = (): void => void content.getState().refreshAll();
+  const { basket, clock, content, device, handover, preferences, reminders } = stores;
+  const refresh = (): void => {
+    void clock.getState().sync();
+    void content.getState().refreshAll();
+  };
   const syncReminders = (always: boolean): void => {
     if (preferences.getState().reminders.length > 0) void reminders.getState().sync({ always });
   };
@@ -43,6 +46,11 @@ function keepCurrent(): () => void {
       const regained = online && !device.getState().online;
       device.setState({ online });
       if (regained) lookAgain();
+    }),
+    // Which draws were asked for, and when reminders fire, rested on the time before.
+    clock.subscribe(() => {
+      void content.getState().refreshAll();
+      syncReminders(false);
     }),
     preferences.subscribe(speak),
     preferences.subscribe(() => syncReminders(false)),

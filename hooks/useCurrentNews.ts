@@ -4,7 +4,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { DAY_MS } from '../domain/dates';
 import { currentNews, type NewsItem } from '../domain/feed';
 import { FEEDS } from '../stores/contentStore';
-import { useNow } from './useNow';
+import { currentTime, useNow } from './useNow';
 import { useFeed } from './useOffer';
 
 export function useCurrentNews(): NewsItem[] {
@@ -15,7 +15,7 @@ export function useCurrentNews(): NewsItem[] {
     const moments = (news ?? []).flatMap((item) => [item.validFrom, item.validTo].map(Date.parse));
     const next = Math.min(...moments.filter((moment) => moment > now));
     if (next - now > DAY_MS) return undefined;
-    const timer = setTimeout(() => setLastChange(next), next - Date.now());
+    const timer = setTimeout(() => setLastChange(next), next - currentTime());
     return () => clearTimeout(timer);
   }, [news, now]);
   return useMemo(() => currentNews(news ?? [], now), [news, now]);

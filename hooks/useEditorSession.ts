@@ -14,7 +14,7 @@ import { useBasket, useFavourites, useHandover } from '../stores/appStores';
 import { createEditorStore, draftFaults, isEdited, type EditorStore } from '../stores/editorStore';
 import { showToast } from '../stores/toastStore';
 import { useOpenTab, useStack, type EditorParams } from './routes';
-import { useNow } from './useNow';
+import { currentTime, useNow } from './useNow';
 import { useDraws } from './useOffer';
 import { useWording } from './useWording';
 
@@ -67,7 +67,7 @@ export function useEditorSession(
   const markSaved = (): void => store.setState(({ draft }) => ({ saved: draft }));
 
   function check(): boolean {
-    store.setState({ starts: startDates(game, draws, Date.now()) });
+    store.setState({ starts: startDates(game, draws, currentTime()) });
     const [fault] = draftFaults(store.getState());
     if (!fault) return true;
     store.setState(({ active }) => ({
@@ -81,7 +81,7 @@ export function useEditorSession(
 
   function currentSlip(earlier: Slip | undefined): Slip {
     const play = finishedPlay(store.getState().draft, game);
-    const updatedAt = new Date().toISOString();
+    const updatedAt = new Date(currentTime()).toISOString();
     const { id, createdAt } = earlier ?? { id: newId(), createdAt: updatedAt };
     return { ...play, id, createdAt, updatedAt, costCents: priceSlip(play, game).totalCents };
   }

@@ -8,6 +8,7 @@ import { newId } from '../services/randomness';
 import { useBasket, useContent } from '../stores/appStores';
 import { drawsOf, gamesOf } from '../stores/contentStore';
 import { useOpenTab } from './routes';
+import { currentTime } from './useNow';
 import { useGame } from './useOffer';
 
 export interface FavouriteToday {
@@ -29,7 +30,11 @@ export function useFavouriteToday({ slip }: Favourite): FavouriteToday {
     costCents,
     problem,
     async addToBasket() {
-      const firstDrawDate = firstDrawDateOf(slip, drawsOf(useContent.getState(), game), Date.now());
+      const firstDrawDate = firstDrawDateOf(
+        slip,
+        drawsOf(useContent.getState(), game),
+        currentTime()
+      );
       const shown = { slip: { ...slip, id: newId(), costCents }, firstDrawDate };
       if (await useBasket.getState().add(shown)) openTab('Basket');
     },

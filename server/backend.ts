@@ -21,6 +21,7 @@ import type { Clock, Router } from './http/routing';
 import { SECURITY_HEADERS } from './http/securityHeaders';
 import { receiptRoutes } from './receipts/routes';
 import type { BackendSettings } from './settings';
+import { timeRoute } from './timeRoute';
 
 const SMALL_BODY_BYTES = 16 * 1024;
 const CLEAN_UP_EVERY_MS = 10 * MINUTE_MS;
@@ -113,6 +114,7 @@ export async function buildBackend(options: BackendOptions): Promise<Router> {
   const website = settings.OPERATOR_SITE_URL;
   const site = { accountUrl: `${website}/account`, registerUrl: `${website}/register`, demo };
   feedRoutes(router, { catalogue, clock, site });
+  timeRoute(router, clock);
   healthRoute(router, db);
   await router.register(async (logged: Router) => {
     const parts = { db, clock, settings, catalogue, review: basketReview(catalogue) };

@@ -7,6 +7,7 @@ import {
 } from 'axios';
 import type * as z from 'zod';
 
+import { backendTimeSchema } from '../domain/backendTime';
 import {
   errorBodySchema,
   handoverCreatedSchema,
@@ -31,6 +32,7 @@ export type CreateResult =
 /** No call throws. Undefined stands for a timeout, a refusal or an answer that is not valid. */
 export interface BackendClient {
   fetchFeed: <T>(path: string, schema: z.ZodType<T>) => Promise<T | undefined>;
+  fetchTime: () => Promise<number | undefined>;
   checkReceipt: (orderNumber: string, source: CheckSource) => Promise<ReceiptAnswer | undefined>;
   createHandover: (key: string, request: HandoverRequest) => Promise<CreateResult>;
   askHandover: (id: string, options: { cancel: boolean }) => Promise<BackendAnswer>;
@@ -69,6 +71,13 @@ export function backendClient(baseURL: string, adapter?: AxiosAdapter): BackendC
 
   return {
     fetchFeed: async (url, schema) => read(await send({ url }), 200, schema),
+
+    async fetchTime() {
+      const askedAt = Date.now();
+      const answer = read(await send({ url: '/time' }), 200, backendTimeSchema);
+      // An answer that waited while the app was suspended tells a time long past.
+      return answer && Date.now() - askedAt <= DEADLINE_MS ? Date.parse(answer.now) : undefined;
+    },
 
     async checkReceipt(orderNumber, source) {
       const reply = await send({

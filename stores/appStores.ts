@@ -8,6 +8,7 @@ export const stores = deviceStores(deviceKeyValue, backendClient(BACKEND_URL));
 
 export const {
   device: useDevice,
+  clock: useClock,
   preferences: usePreferences,
   content: useContent,
   basket: useBasket,

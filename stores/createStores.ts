@@ -5,6 +5,7 @@ import type { KeyValue } from '../services/storage/keyValue';
 import { openLocalData, type StorageFault } from '../services/storage/localData';
 import { createBasketStore, type BasketState } from './basketStore';
 import { createChecksStore, type ChecksState } from './checksStore';
+import { createClockStore, type ClockState } from './clockStore';
 import { createContentStore, type ContentState } from './contentStore';
 import { createFavouritesStore, type FavouritesState } from './favouritesStore';
 import { createHandoverStore, type HandoverDriverState } from './handoverStore';
@@ -21,6 +22,7 @@ export interface DeviceState {
 
 export interface Stores {
   device: Bound<DeviceState>;
+  clock: Bound<ClockState>;
   preferences: Bound<PreferencesState>;
   content: Bound<ContentState>;
   basket: Bound<BasketState>;
@@ -41,14 +43,16 @@ export function createStores(keyValue: KeyValue, outside: Omit<Platform, 'data'>
         ? faults
         : [...faults, fault],
     }));
-  const platform = { ...outside, data: openLocalData(keyValue, report) };
+  const data = openLocalData(keyValue, report);
+  const clock = createClockStore({ ...outside, data }, outside.clock);
+  const platform = { ...outside, data, clock: clock.getState().now };
   const preferences = createPreferencesStore(platform);
   const content = createContentStore(platform);
   const basket = createBasketStore(platform);
   const favourites = createFavouritesStore(platform);
   const checks = createChecksStore(platform);
   const handover = createHandoverStore(platform, { basket, checks });
-  const reminders = createRemindersStore(platform, { preferences, content });
+  const reminders = createRemindersStore(platform, { preferences, content, clock });
 
   async function wipe(): Promise<void> {
     await platform.data.wipe();
@@ -65,6 +69,7 @@ export function createStores(keyValue: KeyValue, outside: Omit<Platform, 'data'>
 
   return {
     device,
+    clock,
     preferences,
     content,
     basket,
@@ -74,7 +79,11 @@ export function createStores(keyValue: KeyValue, outside: Omit<Platform, 'data'>
     reminders,
 
     async start() {
-      await Promise.all([preferences.getState().load(), content.getState().loadCache()]);
+      await Promise.all([
+        clock.getState().load(),
+        preferences.getState().load(),
+        content.getState().loadCache(),
+      ]);
     },
 
     async deleteLocalData() {

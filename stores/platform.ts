@@ -10,6 +10,7 @@ export interface Platform {
   backend: BackendClient;
   browser: WebsiteBrowser;
   reminders: ReminderService;
+  /** The backend's time. `createStores` is given the phone's, and corrects it. */
   clock: () => number;
   newId: () => string;
   phoneLanguage: Language;

@@ -6,6 +6,7 @@ import { planReminders, reminderFor, type ReminderSetting } from '../domain/remi
 import { wordingFor } from '../i18n/wording';
 import type { ReminderPermission } from '../services/reminders/reminderService';
 import { serial } from '../utils/serial';
+import type { ClockState } from './clockStore';
 import { drawsOf, gamesOf, type ContentState } from './contentStore';
 import type { Platform } from './platform';
 import type { PreferencesState } from './preferencesStore';
@@ -23,11 +24,12 @@ export interface RemindersState {
 interface Neighbours {
   preferences: Bound<PreferencesState>;
   content: Bound<ContentState>;
+  clock: Bound<ClockState>;
 }
 
 export function createRemindersStore(
-  { reminders, clock }: Platform,
-  { preferences, content }: Neighbours
+  { reminders }: Platform,
+  { preferences, content, clock }: Neighbours
 ): Bound<RemindersState> {
   const queue = serial();
   const scheduled = new Map<string, string>();
@@ -37,18 +39,20 @@ export function createRemindersStore(
     const { t, format } = wordingFor(language);
     const feed = content.getState();
     const gameOf = (id: string): ReturnType<typeof findGame> => findGame(gamesOf(feed), id);
-    const plan = planReminders(settings, (id) => drawsOf(feed, gameOf(id)), clock());
+    const { now, offsetMs } = clock.getState();
+    const plan = planReminders(settings, (id) => drawsOf(feed, gameOf(id)), now());
     for (const { gameId, enabled } of settings) {
       const game = gameOf(gameId);
       // Without the feed, what is scheduled is the best that is known.
       if (enabled && drawsOf(feed, game).length === 0) continue;
       const own = plan.filter((reminder) => reminder.gameId === gameId);
-      const fingerprint = JSON.stringify([language, game?.name, own]);
+      const fingerprint = JSON.stringify([language, game?.name, own, offsetMs]);
       if (!always && scheduled.get(gameId) === fingerprint) continue;
       scheduled.delete(gameId);
       await reminders.cancel(gameId);
       for (const { fireAt, deadlineAt } of own) {
-        await reminders.schedule(gameId, new Date(fireAt), {
+        // The phone fires by its own clock.
+        await reminders.schedule(gameId, new Date(fireAt - offsetMs), {
           title: game?.name ?? gameId,
           body: t('reminders.notification', { time: format.clock(deadlineAt) }),
           channel: t('reminders.title'),
