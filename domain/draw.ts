@@ -4,6 +4,9 @@ import * as z from 'zod';
 import { instantSchema } from './dates';
 import { annuitySchema, centsSchema, idSchema } from './game';
 
+/** The most past days that one answer of the draws feed spans. */
+export const MOST_PAST_DAYS = 400;
+
 const digitsSchema = z.string().regex(/^\d{1,7}$/, 'Use 1 to 7 digits, as text');
 
 const payoutRowSchema = z.object({
@@ -31,6 +34,9 @@ export const drawSchema = z.object({
   addOnPayouts: z.record(idSchema, z.array(payoutRowSchema)).nullish(),
 });
 export type Draw = z.infer<typeof drawSchema>;
+
+/** A draw as the backend knows it. */
+export type KnownDraw = Draw & { corrected?: boolean };
 
 export function drawIdOf(gameId: string, date: string): string {
   return `${gameId}-${date}`;

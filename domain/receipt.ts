@@ -2,6 +2,7 @@
 import * as z from 'zod';
 
 import { dateSchema, instantSchema } from './dates';
+import { revisionSchema } from './drawChanges';
 import { annuitySchema, centsSchema, GAME_KINDS } from './game';
 import { WIN_RULES } from './lotteries';
 import { orderNumberSchema } from './orderNumber';
@@ -28,6 +29,8 @@ export const soldOrderSchema = z.object({
   slip: soldSlipSchema,
   firstDrawDate: dateSchema,
   drawCount: z.int().positive().max(1000).nullish(),
+  /** Decides whose terms apply. Without it, the first draw's deadline does. */
+  soldAt: instantSchema.nullish(),
   extraPrizes: z.array(extraPrizeSchema).nullish(),
 });
 export type SoldOrder = z.infer<typeof soldOrderSchema>;
@@ -46,6 +49,10 @@ const playedDrawSchema = z.object({
   lottery: z.string(),
   date: dateSchema,
   drawAt: instantSchema,
+  /** The published draw that it rests on. An add-on's is that of the game it is drawn with. */
+  drawId: z.string().optional(),
+  /** True where that draw's result was corrected. */
+  corrected: z.boolean().optional(),
   /** `awaited`: past, without a result yet. `missing`: still without one after a week. */
   state: z.enum(['upcoming', 'awaited', 'missing', 'drawn', 'final']),
   result: z
@@ -79,6 +86,8 @@ export const receiptDetailSchema = z.object({
   draws: z.array(playedDrawSchema).min(1),
   prizes: z.array(prizeSchema),
   extraPrizes: z.array(extraPrizeSchema),
+  /** The content revision that it was evaluated at. */
+  revision: revisionSchema.optional(),
 });
 export type ReceiptDetail = z.infer<typeof receiptDetailSchema>;
 

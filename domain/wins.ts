@@ -1,7 +1,7 @@
 // Evaluates an order as it was sold against the draws that it plays.
 import { hasDuplicates, sumOf } from './counting';
 import { datesOn, DAY_MS, weekdayOf } from './dates';
-import type { Draw } from './draw';
+import { drawIdOf, type Draw, type KnownDraw } from './draw';
 import { findGame, type Game } from './game';
 import { GRID_NAMES, GRIDS, hasGrid, KENO_TYPES } from './grids';
 import { drawnResult, hasResult, slipHits } from './hits';
@@ -92,11 +92,17 @@ function playDraw(
   { lottery }: Participation,
   { order, game }: OrderPlan,
   date: string,
-  draw: Draw | undefined,
+  draw: KnownDraw | undefined,
   now: number
 ): PlayedDraw {
   const drawAt = draw?.drawAt ?? `${date}T23:59:59Z`;
-  const played = { lottery: lottery.id, date, drawAt };
+  const played = {
+    lottery: lottery.id,
+    date,
+    drawAt,
+    drawId: drawIdOf(lottery.drawnWith, date),
+    ...(draw?.corrected && { corrected: true }),
+  };
   if (!draw || !hasResult(lottery, draw)) {
     return { ...played, state: stateWithoutResult(drawAt, now) };
   }
@@ -149,7 +155,7 @@ function mergePrizes(prizes: readonly Prize[]): Prize[] {
 /** `findDraw` gives the published draw, else the scheduled one where it can. */
 export function evaluateOrder(
   plan: OrderPlan,
-  findDraw: (gameId: string, date: string) => Draw | undefined,
+  findDraw: (gameId: string, date: string) => KnownDraw | undefined,
   now: number
 ): ReceiptAnswer {
   const { order, game, participations } = plan;

@@ -4,6 +4,7 @@ import * as z from 'zod';
 
 import { dateSchema } from '../../domain/dates';
 import { drawSchema } from '../../domain/draw';
+import { drawChangesSchema } from '../../domain/drawChanges';
 import { currentNews, newsItemSchema, siteSchema, type Site } from '../../domain/feed';
 import { findGame, gameSchema } from '../../domain/game';
 import { errorBodySchema } from '../../domain/handover';
@@ -21,9 +22,16 @@ interface FeedParts {
   site: Site;
 }
 
+const queryDateSchema = z
+  .union([dateSchema, z.literal('')], { error: 'Use YYYY-MM-DD' })
+  .optional();
 const drawsQuerySchema = z.object({
-  gameId: z.string(),
-  from: z.union([dateSchema, z.literal('')], { error: 'Use YYYY-MM-DD' }).optional(),
+  gameId: z.string().max(80),
+  from: queryDateSchema,
+  to: queryDateSchema,
+});
+const changesQuerySchema = z.object({
+  after: z.string().max(15).regex(/^\d*$/, 'Use a revision').optional(),
 });
 
 export function feedRoutes(router: Router, { catalogue, clock, site }: FeedParts): void {
@@ -76,13 +84,26 @@ export function feedRoutes(router: Router, { catalogue, clock, site }: FeedParts
     ...documented("A game's draws, oldest first, up to eight weeks ahead", z.array(drawSchema)),
     querystring: drawsQuerySchema,
   };
-  router.get('/draws', { schema: drawsSchema }, ({ query: { gameId, from = '' } }, reply) =>
-    serve(reply, `draws/${from}/${gameId}`, async ({ games }, now) => {
-      const game = findGame(games, gameId);
-      if (!game) throw new Refusal(404, 'unknownGame', 'No such game is on offer');
-      const draws = await catalogue.calendar(game, now, from || undefined);
-      return { value: draws, changesAt: draws.map((draw) => draw.drawAt) };
-    })
+  router.get(
+    '/draws',
+    { schema: drawsSchema },
+    ({ query: { gameId, from = '', to = '' } }, reply) =>
+      serve(reply, `draws/${from}/${to}/${gameId}`, async ({ games }, now) => {
+        const game = findGame(games, gameId);
+        if (!game) throw new Refusal(404, 'unknownGame', 'No such game is on offer');
+        const draws = await catalogue.calendar(game, now, { from, to });
+        return { value: draws, changesAt: draws.map((draw) => draw.drawAt) };
+      })
+  );
+
+  const changesSchema = {
+    ...documented('The draws that had news after a content revision', drawChangesSchema),
+    querystring: changesQuerySchema,
+  };
+  router.get('/draw-changes', { schema: changesSchema }, ({ query: { after = '' } }, reply) =>
+    serve(reply, `changes/${after}`, async () => ({
+      value: await catalogue.drawChanges(after ? Number(after) : undefined),
+    }))
   );
 }
 
@@ -108,7 +129,7 @@ export function backOfficeRoutes(router: Router, catalogue: Catalogue, secret: s
     },
     async (request) => {
       const publication = readPublication(request.body);
-      await catalogue.publish(publication);
+      await catalogue.publish(publication, Date.now());
       const { games, draws, news } = publication;
       return { games: games.length, draws: draws.length, news: news.length };
     }

@@ -1,6 +1,8 @@
 // The schema's history. A released migration never changes: add the next one.
 import type { Kysely, Migration } from 'kysely';
 
+import { addContentHistory } from './contentHistory';
+
 async function createTables(db: Kysely<unknown>): Promise<void> {
   const { schema } = db;
   const records = (table: string): ReturnType<typeof schema.createTable> =>
@@ -56,10 +58,14 @@ async function createTables(db: Kysely<unknown>): Promise<void> {
   await schema.createIndex('claims_by_handover').on('claims').column('handover_id').execute();
 }
 
+/** SQLite gets no transaction from the migrator, and a kill must not leave half a schema. */
+function allOrNothing(steps: (db: Kysely<unknown>) => Promise<void>): Migration {
+  return {
+    up: (db: Kysely<unknown>) => (db.isTransaction ? steps(db) : db.transaction().execute(steps)),
+  };
+}
+
 export const MIGRATIONS: Record<string, Migration> = {
-  // SQLite gets no transaction from the migrator, and a kill must not leave half a schema.
-  '001-tables': {
-    up: (db: Kysely<unknown>) =>
-      db.isTransaction ? createTables(db) : db.transaction().execute(createTables),
-  },
+  '001-tables': allOrNothing(createTables),
+  '002-content-history': allOrNothing(addContentHistory),
 };

@@ -21,12 +21,25 @@ export interface HandoverRow {
   items: string;
 }
 
+export interface DrawRow {
+  id: string;
+  game_id: string;
+  date: string;
+  record: string;
+  /** The revision at which its results, payouts or time last changed. */
+  revision: number;
+  /** 1 once a published result was replaced. */
+  corrected: number;
+}
+
 export interface Tables {
   games: { id: string; position: number; record: string };
-  draws: { id: string; game_id: string; date: string; record: string };
+  draws: DrawRow;
   news: { id: string; record: string };
   /** One row. It rises with each publication, which tells other instances to reload. */
   content_revision: { revision: number };
+  /** Every revision that this database has had. */
+  publications: { revision: number };
   handovers: HandoverRow;
   /** Item ids that are being paid or were entered. */
   claims: { item_id: string; handover_id: string };
