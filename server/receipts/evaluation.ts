@@ -17,14 +17,15 @@ export async function evaluateReceipt(
   parts: EvaluationParts,
   order: SoldOrder
 ): Promise<ReceiptAnswer> {
-  const { games } = await parts.catalogue.offer();
+  // The revision is read before the draws, so the answer is at least as new as it says.
+  const { games, revision } = await parts.catalogue.offer();
   const plan = planOrder(order, games);
   if (!plan) throw operatorFailure('described an order that cannot be evaluated');
   const ids = plan.participations.flatMap(({ lottery, dates }) =>
     dates.map((date) => drawIdOf(lottery.drawnWith, date))
   );
   const published = new Map((await parts.catalogue.drawsById(ids)).map((draw) => [draw.id, draw]));
-  return evaluateOrder(
+  const answer = evaluateOrder(
     plan,
     (gameId, date) => {
       const game = findGame(games, gameId);
@@ -32,4 +33,5 @@ export async function evaluateReceipt(
     },
     parts.clock()
   );
+  return answer.detail ? { ...answer, detail: { ...answer.detail, revision } } : answer;
 }
