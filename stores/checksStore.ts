@@ -24,7 +24,11 @@ export interface ChecksState extends ShelfState<ReceiptCheck> {
 }
 
 export function createChecksStore({ data, backend, newId, clock }: Platform): Bound<ChecksState> {
-  const shelf = data.shelf({ name: 'checks', schema: () => receiptCheckSchema });
+  const shelf = data.shelf({
+    name: 'checks',
+    schema: () => receiptCheckSchema,
+    idOf: (check) => check.orderNumber,
+  });
   let refreshing = false;
 
   function pendingCheck(orderNumber: string, source: CheckSource): ReceiptCheck {

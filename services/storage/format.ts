@@ -1,22 +1,38 @@
 // The stored format: per shelf one index and its pages. A page is a header line, then a record a line.
 import * as z from 'zod';
 
-const FORMAT_VERSION = 1;
+import { readRecord, versionOf, type RecordType } from './migrate';
+
+const INDEX_VERSION = 1;
 /** Small enough that one edit writes little, large enough that 10,000 records need few keys. */
 const PAGE_CHARACTERS = 24_000;
-const HEADER = JSON.stringify({ version: FORMAT_VERSION });
+const ASIDE_LINE = /^aside (\d+|\?) (\d+) ([^]*)$/;
 
 export class NewerFormat extends Error {}
 
 const indexSchema = z.object({
-  version: z.literal(FORMAT_VERSION),
+  version: z.literal(INDEX_VERSION),
   pages: z.array(z.int()),
   /** Replaced pages that a kill may have left behind. */
   retired: z.array(z.int()),
 });
 export type ShelfIndex = Omit<z.infer<typeof indexSchema>, 'version'>;
 
-function parseLine(line: string): unknown {
+/** A line that could not be read, kept as it was found. */
+export interface AsideLine {
+  text: string;
+  /** The version that wrote it. Unknown if its page's header was damaged. */
+  version?: number;
+  /** Where it stood in its page. */
+  place: number;
+}
+
+export interface PageContent<T> {
+  records: T[];
+  aside: AsideLine[];
+}
+
+export function parseLine(line: string): unknown {
   try {
     return JSON.parse(line);
   } catch {
@@ -24,38 +40,58 @@ function parseLine(line: string): unknown {
   }
 }
 
-function refuseNewer(header: unknown): void {
+/** Undefined if the header names no version. Throws if it names a later one than `newest`. */
+function versionIn(header: unknown, newest: number): number | undefined {
   const version = (header as { version?: unknown } | null | undefined)?.version;
-  if (typeof version === 'number' && version > FORMAT_VERSION) throw new NewerFormat();
+  if (typeof version !== 'number' || !Number.isInteger(version) || version < 1) return undefined;
+  if (version > newest) throw new NewerFormat();
+  return version;
 }
 
 export function encodeIndex(index: ShelfIndex): string {
-  return JSON.stringify({ version: FORMAT_VERSION, ...index });
+  return JSON.stringify({ version: INDEX_VERSION, ...index });
 }
 
 /** Undefined for a damaged index. */
 export function decodeIndex(text: string): ShelfIndex | undefined {
   const index = parseLine(text);
-  refuseNewer(index);
-  return indexSchema.safeParse(index).data;
+  return versionIn(index, INDEX_VERSION) ? indexSchema.safeParse(index).data : undefined;
 }
 
-export function encodePage(records: readonly unknown[]): string {
-  return [HEADER, ...records.map((record) => JSON.stringify(record))].join('\n');
+export function encodePage<T>({ records, aside }: PageContent<T>, type: RecordType<T>): string {
+  return [
+    JSON.stringify({ version: versionOf(type) }),
+    ...records.map((record) => JSON.stringify(record)),
+    ...aside.map(({ version = '?', place, text }) => `aside ${version} ${place} ${text}`),
+  ].join('\n');
 }
 
-/** A damaged line costs only its own record. */
+/** A damaged line costs only its own record. `damaged` leaves out what was set aside before. */
 export function decodePage<T>(
-  text: string,
-  schema: z.ZodType<T>
-): { records: T[]; whole: boolean } {
-  const [header, ...lines] = text.split('\n');
-  refuseNewer(parseLine(header));
-  const records = lines.flatMap((line) => {
-    const result = schema.safeParse(parseLine(line));
-    return result.success ? [result.data] : [];
+  page: string,
+  type: RecordType<T>
+): PageContent<T> & { damaged: boolean } {
+  const lines = page.split('\n');
+  const version = versionIn(parseLine(lines[0]), versionOf(type));
+  const content: PageContent<T> = { records: [], aside: [] };
+  let damaged = version === undefined;
+  lines.slice(damaged ? 0 : 1).forEach((text, place) => {
+    const aside = ASIDE_LINE.exec(text);
+    if (aside) {
+      content.aside.push({
+        version: Number(aside[1]) || undefined,
+        place: Number(aside[2]),
+        text: aside[3],
+      });
+      return;
+    }
+    const record = readRecord(parseLine(text), version, type);
+    if (record === undefined) {
+      content.aside.push({ version, place, text });
+      damaged = true;
+    } else if (record !== null) content.records.push(record);
   });
-  return { records, whole: header === HEADER && records.length === lines.length };
+  return { ...content, damaged };
 }
 
 /** Splits evenly, so that a page that has just overflowed leaves room on both halves. */

@@ -2,6 +2,7 @@
 import type * as z from 'zod';
 
 import type { KeyValue } from './keyValue';
+import type { MigrationStep } from './migrate';
 import { openShelf, type Shelf, type ShelfOptions, type StorageFaultKind } from './shelf';
 
 export interface StorageFault {
@@ -18,7 +19,11 @@ export interface StoredValue<T> {
 
 export interface LocalData {
   shelf: <T>(options: ShelfOptions<T>) => Shelf<T>;
-  value: <T>(name: string, schema: z.ZodType<T>) => StoredValue<T>;
+  value: <T>(
+    name: string,
+    schema: z.ZodType<T>,
+    migrations?: readonly MigrationStep[]
+  ) => StoredValue<T>;
   wipe: () => Promise<void>;
 }
 
@@ -34,8 +39,8 @@ export function openLocalData(store: KeyValue, report: (fault: StorageFault) => 
   return {
     shelf,
 
-    value(name, schema) {
-      const single = shelf({ name, schema: () => schema });
+    value(name, schema, migrations) {
+      const single = shelf({ name, schema: () => schema, migrations, idOf: () => name });
       return {
         read: async () => (await single.read()).records[0],
         async write(value) {

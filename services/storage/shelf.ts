@@ -1,18 +1,27 @@
 // An ordered list of records, read page by page. An edit is stored whole or not at all: it either
 // rewrites one page in place, or writes fresh pages and then switches the index to them.
-import type * as z from 'zod';
-
 import { serial } from '../../utils/serial';
+import { withAsideReturned } from './aside';
 import { changedSpan } from './changedSpan';
-import { decodeIndex, decodePage, encodeIndex, encodePage, intoPages, NewerFormat } from './format';
+import {
+  decodeIndex,
+  decodePage,
+  encodeIndex,
+  encodePage,
+  intoPages,
+  NewerFormat,
+  type AsideLine,
+  type PageContent,
+} from './format';
 import type { KeyValue } from './keyValue';
+import type { RecordType } from './migrate';
 
 export type StorageFaultKind = 'damaged' | 'unreadable' | 'newer' | 'writeFailed';
 
-export interface ShelfOptions<T> {
+export interface ShelfOptions<T> extends RecordType<T> {
   name: string;
-  /** Asked for at the first read, since building a schema would hold up the app's start. */
-  schema: () => z.ZodType<T>;
+  /** For a list that can get the same thing anew: the new record replaces one that was set aside. */
+  idOf?: (record: Partial<T>) => unknown;
   /** Restores the order of pages after the index was lost. */
   compare?: (a: T, b: T) => number;
 }
@@ -39,15 +48,16 @@ interface Page<T> {
   /** Undefined until it has been read. */
   records?: T[];
   tried?: boolean;
-  /** The stored text of a damaged page, until it has been set aside. */
-  damaged?: string;
+  /** Stored in the page, so that one write both brings a record back and ends its time aside. */
+  aside?: AsideLine[];
 }
 
 export function openShelf<T>(
   store: KeyValue,
-  { name, schema, compare }: ShelfOptions<T>,
+  options: ShelfOptions<T>,
   report: (kind: StorageFaultKind) => void
 ): Shelf<T> {
+  const { name, compare, idOf } = options;
   const queue = serial();
   const indexKey = `${name}/index`;
   const pagePrefix = `${name}/page/`;
@@ -58,32 +68,43 @@ export function openShelf<T>(
   const reportRead = (error: unknown): void =>
     report(error instanceof NewerFormat ? 'newer' : 'unreadable');
 
-  async function setAside(key: string, text: string): Promise<void> {
+  async function keepDamagedIndex(text: string): Promise<void> {
     let copy = 1;
-    while ((await store.get(`aside/${key}/${copy}`)) != null) copy += 1;
-    await store.set(`aside/${key}/${copy}`, text);
+    while ((await store.get(`aside/${indexKey}/${copy}`)) != null) copy += 1;
+    await store.set(`aside/${indexKey}/${copy}`, text);
   }
 
-  async function rescue(page: Page<T>): Promise<void> {
-    if (page.damaged === undefined) return;
-    await setAside(pageKey(page.id), page.damaged);
-    await store.set(pageKey(page.id), encodePage(page.records ?? []));
-    page.damaged = undefined;
+  async function writePage(page: Page<T>, content: PageContent<T>): Promise<void> {
+    await store.set(pageKey(page.id), encodePage(content, options));
+    Object.assign(page, content);
   }
 
   async function readPage(page: Page<T>): Promise<void> {
     page.tried = true;
     try {
-      const text = (await store.get(pageKey(page.id))) ?? '';
-      const { records, whole } = decodePage(text, schema());
-      page.records = records;
-      if (whole) return;
-      page.damaged = text;
+      const { damaged, ...content } = decodePage(
+        (await store.get(pageKey(page.id))) ?? '',
+        options
+      );
+      Object.assign(page, content);
+      if (!damaged) return;
       report('damaged');
-      // On a full disk the page stays as it is, and `commit` tries again before it touches it.
-      await rescue(page).catch(() => undefined);
+      // On a full disk the page stays as it is, and is reported again at the next start.
+      await writePage(page, content).catch(() => undefined);
     } catch (error) {
       reportRead(error);
+    }
+  }
+
+  async function returnAside(all: Page<T>[]): Promise<void> {
+    const holding = all.filter(({ aside }) => aside?.length);
+    if (holding.length === 0) return;
+    const ids = new Set(idOf && all.flatMap(({ records = [] }) => records.map(idOf)));
+    for (const page of holding) {
+      const { records = [], aside = [] } = page;
+      const next = withAsideReturned({ records, aside }, options, (one) => ids.has(idOf?.(one)));
+      // On a full disk the lines stay aside until a later read.
+      if (next) await writePage(page, next).catch(() => undefined);
     }
   }
 
@@ -99,7 +120,7 @@ export function openShelf<T>(
     }
     if (damagedText != null) {
       report('damaged');
-      await setAside(indexKey, damagedText);
+      await keepDamagedIndex(damagedText);
       await store.set(indexKey, encodeIndex({ pages: found.map(({ id }) => id), retired: [] }));
     }
     return found;
@@ -133,12 +154,18 @@ export function openShelf<T>(
       if (!page.records) await readPage(page);
       known += page.records?.length ?? 0;
     }
+    await returnAside(pages);
   }
 
   async function switchPages(all: Page<T>[], replaced: Page<T>[], chunks: T[][]): Promise<void> {
     const firstId =
       [...all.map(({ id }) => id), ...retired].reduce((a, b) => Math.max(a, b), 0) + 1;
-    const fresh = chunks.map((records, i): Page<T> => ({ id: firstId + i, records, tried: true }));
+    const contents: PageContent<T>[] = [
+      ...chunks.map((records) => ({ records, aside: [] })),
+      // Each page's lines move to a page of their own, since together they could outgrow one.
+      ...replaced.flatMap(({ aside }) => (aside?.length ? [{ records: [], aside }] : [])),
+    ];
+    const fresh = contents.map((_, i): Page<T> => ({ id: firstId + i, tried: true }));
     const gone = new Set(replaced);
     const at = Math.max(0, all.indexOf(replaced[0]));
     const next = [
@@ -155,7 +182,7 @@ export function openShelf<T>(
             () => false
           );
     try {
-      for (const page of fresh) await store.set(pageKey(page.id), encodePage(page.records ?? []));
+      for (const [i, page] of fresh.entries()) await writePage(page, contents[i]);
       await store.set(indexKey, encodeIndex({ pages: next.map(({ id }) => id), retired: stale }));
     } catch (error) {
       await discard(fresh.map(({ id }) => id));
@@ -173,12 +200,12 @@ export function openShelf<T>(
     );
     if (!span) return;
     const replaced = readable.slice(span.start, span.end);
-    for (const page of replaced) await rescue(page);
     const chunks = intoPages(span.records);
-    const staysOnePage = chunks.length === 1 || (chunks.length === 0 && all.length === 1);
-    if (replaced.length !== 1 || !staysOnePage) return switchPages(all, replaced, chunks);
-    await store.set(pageKey(replaced[0].id), encodePage(span.records));
-    replaced[0].records = span.records;
+    const aside = replaced[0]?.aside ?? [];
+    const staysEmpty = chunks.length === 0 && (all.length === 1 || aside.length > 0);
+    const inPlace = replaced.length === 1 && (chunks.length === 1 || staysEmpty);
+    if (!inPlace) return switchPages(all, replaced, chunks);
+    await writePage(replaced[0], { records: span.records, aside });
   }
 
   return {
