@@ -39,6 +39,12 @@ export const app = {
         await new Promise((resolve) => setTimeout(resolve, 1));
     }),
 
+  /** Lets a request wait for `promise` without keeping `rest` from ending. */
+  outsideRest(promise) {
+    inFlight -= 1;
+    return promise.finally(() => (inFlight += 1));
+  },
+
   async launch({ link = null, writesLeft = Infinity } = {}) {
     await app.kill();
     const own = (run = app.disk.connect(writesLeft));
