@@ -6,16 +6,16 @@ import {
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
-import * as z from 'zod';
 
 import { MINUTE_MS } from '../domain/dates';
-import { errorBodySchema } from '../domain/handover';
 import { openCatalogue } from './content/catalogue';
 import { backOfficeRoutes, feedRoutes } from './content/routes';
 import type { Database } from './database/tables';
 import { cleanUp } from './handover/ledger';
 import { basketReview } from './handover/review';
 import { appHandoverRoutes, websiteHandoverRoutes } from './handover/routes';
+import { healthRoute } from './health';
+import { clientOf } from './http/client';
 import { answerError, loggable, Refusal } from './http/refusal';
 import type { Clock, Router } from './http/routing';
 import { SECURITY_HEADERS } from './http/securityHeaders';
@@ -64,23 +64,6 @@ function keepTidy(router: Router, db: Database, clock: Clock): void {
   router.addHook('onReady', tidy).addHook('onClose', async () => clearInterval(timer));
 }
 
-function healthRoute(router: Router, db: Database): void {
-  const response = { 200: z.object({ status: z.literal('ok') }), 503: errorBodySchema };
-  const schema = {
-    summary: 'Whether this instance reaches its database',
-    tags: ['operations'],
-    response,
-  };
-  router.get('/health', { schema }, async () => {
-    try {
-      await db.selectFrom('content_revision').selectAll().execute();
-      return { status: 'ok' as const };
-    } catch {
-      throw new Refusal(503, 'databaseDown', 'The database does not answer');
-    }
-  });
-}
-
 export async function buildBackend(options: BackendOptions): Promise<Router> {
   const { db, settings, clock = Date.now, demo = false } = options;
   const router = Fastify({
@@ -103,6 +86,7 @@ export async function buildBackend(options: BackendOptions): Promise<Router> {
   });
   await router.register(rateLimit, {
     global: false,
+    keyGenerator: clientOf,
     max: settings.RATE_LIMIT_PER_MIN,
     timeWindow: MINUTE_MS,
     errorResponseBuilder: (_, { after }) =>
@@ -115,7 +99,7 @@ export async function buildBackend(options: BackendOptions): Promise<Router> {
   const site = { accountUrl: `${website}/account`, registerUrl: `${website}/register`, demo };
   feedRoutes(router, { catalogue, clock, site });
   timeRoute(router, clock);
-  healthRoute(router, db);
+  healthRoute(router, db, clock);
   await router.register(async (logged: Router) => {
     const parts = { db, clock, settings, catalogue, review: basketReview(catalogue) };
     logAnswers(logged);

@@ -47,6 +47,7 @@ const commonSettingsSchema = z.object({
     .default([]),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   OPERATOR_TIMEOUT_MS: wholeNumber(1, 60_000).default(8000),
+  OPERATOR_CONCURRENCY: wholeNumber(1, 10_000).default(64),
 });
 
 export const settingsSchema = commonSettingsSchema

@@ -1,13 +1,19 @@
 // Opens SQLite or PostgreSQL and brings the schema up to date.
 import { mkdirSync } from 'node:fs';
+import { Socket } from 'node:net';
 import { dirname } from 'node:path';
 
 import Sqlite from 'better-sqlite3';
-import { Kysely, Migrator, PostgresDialect, sql, SqliteDialect, type Dialect } from 'kysely';
+import { Kysely, Migrator, PostgresDialect, sql, SqliteDialect } from 'kysely';
 import { Pool } from 'pg';
 
 import { MIGRATIONS } from './migrations';
-import type { Database, Tables } from './tables';
+import type { Database } from './tables';
+
+/** Short enough for an answer to reach the app, which gives up after 10 seconds. */
+const DEADLINE_MS = 5000;
+/** A migration may be long, or wait for another instance's. */
+const MIGRATION_DEADLINE_MS = 600_000;
 
 export function openSqlite(file: string): Sqlite.Database {
   if (file !== ':memory:') mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
@@ -18,13 +24,32 @@ export function openSqlite(file: string): Sqlite.Database {
   return sqlite;
 }
 
-function postgresDialect(connectionString: string): Dialect {
-  const pool = new Pool({ connectionString, connectionTimeoutMillis: 5000 });
+/** PostgreSQL ends a statement or an idle transaction after `deadlineMs`, and we a silent connection. */
+function connectPostgres(connectionString: string, deadlineMs: number): Database {
+  const pool = new Pool({
+    connectionString,
+    connectionTimeoutMillis: DEADLINE_MS,
+    idleTimeoutMillis: deadlineMs,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: DEADLINE_MS,
+    // pg's own `query_timeout` would hand the stuck connection to the next query.
+    stream: () => {
+      const socket = new Socket();
+      return socket.setTimeout(deadlineMs * 1.2, () => {
+        socket.destroy(Object.assign(new Error('PostgreSQL is silent'), { code: 'ETIMEDOUT' }));
+      });
+    },
+    // Not as start-up parameters, which poolers such as PgBouncer refuse.
+    onConnect: (client) =>
+      client.query(
+        `set statement_timeout = ${deadlineMs}; set idle_in_transaction_session_timeout = ${deadlineMs}`
+      ),
+  });
   // A connection that the server drops raises an event, which would end the process unheard. The
   // query in flight still fails, and the pool replaces the connection.
   const ignore = (): void => undefined;
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
-  return new PostgresDialect({ pool });
+  return new Kysely({ dialect: new PostgresDialect({ pool }) });
 }
 
 async function migrate(db: Database, isPostgres: boolean): Promise<void> {
@@ -41,17 +66,23 @@ async function migrate(db: Database, isPostgres: boolean): Promise<void> {
   if (error) throw error;
 }
 
-export async function connectDatabase(place: { url?: string; file: string }): Promise<Database> {
-  const dialect = place.url
-    ? postgresDialect(place.url)
-    : new SqliteDialect({ database: openSqlite(place.file) });
-  const db = new Kysely<Tables>({ dialect });
+export async function connectDatabase(place: {
+  url?: string;
+  file: string;
+  deadlineMs?: number;
+}): Promise<Database> {
+  const { url, file, deadlineMs = DEADLINE_MS } = place;
+  const db: Database = url
+    ? connectPostgres(url, MIGRATION_DEADLINE_MS)
+    : new Kysely({ dialect: new SqliteDialect({ database: openSqlite(file) }) });
   try {
-    await migrate(db, Boolean(place.url));
-    return db;
+    await migrate(db, Boolean(url));
   } catch (error) {
     await db.destroy();
     const { message, code } = error as NodeJS.ErrnoException;
     throw new Error(`Cannot open the database: ${message || code}`, { cause: error });
   }
+  if (!url) return db;
+  await db.destroy();
+  return connectPostgres(url, deadlineMs);
 }

@@ -3,6 +3,10 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 
 export class Refusal extends Error {
+  /** What the log says about it beyond the status. Never an id, token, secret or order number. */
+  logged?: object;
+  retryAfterSeconds?: number;
+
   constructor(
     readonly statusCode: number,
     readonly code: string,
@@ -11,6 +15,12 @@ export class Refusal extends Error {
   ) {
     super(message);
   }
+}
+
+export function tryLater(status: number, code: string, why: string, seconds: number): Refusal {
+  const refusal = new Refusal(status, code, `${why}. Try again in ${seconds} seconds.`);
+  refusal.retryAfterSeconds = seconds;
+  return refusal;
 }
 
 function asRefusal(error: FastifyError, request: FastifyRequest): Refusal | undefined {
@@ -41,6 +51,8 @@ export function answerError(
 ): void {
   const refusal = asRefusal(error, request);
   if (!refusal) request.log.error({ error: loggable(error) }, 'request failed');
+  if (refusal?.logged) request.log.warn(refusal.logged, refusal.message);
+  if (refusal?.retryAfterSeconds) reply.header('retry-after', refusal.retryAfterSeconds);
   const { statusCode, code, message, extra } =
     refusal ?? new Refusal(500, 'internal', 'The backend failed. Try again.');
   void reply.status(statusCode).send({ code, message, ...extra });

@@ -5,16 +5,16 @@ import * as z from 'zod';
 import { boundedInstantSchema } from '../../domain/bounds';
 import { playSchema, slipSchema } from '../../domain/slip';
 
-const MOST_MEMBERS = 100;
+export const MOST_MEMBERS = 100;
 const nameSchema = z.string().max(80);
 const numbersSchema = z.array(z.int()).max(MOST_MEMBERS);
 
-const boundedPanelSchema = playSchema.shape.panels.element.extend({
+export const boundedPanelSchema = playSchema.shape.panels.element.extend({
   numbers: numbersSchema,
   extraNumbers: numbersSchema,
 });
 
-const boundedPlaySchema = playSchema.extend({
+export const boundedPlaySchema = playSchema.extend({
   gameId: nameSchema,
   panels: z.array(boundedPanelSchema).max(MOST_MEMBERS),
   system: nameSchema.nullish(),

@@ -2,7 +2,7 @@
 import { drawIdOf } from '../../domain/draw';
 import { findGame } from '../../domain/game';
 import type { ReceiptAnswer, SoldOrder } from '../../domain/receipt';
-import { evaluateOrder, planOrder } from '../../domain/wins';
+import { evaluateOrder, fieldAtFault, planOrder } from '../../domain/wins';
 import type { Catalogue } from '../content/catalogue';
 import { scheduledDraw } from '../content/schedule';
 import type { Clock } from '../http/routing';
@@ -20,7 +20,7 @@ export async function evaluateReceipt(
   // The revision is read before the draws, so the answer is at least as new as it says.
   const { games, revision } = await parts.catalogue.offer();
   const plan = planOrder(order, games);
-  if (!plan) throw operatorFailure('described an order that cannot be evaluated');
+  if (!plan) throw operatorFailure('notEvaluable', { field: fieldAtFault(order, games) });
   const ids = plan.participations.flatMap(({ lottery, dates }) =>
     dates.map((date) => drawIdOf(lottery.drawnWith, date))
   );

@@ -1,28 +1,99 @@
-// Looks play orders up at the operator.
-import { soldOrderSchema, type SoldOrder } from '../../domain/receipt';
+// One look-up of a play order at the operator, and the ways in which it can fail.
+import type { SoldOrder } from '../../domain/receipt';
 import { Refusal } from '../http/refusal';
 import type { BackendSettings } from '../settings';
+import { orderAnswerSchema, soldOrderOf } from './orderAnswer';
 
-export function operatorFailure(what: string): Refusal {
-  return new Refusal(502, 'operatorFailed', `The operator's system ${what}`);
+const MOST_ANSWER_BYTES = 256 * 1024;
+
+const FAILURES = {
+  timeout: 'gave no answer in time',
+  abandoned: 'had not answered when the last caller left',
+  unreachable: 'cannot be reached',
+  secretRefused: "refused the backend's secret",
+  unexpectedStatus: 'answered with an unexpected status',
+  foreignNotFound: 'answered 404 with neither JSON nor an empty body',
+  tooLarge: `answered with more than ${MOST_ANSWER_BYTES} bytes`,
+  notJson: 'did not answer in JSON',
+  invalidOrder: 'described the order wrongly',
+  notEvaluable: 'described an order that cannot be evaluated',
+};
+
+/** It goes to the log, so it never holds anything that the operator or the player wrote. */
+interface FailureDetail {
+  status?: number;
+  code?: string;
+  field?: string;
+  problem?: string;
+}
+
+export function operatorFailure(cause: keyof typeof FAILURES, detail?: FailureDetail): Refusal {
+  const refusal = new Refusal(502, 'operatorFailed', `The operator's system ${FAILURES[cause]}`);
+  refusal.logged = { cause, ...detail };
+  return refusal;
+}
+
+export type OperatorAccess = Pick<BackendSettings, 'OPERATOR_API_URL' | 'OPERATOR_SECRET'>;
+
+async function readText(response: Response): Promise<string> {
+  const chunks: Uint8Array[] = [];
+  let bytes = 0;
+  // Leaving the loop early cancels the download.
+  for await (const chunk of response.body ?? []) {
+    bytes += chunk.length;
+    if (bytes > MOST_ANSWER_BYTES) throw operatorFailure('tooLarge', { status: response.status });
+    chunks.push(chunk);
+  }
+  return new TextDecoder().decode(Buffer.concat(chunks));
+}
+
+async function ask(
+  access: OperatorAccess,
+  orderNumber: string,
+  signal: AbortSignal
+): Promise<{ status: number; text: string }> {
+  try {
+    const response = await fetch(`${access.OPERATOR_API_URL}/orders/${orderNumber}`, {
+      headers: { authorization: `Bearer ${access.OPERATOR_SECRET}` },
+      redirect: 'manual',
+      signal,
+    });
+    return { status: response.status, text: await readText(response) };
+  } catch (error) {
+    if (error instanceof Refusal) throw error;
+    if (signal.aborted)
+      throw operatorFailure(signal.reason === 'abandoned' ? 'abandoned' : 'timeout');
+    const { cause } = error as { cause?: NodeJS.ErrnoException };
+    throw operatorFailure('unreachable', { code: cause?.code });
+  }
+}
+
+function jsonIn(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
 }
 
 /** Null for an order that the operator does not know. */
 export async function lookUpOrder(
-  settings: BackendSettings,
-  orderNumber: string
+  access: OperatorAccess,
+  orderNumber: string,
+  deadline: AbortSignal
 ): Promise<SoldOrder | null> {
-  try {
-    const response = await fetch(`${settings.OPERATOR_API_URL}/orders/${orderNumber}`, {
-      headers: { authorization: `Bearer ${settings.OPERATOR_SECRET}` },
-      redirect: 'error',
-      signal: AbortSignal.timeout(settings.OPERATOR_TIMEOUT_MS),
-    });
-    const body = await response.text();
-    if (response.status === 404) return null;
-    if (response.ok) return soldOrderSchema.parse(JSON.parse(body));
-  } catch {
-    // Every way of failing gets the same answer below.
+  const { status, text } = await ask(access, orderNumber, deadline);
+  const json = jsonIn(text);
+  if (status === 404) {
+    // A proxy's error page says nothing about the order.
+    if (json === undefined && text.trim()) throw operatorFailure('foreignNotFound');
+    return null;
   }
-  throw operatorFailure('gave no usable answer in time');
+  if (status === 401 || status === 403) throw operatorFailure('secretRefused', { status });
+  if (status >= 300) throw operatorFailure('unexpectedStatus', { status });
+  if (json === undefined) throw operatorFailure('notJson');
+  const { data, error } = orderAnswerSchema.safeParse(json);
+  if (!error) return soldOrderOf(data);
+  const [{ path, message }] = error.issues;
+  throw operatorFailure('invalidOrder', { field: path.join('.'), problem: message });
 }

@@ -5,21 +5,21 @@ import {
   receiptRequestSchema,
   type ReceiptAnswer,
 } from '../../domain/receipt';
+import { clientOf } from '../http/client';
 import { RATE_LIMITED, type Router } from '../http/routing';
 import type { BackendSettings } from '../settings';
 import { evaluateReceipt, type EvaluationParts } from './evaluation';
-import { lookUpOrder } from './operator';
+import { guessLimit } from './guessLimit';
+import { lookUpQueue } from './lookUpQueue';
 
 interface ReceiptParts extends EvaluationParts {
   settings: BackendSettings;
 }
 
-async function checkReceipt(parts: ReceiptParts, orderNumber: string): Promise<ReceiptAnswer> {
-  const order = await lookUpOrder(parts.settings, orderNumber);
-  return order ? evaluateReceipt(parts, order) : { status: 'notFound', winCents: 0, detail: null };
-}
-
 export function receiptRoutes(router: Router, parts: ReceiptParts): void {
+  const lookUp = lookUpQueue(parts.settings);
+  const guesses = guessLimit(parts.settings.RATE_LIMIT_PER_MIN);
+
   router.post(
     '/receipt-checks',
     {
@@ -28,9 +28,25 @@ export function receiptRoutes(router: Router, parts: ReceiptParts): void {
         summary: 'What an order has won',
         tags: ['app'],
         body: receiptRequestSchema,
-        response: { 200: receiptAnswerSchema, '4xx': errorBodySchema, 502: errorBodySchema },
+        response: {
+          200: receiptAnswerSchema,
+          '4xx': errorBodySchema,
+          502: errorBodySchema,
+          503: errorBodySchema,
+        },
       },
     },
-    async ({ body }) => checkReceipt(parts, body.orderNumber)
+    async (request, reply): Promise<ReceiptAnswer> => {
+      const client = clientOf(request);
+      guesses.check(client);
+      const { answer, leave } = lookUp(request.body.orderNumber);
+      reply.raw.once('close', leave);
+      const order = await answer;
+      // Again, or a burst would pass before its first miss is counted.
+      guesses.check(client);
+      if (order) return evaluateReceipt(parts, order);
+      guesses.count(client);
+      return { status: 'notFound', winCents: 0, detail: null };
+    }
   );
 }

@@ -1,0 +1,61 @@
+// `GET /health`: whether this instance could store a handover right now.
+import { randomBytes } from 'node:crypto';
+
+import { LRUCache } from 'lru-cache';
+import * as z from 'zod';
+
+import { errorBodySchema } from '../domain/handover';
+import type { Database } from './database/tables';
+import { unguessable } from './handover/appSteps';
+import { loggable, Refusal } from './http/refusal';
+import type { Clock, Router } from './http/routing';
+
+/** Anyone may ask, so the answer is kept for a moment. */
+const KEPT_MS = 1000;
+/** More than an ordinary basket, so that a nearly full disk cannot take the trial and refuse those. */
+const TRIAL_BYTES = 16 * 1024;
+
+/** Stores a handover and removes it. Should that stop halfway, the clean-up takes it in time. */
+async function tryWriting(db: Database, now: number): Promise<void> {
+  const id = unguessable();
+  await db
+    .insertInto('handovers')
+    .values({
+      id,
+      token: id,
+      key_hash: id,
+      body_hash: randomBytes(TRIAL_BYTES / 2).toString('hex'),
+      status: 'expired',
+      created_at: now,
+      changed_at: now,
+      return_url: '',
+      language: 'de',
+      items: '[]',
+    })
+    .execute();
+  await db.deleteFrom('handovers').where('id', '=', id).execute();
+}
+
+export function healthRoute(router: Router, db: Database, clock: Clock): void {
+  const verdict = new LRUCache<'writes', boolean>({
+    max: 1,
+    ttl: KEPT_MS,
+    fetchMethod: () =>
+      tryWriting(db, clock()).then(
+        () => true,
+        (error: unknown) => {
+          router.log.error({ error: loggable(error) }, 'health check failed');
+          return false;
+        }
+      ),
+  });
+  const schema = {
+    summary: 'Whether this instance can write to its database',
+    tags: ['operations'],
+    response: { 200: z.object({ status: z.literal('ok') }), 503: errorBodySchema },
+  };
+  router.get('/health', { schema }, async () => {
+    if (await verdict.fetch('writes')) return { status: 'ok' as const };
+    throw new Refusal(503, 'databaseDown', 'The database does not answer, or takes no writes');
+  });
+}
