@@ -5,7 +5,7 @@ import * as z from 'zod';
 import { instantSchema } from './dates';
 
 /** An ISO time may have any number of decimals. This leaves room for nanoseconds. */
-export const boundedInstantSchema = instantSchema.max(40);
+export const boundedInstantSchema = instantSchema.max(40, 'Too many decimals');
 
 /**
  * A list whose length is checked before its members, as zod does for any `array().max()`. It also

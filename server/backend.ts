@@ -11,7 +11,7 @@ import { MINUTE_MS } from '../domain/dates';
 import { openCatalogue } from './content/catalogue';
 import { backOfficeRoutes, feedRoutes } from './content/routes';
 import type { Database } from './database/tables';
-import { cleanUp } from './handover/ledger';
+import { cleanUp } from './handover/cleanUp';
 import { basketReview } from './handover/review';
 import { appHandoverRoutes, websiteHandoverRoutes } from './handover/routes';
 import { healthRoute } from './health';

@@ -23,6 +23,10 @@ const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 /** Runs a suite on SQLite, and on PostgreSQL where TEST_DATABASE_URL names a server. */
 export function onEachDatabase(suite) {
   describe('on SQLite', () => suite(async () => undefined));
+  onPostgres(suite);
+}
+
+export function onPostgres(suite) {
   (POSTGRES_URL ? describe : describe.skip)('on PostgreSQL', () => {
     const names = [];
     const run = async (statement) => {

@@ -3,7 +3,7 @@ import { DAY_MS, MINUTE_MS } from '../../domain/dates';
 import { completed, onEachDatabase, testBackend } from '../../testing/backend';
 import { annualSlip, fullSlip, GAMES, itemOf, many, NOW, slipOf } from '../../testing/samples';
 import { scheduledDraw } from '../content/schedule';
-import { cleanUp } from '../handover/ledger';
+import { cleanUp } from '../handover/cleanUp';
 
 onEachDatabase((newUrl) => {
   let api;
@@ -35,7 +35,10 @@ onEachDatabase((newUrl) => {
       returnUrl: 'app://handover',
       language: 'de',
     });
-    expect((await api.payment(body.id)).body).toMatchObject({ status: 'paying' });
+    expect((await api.payment(body.id)).body).toEqual({
+      status: 'paying',
+      payingSince: new Date(NOW).toISOString(),
+    });
     const outcome = completed(basket.items);
     expect((await api.outcome(body.id, outcome)).status).toBe(200);
     const answer = await api.send('GET', `/handovers/${body.id}`);
@@ -154,6 +157,27 @@ onEachDatabase((newUrl) => {
     expect(await api.status(id)).toBe('cancelled');
   });
 
+  test.each([
+    ['a higher price', slipOf(), { ...GAMES.lotto, panelPrice: 130 }],
+    [
+      'a withdrawn share',
+      annualSlip(5),
+      { ...GAMES.annuityYear, annual: { ...GAMES.annuityYear.annual, shares: [1, 2] } },
+    ],
+  ])('%s after the redeem stops the payment and frees the slip', async (_, slip, changed) => {
+    const items = [itemOf(slip)];
+    const { id } = await api.opened(items);
+    expect((await api.publish({ games: [changed] })).status).toBe(200);
+    const twice = [await api.payment(id), await api.payment(id)];
+    expect(twice).toMatchObject(many(2, () => ({ status: 409, body: { code: 'offerChanged' } })));
+    expect((await api.send('GET', `/handovers/${id}`)).body).toEqual({
+      status: 'cancelled',
+      reason: 'offerChanged',
+    });
+    await api.publish({ games: [GAMES[slip.gameId]] });
+    await paying(items);
+  });
+
   test('completed needs a payment and sound orders, and a final status never changes', async () => {
     const basket = await api.opened([itemOf(), itemOf()]);
     const outcome = completed(basket.items, { message: 'Danke' });
@@ -186,8 +210,9 @@ onEachDatabase((newUrl) => {
   test('clean-up drops final handovers after 400 days, but neither paying ones nor claims', async () => {
     const [done, stuck, unopened] = [await paying(), await paying(), (await api.create()).body];
     await api.outcome(done.id, completed(done.items));
+    let day = 0;
     const statusesAfter = async (days) => {
-      await cleanUp(api.db, NOW + days * DAY_MS);
+      for (; day <= days; day += 1) await cleanUp(api.db, NOW + day * DAY_MS);
       return Promise.all([done, stuck, unopened].map(({ id }) => api.status(id)));
     };
     expect(await statusesAfter(400)).toEqual(['completed', 'paying', 'expired']);

@@ -27,9 +27,9 @@ const envOf = (more) => ({
   ...more,
 });
 
-async function serve(DATABASE_URL = '') {
+async function serve(DATABASE_URL = '', more = {}) {
   const child = spawn(process.execPath, ['server/bin.mjs', 'serve'], {
-    env: envOf({ DATABASE_URL }),
+    env: envOf({ DATABASE_URL, ...more }),
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   children.push(child);
@@ -89,6 +89,22 @@ test('publish reads files as Windows saves them, and names what is at fault', as
   expect(await publish(JSON.stringify({ games: [{ ...GAMES.keno, stakes: [] }] }))).toEqual([
     1,
     expect.stringContaining('games[0] (keno): stakes'),
+  ]);
+});
+
+test('baskets of a million panels or faults are refused under a 256 MB heap', async () => {
+  const api = await serve('', { NODE_OPTIONS: '--max-old-space-size=256' });
+  const withPanels = (panels) => itemOf({ ...itemOf().slip, panels });
+  const faulty = { numbers: many(100, () => ''), extraNumbers: many(100, () => 1e99) };
+  const refusals = [
+    await api.create([withPanels(many(1_390_000, () => ({})))]),
+    await api.create(many(39, () => withPanels(many(100, () => faulty)))),
+    await api.create(many(1000, () => withPanels(many(100, () => ({}))))),
+  ];
+  expect(refusals.map(({ status, body }) => [status, body.message.split(':')[0]])).toEqual([
+    [400, 'body.items.0.slip.panels'],
+    [400, 'body.items.0.slip.panels.0.index'],
+    [400, 'body.items.0.slip.panels.0.index'],
   ]);
 });
 

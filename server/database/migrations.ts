@@ -2,6 +2,7 @@
 import type { Kysely, Migration } from 'kysely';
 
 import { addContentHistory } from './contentHistory';
+import { addRunningTime } from './runningTime';
 
 async function createTables(db: Kysely<unknown>): Promise<void> {
   const { schema } = db;
@@ -67,5 +68,8 @@ function allOrNothing(steps: (db: Kysely<unknown>) => Promise<void>): Migration 
 
 export const MIGRATIONS: Record<string, Migration> = {
   '001-tables': allOrNothing(createTables),
-  '002-content-history': allOrNothing(addContentHistory),
+  '002-content-history': allOrNothing(async (db) => {
+    await addContentHistory(db);
+    await addRunningTime(db);
+  }),
 };

@@ -19,6 +19,8 @@ export interface HandoverRow {
   outcome: string | null;
   /** Emptied at a final status. */
   items: string;
+  /** The running time at which a clean-up first saw it ended. */
+  kept_since?: number | null;
 }
 
 export interface DrawRow {
@@ -43,6 +45,8 @@ export interface Tables {
   handovers: HandoverRow;
   /** Item ids that are being paid or were entered. */
   claims: { item_id: string; handover_id: string };
+  /** One row: the time that clean-ups have seen pass without a jump, and the clock at the last. */
+  running_time: { total_ms: number; seen_at: number };
 }
 
 export type Database = Kysely<Tables>;

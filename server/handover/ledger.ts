@@ -1,19 +1,18 @@
 // Handover rows and claims. Every change of status is one conditional update.
-import { DAY_MS, MINUTE_MS } from '../../domain/dates';
+import { MINUTE_MS } from '../../domain/dates';
 import { idSchema } from '../../domain/game';
 import { PAYMENT_OVERDUE_MS, type HandoverStatus } from '../../domain/handover';
 import type { Database, HandoverRow } from '../database/tables';
 
 export const LIFETIME_MS = { created: 10 * MINUTE_MS, opened: 60 * MINUTE_MS } as const;
-const KEPT_MS = 400 * DAY_MS;
-const FINAL: readonly HandoverStatus[] = ['completed', 'cancelled', 'refused', 'expired'];
+export const FINAL: readonly HandoverStatus[] = ['completed', 'cancelled', 'refused', 'expired'];
 
 const HEAD = ['id', 'status', 'changed_at', 'attempt_hash', 'outcome'] as const;
 export type HandoverHead = Pick<HandoverRow, (typeof HEAD)[number]>;
 
 type Change = Pick<HandoverRow, 'status'> & Partial<Pick<HandoverRow, 'attempt_hash' | 'outcome'>>;
 
-function changeAt(change: Change, now: number): Partial<HandoverRow> {
+export function changeAt(change: Change, now: number): Partial<HandoverRow> {
   return { ...change, changed_at: now, ...(FINAL.includes(change.status) && { items: '[]' }) };
 }
 
@@ -94,22 +93,5 @@ export async function overdueHandovers(db: Database, now: number): Promise<Hando
     .where('status', '=', 'paying')
     .where('changed_at', '<', now - PAYMENT_OVERDUE_MS)
     .orderBy('changed_at')
-    .execute();
-}
-
-/** Claims on entered slips outlive their handover, so that no basket is ever old enough to pay twice. */
-export async function cleanUp(db: Database, now: number): Promise<void> {
-  for (const status of ['created', 'opened'] as const) {
-    await db
-      .updateTable('handovers')
-      .set(changeAt({ status: 'expired' }, now))
-      .where('status', '=', status)
-      .where('changed_at', '<=', now - LIFETIME_MS[status])
-      .execute();
-  }
-  await db
-    .deleteFrom('handovers')
-    .where('status', 'in', FINAL)
-    .where('changed_at', '<', now - KEPT_MS)
     .execute();
 }

@@ -102,7 +102,8 @@ export async function startPayment(
   const reason = status === 'opened' ? await takePaymentStep(parts, id, attemptHash) : undefined;
   const head = await knownHandover(parts, id);
   if (head.status === 'paying' && head.attempt_hash === attemptHash) return stateOf(head);
-  throw new Refusal(409, reason ?? head.status, `Do not charge: the handover is ${head.status}`);
+  const code = reason ?? stateOf(head).reason ?? head.status;
+  throw new Refusal(409, code, `Do not charge: the handover is ${head.status}`);
 }
 
 async function checkOrders(
