@@ -1,8 +1,9 @@
-// News and site records, and the game list as the app reads it.
+// News and site records, and the feeds as the app reads them.
 import * as z from 'zod';
 
 import { instantSchema } from './dates';
-import { GAME_KINDS, gameSchema, idSchema, pricingFaults } from './game';
+import { drawDate, drawIdOf, drawSchema, type Draw } from './draw';
+import { gameSchema, idSchema, pricingFaults } from './game';
 
 const webUrlSchema = z.url({ protocol: /^https?$/ });
 
@@ -33,8 +34,24 @@ export const siteSchema = z.object({
 });
 export type Site = z.infer<typeof siteSchema>;
 
-/** Skips games of a kind that this version does not know. Every other game must be priceable. */
-export const offerSchema = z
-  .array(z.looseObject({ kind: z.string() }))
-  .transform((games): unknown[] => games.filter(({ kind }) => GAME_KINDS.some((k) => k === kind)))
-  .pipe(z.array(gameSchema.refine((game) => pricingFaults(game).length === 0)));
+/**
+ * A list without the records that this version cannot read, such as a game of a new kind. A list in
+ * which none can be read is no answer.
+ */
+function readableOf<T>(record: z.ZodType<T>): z.ZodType<T[]> {
+  return z.array(z.unknown()).transform((all, context) => {
+    const readable = all.flatMap((each) => record.safeParse(each).data ?? []);
+    if (all.length > 0 && readable.length === 0) context.addIssue('No record can be read');
+    return readable;
+  });
+}
+
+export const offerSchema = readableOf(gameSchema.refine((g) => pricingFaults(g).length === 0));
+export const newsFeedSchema = readableOf(newsItemSchema);
+
+/** A draw of another game counts as unreadable. */
+export function drawsFeedSchema(gameId: string): z.ZodType<Draw[]> {
+  return readableOf(
+    drawSchema.refine((d) => d.gameId === gameId && d.id === drawIdOf(gameId, drawDate(d)))
+  );
+}

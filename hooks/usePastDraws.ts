@@ -1,43 +1,77 @@
-// A game's results, newest first, reaching further back on request.
-import { useMemo, useState } from 'react';
+// A game's results, newest first, reaching further back on request. What is on screen stays current.
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useMemo, useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
-import type { Draw } from '../domain/draw';
+import { shiftDate } from '../domain/dates';
+import { drawDate, type Draw } from '../domain/draw';
+import {
+  archivePages,
+  drawWithin,
+  pastDrawsIn,
+  recentStart,
+  type ArchivePage,
+  type DateSpan,
+} from '../domain/pastDraws';
 import { useContent } from '../stores/appStores';
-import { entryOf, FEEDS } from '../stores/contentStore';
-import { useFeed } from './useOffer';
+import { entryOf, FEEDS, type Feed } from '../stores/contentStore';
+import { currentTime } from './useNow';
 
-/** The last reaches back to any operator's first draw. */
-const DAYS_BACK = [90, 400, 1500, 30_000];
+/** After so many pages in a row without an older draw, the results are taken to end. */
+const MOST_EMPTY_PAGES = 5;
 
 export interface PastDraws {
   draws: Draw[];
-  older: 'more' | 'none' | 'failed';
+  /** The wanted draw, or else the latest. */
+  draw: Draw | undefined;
+  /** The pages that may hold it. */
+  pages: Feed<Draw[]>[];
+  older: 'more' | 'loading' | 'none' | 'failed';
   loadOlder: () => Promise<void>;
 }
 
-export function usePastDraws(gameId: string): PastDraws {
-  const [reach, setReach] = useState({ steps: 0, failed: false });
-  const recent = useFeed(FEEDS.draws(gameId));
-  const archive = useFeed(FEEDS.archive(gameId, 0));
-  const draws = useMemo(() => {
-    const byId = new Map([...(archive ?? []), ...(recent ?? [])].map((draw) => [draw.id, draw]));
-    const past = [...byId.values()].filter(({ status }) => status !== 'upcoming');
-    return past.sort((a, b) => (a.id < b.id ? 1 : -1));
-  }, [archive, recent]);
+export function usePastDraws(gameId: string, wanted: DateSpan | undefined): PastDraws {
+  const [older, setOlder] = useState<PastDraws['older']>('more');
+  const round = useContent((state) => state.round);
+  const reach = useContent((state) => state.archiveReach[gameId]);
+  const isFocused = useIsFocused();
+  const now = currentTime();
+  const [oldest] = [reach, wanted?.from, recentStart(now)].filter((date) => date != null).sort();
+  const listed = archivePages(oldest, now);
+  const feedOf = (page: ArchivePage): Feed<Draw[]> => FEEDS.archive(gameId, page);
+  const feeds = [FEEDS.draws(gameId), ...listed.map(feedOf)];
+  const lists = useContent(useShallow((state) => feeds.map((feed) => entryOf(state, feed).data)));
+  const draws = useMemo(() => pastDrawsIn(lists.map((list) => list ?? [])), [lists]);
+  const draw = drawWithin(draws, wanted);
+
+  // Of the other years only the dates show, so they are not asked for again until one is chosen.
+  const shownDate = wanted?.from ?? (draw ? drawDate(draw) : '');
+  const pages = listed
+    .filter(({ from, to }) => !to || (from <= (wanted?.to ?? shownDate) && shownDate <= to))
+    .map(feedOf);
+  const pageKeys = pages.map(({ key }) => key).join();
+  useEffect(() => {
+    if (isFocused) pages.forEach((page) => void useContent.getState().refresh(page));
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- `pageKeys` stands for `pages`.
+  }, [pageKeys, round, isFocused]);
 
   async function loadOlder(): Promise<void> {
-    const oldest = draws.at(-1)?.id;
-    let { steps } = reach;
-    for (let found = false; !found && steps < DAYS_BACK.length; steps += 1) {
-      const feed = FEEDS.archive(gameId, DAYS_BACK[steps]);
-      await useContent.getState().refresh(feed);
-      const { data = [], failed } = entryOf(useContent.getState(), feed);
-      if (failed) return setReach({ steps, failed });
-      found = data.some(({ id, status }) => status !== 'upcoming' && (!oldest || id < oldest));
+    setOlder('loading');
+    const { refresh, reachBack } = useContent.getState();
+    const oldestId = draws.at(-1)?.id;
+    let start = (reach && archivePages(reach, now).at(-1)?.from) ?? recentStart(now);
+    for (let empty = 0; empty < MOST_EMPTY_PAGES; empty += 1) {
+      const date = shiftDate(start, -1);
+      const [page] = archivePages(date, now).slice(-1);
+      await refresh(feedOf(page));
+      const { data } = entryOf(useContent.getState(), feedOf(page));
+      if (!data) return setOlder('failed');
+      reachBack(gameId, date);
+      if (pastDrawsIn([data]).some(({ id }) => !oldestId || id < oldestId)) return setOlder('more');
+      start = page.from;
     }
-    setReach({ steps, failed: false });
+    setOlder('none');
   }
 
-  const further = reach.steps < DAYS_BACK.length ? 'more' : 'none';
-  return { draws, older: reach.failed ? 'failed' : further, loadOlder };
+  return { draws, draw, pages, older, loadOlder };
 }

@@ -2,38 +2,66 @@
 import * as z from 'zod';
 import { create } from 'zustand';
 
-import { DAY_MS } from '../domain/dates';
-import { drawSchema, type Draw } from '../domain/draw';
-import { newsItemSchema, offerSchema, siteSchema, type NewsItem, type Site } from '../domain/feed';
+import { MINUTE_MS } from '../domain/dates';
+import type { Draw } from '../domain/draw';
+import {
+  drawsFeedSchema,
+  newsFeedSchema,
+  offerSchema,
+  siteSchema,
+  type NewsItem,
+  type Site,
+} from '../domain/feed';
 import { drawGameId, type Game } from '../domain/game';
+import { recentStart, type ArchivePage } from '../domain/pastDraws';
+import type { BackendClient } from '../services/backendClient';
 import type { StoredValue } from '../services/storage/localData';
+import { remembered } from '../utils/remembered';
 import type { Platform } from './platform';
 import type { Bound } from './shelfState';
 
-/** Enough for the latest results. Results asks for more when the player goes further back. */
-const RECENT_DAYS = 8;
+/** A screen that is opened with a copy older than this asks again. */
+const FRESH_MS = MINUTE_MS;
 
 export interface Feed<T> {
   key: string;
   schema: z.ZodType<T>;
-  path: (now: number) => string;
+  fetch: (backend: BackendClient, now: number) => Promise<T | undefined>;
 }
 
-const drawsSchema = z.array(drawSchema);
+function feedAt<T>(key: string, path: string, schema: z.ZodType<T>): Feed<T> {
+  return { key, schema, fetch: (backend) => backend.fetchFeed(path, schema) };
+}
 
-function drawsFeed(key: string, gameId: string, daysBack: number): Feed<Draw[]> {
-  const from = (now: number): string =>
-    new Date(now - daysBack * DAY_MS).toISOString().slice(0, 10);
-  return { key, schema: drawsSchema, path: (now) => `/draws?gameId=${gameId}&from=${from(now)}` };
+function recentDraws(gameId: string): Feed<Draw[]> {
+  const schema = drawsFeedSchema(gameId);
+  const path = `/draws?gameId=${gameId}`;
+  return {
+    key: `draws.${gameId}`,
+    schema,
+    async fetch(backend, now) {
+      const draws = await backend.fetchFeed(`${path}&from=${recentStart(now)}`, schema);
+      // When a result is late, the feed's own span of eight weeks holds the one before.
+      const lacksResult = draws?.every(({ status }) => status === 'upcoming');
+      return lacksResult ? backend.fetchFeed(path, schema) : draws;
+    },
+  };
+}
+
+function archivePage(gameId: string, { from, to }: ArchivePage): Feed<Draw[]> {
+  return feedAt(
+    `archive.${gameId}${to ? `.${to}` : ''}`,
+    `/draws?gameId=${gameId}&from=${from}${to ? `&to=${to}` : ''}`,
+    drawsFeedSchema(gameId)
+  );
 }
 
 export const FEEDS = {
-  games: { key: 'games', schema: offerSchema, path: () => '/games' } as Feed<Game[]>,
-  news: { key: 'news', schema: z.array(newsItemSchema), path: () => '/news' } as Feed<NewsItem[]>,
-  site: { key: 'site', schema: siteSchema, path: () => '/site' } as Feed<Site>,
-  draws: (gameId: string): Feed<Draw[]> => drawsFeed(`draws.${gameId}`, gameId, RECENT_DAYS),
-  archive: (gameId: string, daysBack: number): Feed<Draw[]> =>
-    drawsFeed(`archive.${gameId}`, gameId, daysBack),
+  games: feedAt<Game[]>('games', '/games', offerSchema),
+  news: feedAt<NewsItem[]>('news', '/news', newsFeedSchema),
+  site: feedAt<Site>('site', '/site', siteSchema),
+  draws: remembered(recentDraws),
+  archive: remembered(archivePage),
 };
 
 export interface FeedEntry<T> {
@@ -45,10 +73,18 @@ export interface FeedEntry<T> {
 
 export interface ContentState {
   entries: Record<string, FeedEntry<unknown> | undefined>;
+  /** Counts the calls of `refreshAll`, which the archive's pages on screen follow. */
+  round: number;
+  /** Per game, the date back to which the player has loaded older draws. */
+  archiveReach: Record<string, string | undefined>;
   /** Shows the cached copy of everything that Home and the editor need, in one step. */
   loadCache: () => Promise<void>;
   refresh: <T>(feed: Feed<T>) => Promise<void>;
   refreshAll: () => Promise<void>;
+  refreshIfOld: () => Promise<void>;
+  reachBack: (gameId: string, date: string) => void;
+  /** Keeps the answers that are still on their way out of the cache. */
+  stopCaching: () => void;
 }
 
 const UNKNOWN: FeedEntry<never> = {};
@@ -67,8 +103,8 @@ export function drawsOf(state: Pick<ContentState, 'entries'>, game: Game | undef
   return (game && entryOf(state, FEEDS.draws(drawGameId(game))).data) ?? NO_DRAWS;
 }
 
-function drawFeedsOf(games: readonly Game[]): Feed<Draw[]>[] {
-  return [...new Set(games.map(drawGameId))].map(FEEDS.draws);
+export function drawFeedsOf(games: readonly Game[]): Feed<Draw[]>[] {
+  return [...new Set(games.map(drawGameId))].map((id) => FEEDS.draws(id));
 }
 
 /** Older results can outgrow what Android holds in one value. They are then shown but not kept. */
@@ -77,6 +113,8 @@ const MOST_CACHED_CHARACTERS = 1_000_000;
 export function createContentStore({ data, backend, clock }: Platform): Bound<ContentState> {
   const caches = new Map<string, StoredValue<{ data: unknown; fetchedAt: number }>>();
   const inFlight = new Map<string, Promise<void>>();
+  let refreshedAt: number | undefined;
+  let wipes = 0;
 
   function cacheOf({
     key,
@@ -99,8 +137,9 @@ export function createContentStore({ data, backend, clock }: Platform): Bound<Co
     const show = ({ key }: Feed<unknown>, entry: FeedEntry<unknown>): void =>
       set(({ entries }) => ({ entries: { ...entries, [key]: entry } }));
 
-    async function fetchInto(feed: Feed<unknown>, path: string): Promise<void> {
-      const answer = backend.fetchFeed(path, feed.schema);
+    async function fetchInto(feed: Feed<unknown>): Promise<void> {
+      const wipesBefore = wipes;
+      const answer = feed.fetch(backend, clock());
       const cached = entryOf(get(), feed).data ? undefined : await cacheOf(feed).read();
       if (cached && !entryOf(get(), feed).data) show(feed, cached);
       const fresh = await answer;
@@ -113,7 +152,7 @@ export function createContentStore({ data, backend, clock }: Platform): Bound<Co
         fetchedAt: clock(),
       };
       show(feed, entry);
-      if (text.length > MOST_CACHED_CHARACTERS) return;
+      if (text.length > MOST_CACHED_CHARACTERS || wipes !== wipesBefore) return;
       // The storage layer reports a failed write, and the screen has its content either way.
       await cacheOf(feed)
         .write(entry)
@@ -122,6 +161,8 @@ export function createContentStore({ data, backend, clock }: Platform): Bound<Co
 
     return {
       entries: {},
+      round: 0,
+      archiveReach: {},
 
       async loadCache() {
         const entries = await readCaches([FEEDS.games, FEEDS.news, FEEDS.site]);
@@ -130,15 +171,16 @@ export function createContentStore({ data, backend, clock }: Platform): Bound<Co
       },
 
       refresh(feed) {
-        const path = feed.path(clock());
-        const running =
-          inFlight.get(path) ?? fetchInto(feed, path).finally(() => inFlight.delete(path));
-        inFlight.set(path, running);
+        const { key } = feed;
+        const running = inFlight.get(key) ?? fetchInto(feed).finally(() => inFlight.delete(key));
+        inFlight.set(key, running);
         return running;
       },
 
       async refreshAll() {
-        const { refresh } = get();
+        const { refresh, round } = get();
+        refreshedAt = clock();
+        set({ round: round + 1 });
         const known = drawFeedsOf(gamesOf(get()));
         const offer = refresh(FEEDS.games).then(() => {
           const added = drawFeedsOf(gamesOf(get())).filter(
@@ -148,6 +190,18 @@ export function createContentStore({ data, backend, clock }: Platform): Bound<Co
         });
         await Promise.all([offer, refresh(FEEDS.news), refresh(FEEDS.site), ...known.map(refresh)]);
       },
+
+      async refreshIfOld() {
+        // The first refresh is the app's own, and waits for the first paint.
+        if (refreshedAt === undefined) return;
+        const failed = Object.values(get().entries).some((entry) => entry?.failed);
+        if (failed || Math.abs(clock() - refreshedAt) >= FRESH_MS) await get().refreshAll();
+      },
+
+      reachBack: (gameId, date) =>
+        set(({ archiveReach }) => ({ archiveReach: { ...archiveReach, [gameId]: date } })),
+
+      stopCaching: () => void (wipes += 1),
     };
   });
 }

@@ -5,10 +5,12 @@ import { useContext, type ReactElement, type ReactNode, type Ref } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { Refresh } from '../../hooks/useRefresh';
 import { useWording } from '../../hooks/useWording';
 import { GAP, INK } from '../../theme/tokens';
 import { GlyphAction } from './buttons';
 import { Column, Row } from './layout';
+import { pullControl, RefreshButton } from './pullToRefresh';
 import { Heading } from './Txt';
 
 export interface PageProps {
@@ -17,6 +19,8 @@ export interface PageProps {
   footer?: ReactNode;
   /** For a child that is a list and scrolls by itself. It takes `PAGE_SCROLL` as its props. */
   list?: boolean;
+  /** Lets the player refresh the page. A list passes `pullControl` to its scroll view itself. */
+  refresh?: Refresh;
   scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
@@ -26,6 +30,7 @@ export function Page({
   actions,
   footer,
   list,
+  refresh,
   scrollRef,
   children,
 }: PageProps): ReactElement {
@@ -48,12 +53,17 @@ export function Page({
         <Heading aria-level={1} size="title" weight="bold" mostScale={1.1} style={styles.title}>
           {title}
         </Heading>
+        {refresh && <RefreshButton {...refresh} />}
         {actions}
       </Row>
       {list ? (
         children
       ) : (
-        <ScrollView ref={scrollRef} {...PAGE_SCROLL}>
+        <ScrollView
+          ref={scrollRef}
+          refreshControl={refresh && pullControl(refresh)}
+          {...PAGE_SCROLL}
+        >
           {children}
         </ScrollView>
       )}

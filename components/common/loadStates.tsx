@@ -1,13 +1,23 @@
 // What a screen shows when its content is stale, missing or still on its way.
 import type { ReactElement, ReactNode } from 'react';
 
+import { useRefresh } from '../../hooks/useRefresh';
 import { useWording } from '../../hooks/useWording';
 import { useContent, useDevice } from '../../stores/appStores';
 import { entryOf, type Feed } from '../../stores/contentStore';
-import { Action } from './buttons';
+import { Action, type ActionProps } from './buttons';
 import { BlankState, Busy, Notice } from './messages';
 
 const refreshAll = (): Promise<void> => useContent.getState().refreshAll();
+
+type RetryActionProps = Pick<ActionProps, 'kind' | 'testID'> & { onRetry: () => unknown };
+
+/** Says so while the new try is running. */
+function RetryAction({ onRetry, ...props }: RetryActionProps): ReactElement {
+  const { t } = useWording();
+  const { running, run } = useRefresh(onRetry);
+  return <Action label={t(running ? 'common.loading' : 'common.retry')} onPress={run} {...props} />;
+}
 
 /** `text` says what cannot be done without a connection. */
 export function OfflineNotice({ text }: { text?: string }): ReactElement {
@@ -39,14 +49,14 @@ export function StaleNotice({ offline, asOf, onRetry }: StaleNoticeProps): React
       text={t('feed.asOf', { time: format.stamp(asOf) })}
       testID="stale-notice"
     >
-      {!offline && <Action kind="link" label={t('common.retry')} onPress={onRetry} />}
+      {!offline && <RetryAction kind="link" onRetry={onRetry} />}
     </Notice>
   );
 }
 
 export interface FeedStateProps {
   feed: Feed<unknown>;
-  /** Further feeds on the screen. The notice gives the time of the oldest that is stale. */
+  /** Further feeds on the screen. A notice says that one is missing, or how old the oldest is. */
   also?: readonly Feed<unknown>[];
   children?: ReactNode;
 }
@@ -65,6 +75,9 @@ export function FeedState({ feed, also = [], children }: FeedStateProps): ReactE
       .filter(({ failed }) => failed || !online);
     return Math.min(...stale.map(({ fetchedAt }) => fetchedAt ?? Infinity));
   });
+  const partMissing = useContent((state) =>
+    also.map((each) => entryOf(state, each)).some(({ data, failed }) => failed && !data)
+  );
   if (missing === 'loading') return <Busy />;
   if (missing === 'failed') {
     return (
@@ -74,12 +87,23 @@ export function FeedState({ feed, also = [], children }: FeedStateProps): ReactE
         text={t('feed.failedText')}
         testID="feed-failed"
       >
-        <Action kind="main" label={t('common.retry')} onPress={refreshAll} testID="retry" />
+        <RetryAction kind="main" onRetry={refreshAll} testID="retry" />
       </BlankState>
     );
   }
   return (
     <>
+      {partMissing && (
+        <Notice
+          tone="wrong"
+          icon="cloud-offline-outline"
+          title={t('home.partFailed')}
+          text={t('feed.failedText')}
+          testID="feed-failed"
+        >
+          <RetryAction kind="link" onRetry={refreshAll} testID="retry" />
+        </Notice>
+      )}
       {staleSince < Infinity && (
         <StaleNotice offline={!online} asOf={staleSince} onRetry={refreshAll} />
       )}

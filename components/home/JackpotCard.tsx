@@ -9,6 +9,8 @@ import { useNow } from '../../hooks/useNow';
 import { useDraws } from '../../hooks/useOffer';
 import { useWording } from '../../hooks/useWording';
 import { drawMoment, joined } from '../../i18n/phrases';
+import { useContent } from '../../stores/appStores';
+import { entryOf, FEEDS } from '../../stores/contentStore';
 import { Row, TILE } from '../common/layout';
 import { Tappable } from '../common/Tappable';
 import { Note, Txt } from '../common/Txt';
@@ -21,6 +23,14 @@ export function JackpotCard({ game }: { game: Game }): ReactElement {
   const now = useNow();
   const next = firstOpenDraw(useDraws(game), game.drawDays, now);
   const prize = topPrize(game, next);
+  const missing = useContent((state) => {
+    const { data, failed } = entryOf(state, FEEDS.draws(game.id));
+    return !data && (failed ? 'home.notLoaded' : 'common.loading');
+  });
+  const { amountCents, annuity } = prize ?? {};
+  const amount = amountCents
+    ? format.jackpot(amountCents)
+    : annuity && t('home.monthly', { price: format.prize(annuity.monthlyCents) });
   return (
     <Tappable
       onPress={() => stack.navigate('Editor', { gameId: game.id })}
@@ -31,19 +41,24 @@ export function JackpotCard({ game }: { game: Game }): ReactElement {
         kind={game.kind}
         title={game.name}
         end={
-          prize ? (
+          amount ? (
             <Txt size="lead" weight="bold" mostScale={1.6}>
-              {format.jackpot(prize.amountCents)}
+              {amount}
             </Txt>
           ) : (
-            <Note>{t('home.jackpotOpen')}</Note>
+            !missing && <Note>{t('home.jackpotOpen')}</Note>
           )
         }
       >
         <Row spread>
-          <Note size="small">{next ? drawMoment(wording, next, now) : t('games.noDraw')}</Note>
           <Note size="small">
-            {joined([prize?.annuity && t('home.plusAnnuity'), format.shortOdds(topChance(game))])}
+            {next ? drawMoment(wording, next, now) : t(missing || 'games.noDraw')}
+          </Note>
+          <Note size="small">
+            {joined([
+              annuity && Boolean(amountCents) && t('home.plusAnnuity'),
+              format.shortOdds(topChance(game)),
+            ])}
           </Note>
         </Row>
       </GameLine>

@@ -2,7 +2,7 @@
 import type { ReactElement } from 'react';
 
 import type { Game } from '../../domain/game';
-import { drawnResult } from '../../domain/hits';
+import { drawnResult, hasResult } from '../../domain/hits';
 import { mainLottery } from '../../domain/lotteries';
 import { useStack } from '../../hooks/routes';
 import { useDraws } from '../../hooks/useOffer';
@@ -17,11 +17,11 @@ import { DrawnNumbers } from '../numbers/DrawnNumbers';
 export function LatestNumbers({ game }: { game: Game }): ReactElement | null {
   const { format } = useWording();
   const stack = useStack();
+  const lottery = mainLottery(game);
   const draw = useDraws(game)
-    .filter(({ status }) => status !== 'upcoming')
+    .filter((each) => hasResult(lottery, each))
     .at(-1);
   if (!draw) return null;
-  const lottery = mainLottery(game);
   return (
     <Tappable
       onPress={() => stack.navigate('Results', { gameId: game.id })}

@@ -67,6 +67,15 @@ export function Balls({
             {number}
           </Txt>
         );
+        if (extra && superNumber != null)
+          return (
+            <Row key={position} gap="xs">
+              <Txt size="small" tone="quiet">
+                {t('slip.superNumber')}
+              </Txt>
+              {ball}
+            </Row>
+          );
         if (!hit) return ball;
         return (
           <View key={position} testID="hit">

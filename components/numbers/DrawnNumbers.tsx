@@ -1,9 +1,12 @@
-// One lottery's result: balls, or the digit strings that were drawn.
+// One lottery's result: balls, a number, or each ending under its class.
 import type { ReactElement } from 'react';
 
 import { playsGrid, type DrawnResult } from '../../domain/hits';
-import type { WinRule } from '../../domain/lotteries';
-import { Row } from '../common/layout';
+import { playsEndings, type WinRule } from '../../domain/lotteries';
+import { useWording } from '../../hooks/useWording';
+import { GAP } from '../../theme/tokens';
+import { Column, Row } from '../common/layout';
+import { Note } from '../common/Txt';
 import { Balls } from './Balls';
 import { Digits } from './Digits';
 
@@ -14,18 +17,24 @@ export function DrawnNumbers({
   rule: WinRule;
   result: DrawnResult;
 }): ReactElement {
+  const { t } = useWording();
   const { numbers, extraNumbers, superNumber, digits } = result;
   if (playsGrid(rule))
     return (
       <Balls kind={rule} numbers={numbers} extraNumbers={extraNumbers} superNumber={superNumber} />
     );
+  if (!playsEndings(rule)) return <Digits digits={digits[0]} />;
+  const endings = [...digits].sort((a, b) => a.length - b.length);
   return (
-    <Row wrap gap="m" style={{ rowGap: 0 }}>
-      {[...digits]
-        .sort((a, b) => a.length - b.length)
-        .map((drawn, position) => (
-          <Digits key={position} digits={drawn} />
-        ))}
+    <Row wrap gap="m" style={{ rowGap: GAP.xs }}>
+      {endings.map((ending, position) => (
+        <Column key={position} gap="none" testID="ending">
+          <Note size="small">
+            {t('results.shortClass', { class: ending.length - endings[0].length + 1 })}
+          </Note>
+          <Digits digits={ending} />
+        </Column>
+      ))}
     </Row>
   );
 }

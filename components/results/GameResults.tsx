@@ -2,34 +2,65 @@
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 
-import { drawDate } from '../../domain/draw';
+import { drawDate, type Draw } from '../../domain/draw';
 import type { Game } from '../../domain/game';
 import { hasResult } from '../../domain/hits';
 import { addOnsDrawnWith, mainLottery } from '../../domain/lotteries';
+import type { DateSpan } from '../../domain/pastDraws';
 import { useGames } from '../../hooks/useOffer';
 import { usePastDraws } from '../../hooks/usePastDraws';
 import { useWording } from '../../hooks/useWording';
+import { useContent } from '../../stores/appStores';
+import { entryOf, FEEDS } from '../../stores/contentStore';
 import { Action } from '../common/buttons';
 import { Chip } from '../common/Chip';
 import { Column, TILE } from '../common/layout';
-import { BlankState, ErrorLine } from '../common/messages';
+import { FeedState } from '../common/loadStates';
+import { BlankState, Busy, ErrorLine } from '../common/messages';
 import { LinkRow } from '../common/rows';
 import { Sheet, SHEET_CONTENT } from '../common/Sheet';
 import { Note } from '../common/Txt';
+import { AddOnNumbers, type AddOnNumbersProps, type OpenDraw } from './AddOnNumbers';
 import { LotteryResult } from './LotteryResult';
 
-export function GameResults({ game }: { game: Game }): ReactElement {
-  const { t, format } = useWording();
+function DrawResults({ game, draw, onOpen }: AddOnNumbersProps): ReactElement {
+  const { t } = useWording();
   const games = useGames();
-  const { draws, older, loadOlder } = usePastDraws(game.id);
-  const [chosenId, setChosenId] = useState<string>();
-  const [choosing, setChoosing] = useState(false);
   // The add-ons' tables lie below the first screenful, and follow once that is up.
   const showsAddOns = useDeferredValue(true, false);
-  const draw = draws.find(({ id }) => id === chosenId) ?? draws.at(0);
+  const addOns = showsAddOns ? addOnsDrawnWith(game.id, games, { withdrawn: true }) : [];
+  return (
+    <>
+      <LotteryResult game={game} lottery={mainLottery(game)} draw={draw}>
+        <AddOnNumbers game={game} draw={draw} onOpen={onOpen} />
+      </LotteryResult>
+      {addOns
+        .filter((lottery) => hasResult(lottery, draw))
+        .map((lottery) => (
+          <LotteryResult key={lottery.id} game={game} lottery={lottery} draw={draw} />
+        ))}
+      <Note align="center">{t('common.noGuarantee')}</Note>
+    </>
+  );
+}
 
-  function choose(id: string): void {
-    setChosenId(id);
+export interface GameResultsProps {
+  game: Game;
+  /** Left out for the latest draw. */
+  wanted: DateSpan | undefined;
+  onOpen: OpenDraw;
+}
+
+export function GameResults({ game, wanted, onOpen }: GameResultsProps): ReactElement {
+  const { t, format } = useWording();
+  const { draws, draw, pages, older, loadOlder } = usePastDraws(game.id, wanted);
+  const pagesAreIn = useContent((state) => pages.every((page) => entryOf(state, page).data));
+  const pageFailed = useContent((state) => pages.some((page) => entryOf(state, page).failed));
+  const [choosing, setChoosing] = useState(false);
+  const date = draw?.drawAt ?? wanted?.to;
+
+  function choose(chosen: Draw): void {
+    onOpen(game.id, { from: drawDate(chosen), to: drawDate(chosen) });
     setChoosing(false);
   }
 
@@ -39,36 +70,39 @@ export function GameResults({ game }: { game: Game }): ReactElement {
       {older === 'none' ? (
         <Note align="center">{t('results.noOlder')}</Note>
       ) : (
-        <Action label={t('results.older')} onPress={loadOlder} testID="older-draws" />
+        <Action
+          label={t(older === 'loading' ? 'common.loading' : 'results.older')}
+          onPress={loadOlder}
+          testID="older-draws"
+        />
       )}
     </Column>
   );
-  if (!draw)
+
+  function content(): ReactElement | null {
+    if (draw && hasResult(mainLottery(game), draw))
+      return <DrawResults game={game} draw={draw} onOpen={onOpen} />;
+    if (!pagesAreIn) return pageFailed ? null : <Busy />;
+    if (date) return <BlankState icon="time-outline" title={t('results.notIn')} />;
     return (
       <BlankState icon="calendar-outline" title={t('results.none')}>
         {olderDraws}
       </BlankState>
     );
+  }
 
-  const lotteries = [
-    mainLottery(game),
-    ...(showsAddOns ? addOnsDrawnWith(game.id, games, { withdrawn: true }) : []),
-  ];
   return (
-    <>
-      <LinkRow
-        label={t('results.date')}
-        value={format.date(draw.drawAt)}
-        onPress={() => setChoosing(true)}
-        style={TILE}
-        testID="draw-date"
-      />
-      {lotteries
-        .filter((lottery) => hasResult(lottery, draw))
-        .map((lottery) => (
-          <LotteryResult key={lottery.id} lottery={lottery} draw={draw} />
-        ))}
-      <Note align="center">{t('common.noGuarantee')}</Note>
+    <FeedState feed={FEEDS.draws(game.id)} also={pages}>
+      {date && (
+        <LinkRow
+          label={t('results.date')}
+          value={format.date(date)}
+          onPress={() => setChoosing(true)}
+          style={TILE}
+          testID="draw-date"
+        />
+      )}
+      {content()}
       {choosing && (
         <Sheet list title={t('results.date')} onClose={() => setChoosing(false)}>
           <FlatList
@@ -79,14 +113,14 @@ export function GameResults({ game }: { game: Game }): ReactElement {
             renderItem={({ item }) => (
               <Chip
                 label={format.date(item.drawAt)}
-                chosen={item.id === draw.id}
-                onPress={() => choose(item.id)}
+                chosen={item.id === draw?.id}
+                onPress={() => choose(item)}
                 testID={`draw-${drawDate(item)}`}
               />
             )}
           />
         </Sheet>
       )}
-    </>
+    </FeedState>
   );
 }

@@ -1,64 +1,134 @@
-// One lottery in one draw: its numbers, and its payout table with winners and computed odds.
-import type { ReactElement } from 'react';
+// One lottery in one draw: its numbers, and each class with what it needs, its odds and its payout.
+import { useState, type ReactElement, type ReactNode } from 'react';
 
-import type { Draw } from '../../domain/draw';
+import type { Draw, PayoutRow } from '../../domain/draw';
+import type { Game } from '../../domain/game';
 import { drawnResult } from '../../domain/hits';
 import {
+  classesOf,
   digitLengths,
   digitsOfClass,
   HIT_CLASSES,
   payoutTable,
   playsEndings,
+  splitKenoClass,
   type Lottery,
 } from '../../domain/lotteries';
 import { classChance } from '../../domain/odds';
 import { useWording } from '../../hooks/useWording';
 import { className, joined } from '../../i18n/phrases';
-import { Rule, Tile } from '../common/layout';
+import { Chip, ChipGroup } from '../common/Chip';
+import { Row, Rule, Tile } from '../common/layout';
 import { Heading, Note } from '../common/Txt';
+import { Digits } from '../numbers/Digits';
 import { DrawnNumbers } from '../numbers/DrawnNumbers';
 import { PrizeLine } from './PrizeLine';
 
-export function LotteryResult({ lottery, draw }: { lottery: Lottery; draw: Draw }): ReactElement {
+export interface LotteryResultProps {
+  game: Game;
+  lottery: Lottery;
+  draw: Draw;
+  /** Stands between the numbers and the classes. */
+  children?: ReactNode;
+}
+
+interface ClassLineProps extends Pick<LotteryResultProps, 'lottery' | 'draw'> {
+  winClass: number;
+  row: PayoutRow | undefined;
+}
+
+function ClassLine({ lottery, draw, winClass, row }: ClassLineProps): ReactElement {
   const wording = useWording();
   const { t, format } = wording;
   const { rule } = lottery;
   const lengths = digitLengths(lottery, draw);
-  const bestIsHighest = rule === 'keno' || playsEndings(rule);
-  const rows = [...payoutTable(lottery, draw)].sort(
-    (a, b) => (a.class - b.class) * (bestIsHighest ? -1 : 1)
-  );
+  const digits = digitsOfClass(rule, lengths, winClass);
+  const endings = playsEndings(rule) ? drawnResult(lottery, draw).digits : [];
 
-  function condition(winClass: number): string | undefined {
-    if (rule === 'keno') return undefined;
-    if (rule !== 'lotto' && rule !== 'jackpot')
-      return t('annual.digits', { count: digitsOfClass(rule, lengths, winClass) });
+  function condition(): string {
+    if (rule === 'keno') return className(wording, rule, winClass);
+    if (rule !== 'lotto' && rule !== 'jackpot') return t('annual.digits', { count: digits });
     const [hits, extra] = HIT_CLASSES[rule][winClass - 1] ?? [];
     if (rule === 'jackpot') return t('results.hitsExtra', { hits, extra });
     return t(extra ? 'results.hitsSuper' : 'results.hits', { hits });
   }
 
+  const winners = row?.winners
+    ? t('results.winners', { winners: format.count(row.winners) })
+    : t('results.noWinner');
+  return (
+    <PrizeLine
+      label={condition()}
+      prize={row}
+      withoutAmount={row?.winners ? t('results.noCash') : undefined}
+      note={joined([
+        rule !== 'keno' && className(wording, rule, winClass),
+        row && winners,
+        format.odds(classChance(rule, winClass, lengths)),
+      ])}
+    >
+      {endings.length > 0 && (
+        <Row wrap gap="m" style={{ rowGap: 0 }}>
+          {endings
+            .filter((ending) => ending.length === digits)
+            .map((ending, position) => (
+              <Digits key={position} digits={ending} />
+            ))}
+        </Row>
+      )}
+    </PrizeLine>
+  );
+}
+
+export function LotteryResult({ game, lottery, draw, children }: LotteryResultProps): ReactElement {
+  const { t } = useWording();
+  const [chosenType, setChosenType] = useState<number>();
+  const { rule } = lottery;
+  const table = payoutTable(lottery, draw);
+  const bestIsHighest = rule === 'keno' || playsEndings(rule);
+  const classes = (
+    table.length > 0 ? table.map((row) => row.class) : classesOf(lottery, draw, game)
+  ).sort((a, b) => (bestIsHighest ? b - a : a - b));
+  // Keno's table is shown one type at a time.
+  const types = rule === 'keno' ? [...new Set(classes.map((c) => splitKenoClass(c).type))] : [];
+  const type = types.find((each) => each === chosenType) ?? types.at(0);
+
   return (
     <Tile testID={`result-${lottery.id}`}>
       <Heading>{lottery.name}</Heading>
-      <DrawnNumbers rule={rule} result={drawnResult(lottery, draw)} />
+      {!playsEndings(rule) && <DrawnNumbers rule={rule} result={drawnResult(lottery, draw)} />}
+      {children}
       <Rule />
-      {draw.status !== 'payoutsFinal' && <Note>{t('results.payoutsPending')}</Note>}
-      {rule === 'keno' && rows.length > 0 && <Note>{t('results.perEuro')}</Note>}
-      {rows.map((row) => (
-        <PrizeLine
-          key={row.class}
-          label={className(wording, rule, row.class)}
-          prize={row}
-          note={joined([
-            condition(row.class),
-            row.winners > 0
-              ? t('results.winners', { winners: format.count(row.winners) })
-              : t('results.noWinner'),
-            format.odds(classChance(rule, row.class, lengths)),
-          ])}
-        />
-      ))}
+      {(draw.status !== 'payoutsFinal' || table.length === 0) && (
+        <Note>{t('results.payoutsPending')}</Note>
+      )}
+      {type !== undefined && (
+        <>
+          <Note>{joined([t('results.kenoType'), table.length > 0 && t('results.perEuro')])}</Note>
+          <ChipGroup label={t('results.kenoType')}>
+            {types.map((each) => (
+              <Chip
+                key={each}
+                label={String(each)}
+                chosen={each === type}
+                onPress={() => setChosenType(each)}
+                testID={`results-type-${each}`}
+              />
+            ))}
+          </ChipGroup>
+        </>
+      )}
+      {classes
+        .filter((winClass) => type === undefined || splitKenoClass(winClass).type === type)
+        .map((winClass) => (
+          <ClassLine
+            key={winClass}
+            lottery={lottery}
+            draw={draw}
+            winClass={winClass}
+            row={table.find((row) => row.class === winClass)}
+          />
+        ))}
     </Tile>
   );
 }

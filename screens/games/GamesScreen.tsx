@@ -7,14 +7,14 @@ import { GameCard } from '../../components/games/GameCard';
 import { FooterNotice } from '../../components/help/FooterNotice';
 import { useGames } from '../../hooks/useOffer';
 import { useWording } from '../../hooks/useWording';
-import { FEEDS } from '../../stores/contentStore';
+import { drawFeedsOf, FEEDS } from '../../stores/contentStore';
 
 export function GamesScreen(): ReactElement {
   const { t } = useWording();
   const games = useGames();
   return (
     <Page title={t('games.title')}>
-      <FeedState feed={FEEDS.games} also={games.map(({ id }) => FEEDS.draws(id))}>
+      <FeedState feed={FEEDS.games} also={drawFeedsOf(games)}>
         {games.map((game) => (
           <GameCard key={game.id} game={game} />
         ))}

@@ -13,8 +13,10 @@ import { LatestNumbers } from '../../components/home/LatestNumbers';
 import { NewsCarousel } from '../../components/home/NewsCarousel';
 import { useStack } from '../../hooks/routes';
 import { useGames } from '../../hooks/useOffer';
+import { useFreshContent, useRefresh } from '../../hooks/useRefresh';
 import { useWording } from '../../hooks/useWording';
-import { FEEDS } from '../../stores/contentStore';
+import { useContent } from '../../stores/appStores';
+import { drawFeedsOf, FEEDS } from '../../stores/contentStore';
 
 export function HomeScreen(): ReactElement {
   const { t } = useWording();
@@ -22,6 +24,8 @@ export function HomeScreen(): ReactElement {
   const games = useGames().filter((game) => !game.annual);
   // What lies below the first screenful follows once that is up.
   const showsRest = useDeferredValue(true, false);
+  const refresh = useRefresh(useContent.getState().refreshAll);
+  useFreshContent();
   const actions = (
     <>
       <GlyphAction
@@ -39,9 +43,9 @@ export function HomeScreen(): ReactElement {
     </>
   );
   return (
-    <Page title={t('home.title')} actions={actions}>
+    <Page title={t('home.title')} actions={actions} refresh={refresh}>
       <HandoverHint />
-      <FeedState feed={FEEDS.games} also={[FEEDS.news, ...games.map(({ id }) => FEEDS.draws(id))]}>
+      <FeedState feed={FEEDS.games} also={[FEEDS.news, ...drawFeedsOf(games)]}>
         <NewsCarousel />
         {games.map((game) => (
           <JackpotCard key={game.id} game={game} />

@@ -1,41 +1,46 @@
 // Results, by game and draw date.
 import { useState, type ReactElement } from 'react';
 
-import { Chip, ChipGroup } from '../../components/common/Chip';
 import { FeedState } from '../../components/common/loadStates';
 import { Page } from '../../components/common/Page';
 import { FooterNotice } from '../../components/help/FooterNotice';
+import { GameChooser } from '../../components/results/GameChooser';
 import { GameResults } from '../../components/results/GameResults';
 import { findGame } from '../../domain/game';
+import type { DateSpan } from '../../domain/pastDraws';
 import type { RouteProps } from '../../hooks/routes';
 import { useGames } from '../../hooks/useOffer';
+import { useFreshContent, useRefresh } from '../../hooks/useRefresh';
 import { useWording } from '../../hooks/useWording';
+import { useContent } from '../../stores/appStores';
 import { FEEDS } from '../../stores/contentStore';
 
 export function ResultsScreen({ route }: RouteProps<'Results'>): ReactElement {
   const { t } = useWording();
   const games = useGames().filter(({ annual }) => !annual);
-  const [gameId, setGameId] = useState(route.params?.gameId);
-  const game = findGame(games, gameId) ?? games.at(0);
+  const [shown, setShown] = useState<{ gameId?: string; span?: DateSpan }>(route.params ?? {});
+  const game = findGame(games, shown.gameId) ?? games.at(0);
+  const refresh = useRefresh(useContent.getState().refreshAll);
+  useFreshContent();
   return (
-    <Page title={t('results.title')}>
-      {game && (
-        <ChipGroup label={t('results.game')}>
-          {games.map(({ id, name }) => (
-            <Chip
-              key={id}
-              grow
-              label={name}
-              chosen={id === game.id}
-              onPress={() => setGameId(id)}
-              testID={`results-${id}`}
-            />
-          ))}
-        </ChipGroup>
+    <Page title={t('results.title')} refresh={refresh}>
+      {game ? (
+        <>
+          <GameChooser
+            games={games}
+            chosenId={game.id}
+            onChoose={(gameId) => setShown({ gameId })}
+          />
+          <GameResults
+            key={game.id}
+            game={game}
+            wanted={shown.span}
+            onOpen={(gameId, span) => setShown({ gameId, span })}
+          />
+        </>
+      ) : (
+        <FeedState feed={FEEDS.games} />
       )}
-      <FeedState feed={game ? FEEDS.draws(game.id) : FEEDS.games}>
-        {game && <GameResults key={game.id} game={game} />}
-      </FeedState>
       <FooterNotice />
     </Page>
   );

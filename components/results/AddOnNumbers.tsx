@@ -1,0 +1,66 @@
+// Under a game's own numbers: its add-ons' numbers, or the way to the draw that counts for them.
+import type { ReactElement } from 'react';
+
+import { drawDate, type Draw } from '../../domain/draw';
+import type { Game } from '../../domain/game';
+import { hasResult } from '../../domain/hits';
+import { addOnsDrawnWith, drawnDigits } from '../../domain/lotteries';
+import {
+  addOnsElsewhere,
+  drawWithin,
+  pastDrawsIn,
+  type AddOnsElsewhere,
+  type DateSpan,
+} from '../../domain/pastDraws';
+import { useDraws, useGames } from '../../hooks/useOffer';
+import { useWording } from '../../hooks/useWording';
+import { Row } from '../common/layout';
+import { LinkRow } from '../common/rows';
+import { Note } from '../common/Txt';
+import { Digits } from '../numbers/Digits';
+
+export type OpenDraw = (gameId: string, span: DateSpan | undefined) => void;
+
+function OtherDraw({
+  carrier,
+  lotteries,
+  span,
+  onOpen,
+}: AddOnsElsewhere & { onOpen: OpenDraw }): ReactElement {
+  const { format } = useWording();
+  const known = drawWithin(pastDrawsIn([useDraws(carrier)]), span);
+  return (
+    <LinkRow
+      label={lotteries.map(({ name }) => name).join(', ')}
+      value={format.day(known?.drawAt ?? span.to)}
+      onPress={() => onOpen(carrier.id, span)}
+      testID={`add-ons-with-${carrier.id}`}
+    />
+  );
+}
+
+export interface AddOnNumbersProps {
+  game: Game;
+  draw: Draw;
+  onOpen: OpenDraw;
+}
+
+export function AddOnNumbers({ game, draw, onOpen }: AddOnNumbersProps): ReactElement {
+  const games = useGames();
+  const withOneNumber = addOnsDrawnWith(game.id, games, { withdrawn: true }).filter(
+    (lottery) => lottery.rule === 'digits' && hasResult(lottery, draw)
+  );
+  return (
+    <>
+      {withOneNumber.map((lottery) => (
+        <Row key={lottery.id} spread testID={`numbers-${lottery.id}`}>
+          <Note>{lottery.name}</Note>
+          <Digits digits={drawnDigits(lottery, draw)[0]} />
+        </Row>
+      ))}
+      {addOnsElsewhere(game, games, drawDate(draw)).map((addOns) => (
+        <OtherDraw key={addOns.carrier.id} {...addOns} onOpen={onOpen} />
+      ))}
+    </>
+  );
+}
