@@ -5,6 +5,7 @@ import { completed } from '../testing/backend';
 import { app, setUpPhoneApp } from '../testing/phoneApp';
 import { phone } from '../testing/phoneState';
 import { annualSlip, GAMES, itemOf, slipOf } from '../testing/samples';
+import { tapHandOver } from '../testing/stores';
 
 setUpPhoneApp();
 
@@ -187,9 +188,8 @@ test('13: odd links do no harm, and none of their text is shown', async () => {
 
 test('14: a double tap makes one handover', async () => {
   await app.start(1);
-  const { handOver } = phone.stores.handover.getState();
   await app.rest(() => [1, 2].forEach(() => fireEvent.press(screen.getByTestId('hand-over'))));
-  await app.rest(() => handOver('en'));
+  await app.rest(() => tapHandOver(phone.stores));
   expect([handoverRequests(), phone.pages.length]).toEqual([['post /handovers'], 1]);
 });
 
@@ -439,15 +439,15 @@ test('33: without its record the app is refused the entered slips, and offers to
 });
 
 test.each([
-  ['They were entered', 0],
-  ['They were not', 1],
-])('after a 404 the player ends the wait with "%s", and gets no toast', async (answer, left) => {
+  [['They were entered', 'confirm-entered'], 0],
+  [['They were not'], 1],
+])('after a 404 the player ends the wait with %j, and gets no toast', async (answer, left) => {
   await app.start(1);
   await app.handOver();
   await app.api.db.deleteFrom('handovers').execute();
   await app.closeBrowser();
   shows("We can't confirm this yet");
-  await app.tap(answer);
+  await app.tap(...answer);
   expect([(await app.stored('basket')).length, await app.stored('handover'), app.toasts]).toEqual([
     left,
     [],
@@ -485,8 +485,8 @@ describe('a slip that was edited while its earlier version was paid', () => {
 
   test('is not sent by a tap that came before the result', async () => {
     await payWhileEditing();
-    const { settle, handOver } = phone.stores.handover.getState();
-    await app.rest(() => Promise.all([settle(), handOver('en')]));
+    const { settle } = phone.stores.handover.getState();
+    await app.rest(() => Promise.all([settle(), tapHandOver(phone.stores)]));
     expect(phone.pages).toHaveLength(1);
     shows('Your slip was entered');
   });
@@ -497,7 +497,7 @@ describe('a slip that was edited while its earlier version was paid', () => {
       await payWhileEditing();
       app.disk.unreadable = keys;
       await app.launch();
-      await app.rest(() => phone.stores.handover.getState().handOver('en'));
+      await app.rest(() => tapHandOver(phone.stores));
       expect(phone.pages).toHaveLength(1);
       app.disk.unreadable = undefined;
       await app.launch();

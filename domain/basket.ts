@@ -3,7 +3,7 @@ import * as z from 'zod';
 
 import { dateSchema, instantSchema } from './dates';
 import type { ItemProblem } from './handover';
-import { isSamePlay, slipSchema, type Slip } from './slip';
+import { isSamePlay, playSchema, slipSchema, type Slip } from './slip';
 
 export const basketItemSchema = z.object({
   id: z.string(),
@@ -11,27 +11,30 @@ export const basketItemSchema = z.object({
   addedAt: instantSchema,
   /** The first draw that the player was shown. */
   firstDrawDate: dateSchema.optional(),
-  /** The ids that this item had before its edits. */
-  earlierIds: z.array(z.string()).optional(),
+  /** What this item was before its edits. Format version 1 kept only the ids. */
+  earlier: z.array(z.object({ id: z.string(), play: playSchema.optional() })).optional(),
   earlierEntered: z.boolean().optional(),
 });
 export type BasketItem = z.infer<typeof basketItemSchema>;
 
+/** Whether the item, or a version of it before an edit, has one of these ids. */
 export function isAmong(item: BasketItem, ids: ReadonlySet<string>): boolean {
-  return ids.has(item.id) || (item.earlierIds ?? []).some((id) => ids.has(id));
+  return ids.has(item.id) || (item.earlier ?? []).some(({ id }) => ids.has(id));
 }
 
 /**
- * A changed slip gets `newId`. An unchanged one keeps its id, and with it the backend's guard
- * against paying for it twice.
+ * Each version of a slip has one id, on which the backend's guard against paying twice rests. So a
+ * slip that is unchanged, or changed back, has the id that it had, and only a new one gets `newId`.
  */
 export function editedItem(
   item: BasketItem,
   edit: { slip: Slip; firstDrawDate?: string },
   newId: string
 ): BasketItem {
-  if (isSamePlay(item.slip, edit.slip)) return { ...item, ...edit };
-  return { ...item, ...edit, id: newId, earlierIds: [...(item.earlierIds ?? []), item.id] };
+  const versions = [...(item.earlier ?? []), { id: item.id, play: playSchema.parse(item.slip) }];
+  const same = versions.find(({ play }) => play && isSamePlay(play, edit.slip));
+  const earlier = versions.filter((version) => version !== same);
+  return { ...item, ...edit, id: same?.id ?? newId, earlier };
 }
 
 /** Entered items leave. One that was edited meanwhile stays, and says so. */
@@ -45,6 +48,12 @@ export function withoutEntered(items: BasketItem[], entered: ReadonlySet<string>
 
 export function isAcceptable({ costCents, firstDrawDate }: ItemProblem): boolean {
   return costCents !== undefined || firstDrawDate !== undefined;
+}
+
+/** Whether the item already has the price or first draw that the problem asks for. */
+export function hasAccepted(item: BasketItem, { costCents, firstDrawDate }: ItemProblem): boolean {
+  if (costCents !== undefined) return item.slip.costCents === costCents;
+  return firstDrawDate !== undefined && item.firstDrawDate === firstDrawDate;
 }
 
 /** The item with today's price and first draw. It is the same slip, so it keeps its id. */

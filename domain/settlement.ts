@@ -2,20 +2,22 @@
 import * as z from 'zod';
 
 import { isAmong, type BasketItem } from './basket';
+import { sumOf } from './counting';
 import { dateSchema, MINUTE_MS } from './dates';
 import {
   enteredOrderSchema,
   handoverItemSchema,
-  MAX_HANDOVER_SLIPS,
+  handoverStateSchema,
   PAYMENT_OVERDUE_MS,
   type EnteredOrder,
   type HandoverItem,
   type HandoverState,
 } from './handover';
 
-const endingSchema = z.object({
+const outcomeSchema = z.object({
   status: z.enum(['completed', 'cancelled', 'expired', 'refused']),
   message: z.string().optional(),
+  reason: handoverStateSchema.shape.reason,
   sentCount: z.int(),
   orders: z.array(
     enteredOrderSchema.extend({
@@ -24,31 +26,35 @@ const endingSchema = z.object({
       shownDate: dateSchema.nullish(),
     })
   ),
+  /** The basket's newest item once the entered ones had left. */
+  newestItemId: z.string().optional(),
 });
-export type HandoverEnding = z.infer<typeof endingSchema>;
+export type HandoverOutcome = z.infer<typeof outcomeSchema>;
 
-/** Stored before the POST. It gains `id` before the browser opens, and `ending` once settled. */
+/** Stored before the POST. It gains `id` before the browser opens, and `outcome` once settled. */
 export const handoverRecordSchema = z.object({
   key: z.string(),
   startedAt: z.number(),
   items: z.array(handoverItemSchema),
   id: z.string().optional(),
-  ending: endingSchema.optional(),
+  payingSince: z.number().optional(),
+  /** The player cancelled it. Every ask repeats that until the backend has answered. */
+  cancelAsked: z.boolean().optional(),
+  outcome: outcomeSchema.optional(),
 });
 export type HandoverRecord = z.infer<typeof handoverRecordSchema>;
 
 export function isUnsettled(record: HandoverRecord): record is HandoverRecord & { id: string } {
-  return record.id !== undefined && !record.ending;
+  return record.id !== undefined && !record.outcome;
 }
 
 /** `unknown` is the backend's own 404. Anything else that is not a status is `noAnswer`. */
 export type BackendAnswer = HandoverState | { status: 'unknown' } | { status: 'noAnswer' };
 
 export interface Wait {
-  phase: 'unfinished' | 'paying' | 'overdue' | 'unconfirmed' | 'unknown' | 'unsaved';
-  /** How often in a row the backend was asked without an ending. */
+  phase: 'unfinished' | 'paying' | 'unconfirmed' | 'unknown' | 'unsaved';
+  /** How often in a row the backend was asked without an outcome. */
   asks: number;
-  payingSince?: number;
 }
 
 export interface EnteredSlip {
@@ -57,45 +63,39 @@ export interface EnteredSlip {
 }
 
 export type SettleStep =
-  { kind: 'wait'; wait: Wait } | { kind: 'end'; ending: HandoverEnding; entered: EnteredSlip[] };
+  | { kind: 'wait'; phase: Wait['phase']; payingSince?: number }
+  | { kind: 'end'; outcome: HandoverOutcome; entered: EnteredSlip[] };
 
-/** A payment starts within 10 minutes unopened plus 60 opened. */
-const LATEST_PAYMENT_START_MS = 70 * MINUTE_MS;
 const FIRST_PAUSE_MS = 2000;
 const LONGEST_PAUSE_MS = MINUTE_MS;
 
-export function nextStep(
-  record: HandoverRecord,
-  before: Wait | undefined,
-  answer: BackendAnswer,
-  now: number
-): SettleStep {
-  const wait = (phase: Wait['phase'], payingSince = before?.payingSince): SettleStep => ({
-    kind: 'wait',
-    wait: { phase, asks: (before?.asks ?? 0) + 1, payingSince },
-  });
+export function nextStep(record: HandoverRecord, answer: BackendAnswer, now: number): SettleStep {
   const { status } = answer;
-  if (status === 'noAnswer') return wait('unconfirmed');
-  if (status === 'unknown') return wait('unknown');
-  if (status === 'created' || status === 'opened') return wait('unfinished');
+  if (status === 'noAnswer') return { kind: 'wait', phase: 'unconfirmed' };
+  if (status === 'unknown') return { kind: 'wait', phase: 'unknown' };
+  if (status === 'created' || status === 'opened') return { kind: 'wait', phase: 'unfinished' };
   if (status === 'paying') {
-    const since = before?.payingSince ?? Math.min(now, record.startedAt + LATEST_PAYMENT_START_MS);
-    return wait(now - since >= PAYMENT_OVERDUE_MS ? 'overdue' : 'paying', since);
+    const payingSince = answer.payingSince ? Date.parse(answer.payingSince) : now;
+    return { kind: 'wait', phase: 'paying', payingSince };
   }
   const sent = new Map(record.items.map((item) => [item.id, item]));
   const entered = (status === 'completed' ? (answer.orders ?? []) : []).flatMap((order) => {
     const item = sent.get(order.itemId);
     return item ? [{ item, order }] : [];
   });
-  if (status === 'completed' && entered.length === 0) return wait('unconfirmed');
+  if (status === 'completed' && entered.length === 0) return { kind: 'wait', phase: 'unconfirmed' };
   const orders = entered.map(({ item: { slip, firstDrawDate }, order }) => ({
     ...order,
     gameId: slip.gameId,
     costCents: slip.costCents,
     shownDate: firstDrawDate,
   }));
-  const ending = { status, message: answer.message, sentCount: sent.size, orders };
-  return { kind: 'end', ending, entered };
+  const { message, reason } = answer;
+  return {
+    kind: 'end',
+    outcome: { status, message, reason, sentCount: sent.size, orders },
+    entered,
+  };
 }
 
 /** When to ask again unprompted. An unfinished handover waits for the player. */
@@ -104,29 +104,64 @@ export function pauseAfter({ phase, asks }: Wait): number | undefined {
   return Math.min(FIRST_PAUSE_MS * 2 ** (asks - 1), LONGEST_PAUSE_MS);
 }
 
+/** `away`: the player is on the website, and the backend has not been asked yet. */
+export type HandoverPhase = Wait['phase'] | 'away' | 'overdue' | 'cancelling';
+
+/** Where an unsettled handover stands. What the record knows holds without an answer too. */
+export function phaseOf(
+  record: HandoverRecord,
+  wait: Wait | undefined,
+  now: number
+): HandoverPhase {
+  const phase = wait?.phase ?? 'away';
+  if (phase === 'unknown' || phase === 'unsaved') return phase;
+  if (record.payingSince === undefined) {
+    return record.cancelAsked && phase !== 'paying' ? 'cancelling' : phase;
+  }
+  if (now - record.payingSince >= PAYMENT_OVERDUE_MS) return 'overdue';
+  return phase === 'unconfirmed' ? phase : 'paying';
+}
+
 /** Whether a new handover can hope to cancel this one and take over its slips. */
-export function mayBeCancelled(wait: Wait | undefined): boolean {
-  return !wait || wait.phase === 'unfinished' || wait.phase === 'unconfirmed';
+export function mayBeCancelled(record: HandoverRecord, wait: Wait | undefined): boolean {
+  return record.payingSince === undefined && (!wait || wait.phase === 'unfinished');
+}
+
+export function holdsItem(record: HandoverRecord, item: BasketItem): boolean {
+  return isUnsettled(record) && isAmong(item, new Set(record.items.map(({ id }) => id)));
 }
 
 /** An entry or a refusal that came after the player's tap must be read before anything else is sent. */
-export function hasUnreadEnding(
+export function hasUnreadOutcome(
   records: readonly HandoverRecord[],
   seen: readonly HandoverRecord[]
 ): boolean {
   return records.some(
-    ({ key, ending }) =>
-      (ending?.status === 'completed' || ending?.status === 'refused') &&
-      !seen.some((record) => record.key === key && record.ending)
+    ({ key, outcome }) =>
+      (outcome?.status === 'completed' || outcome?.status === 'refused') &&
+      !seen.some((record) => record.key === key && record.outcome)
   );
 }
 
-/** The ids in handovers that may yet turn out to be paid. */
-export function idsInFlight(records: readonly HandoverRecord[]): Set<string> {
-  return new Set(records.filter(isUnsettled).flatMap(({ items }) => items.map((item) => item.id)));
+function notEnteredCount({ sentCount, orders }: HandoverOutcome): number {
+  return sentCount - orders.length;
 }
 
-/** What one handover takes. A held-back slip's edited version waits with it. */
-export function nextRound(basket: readonly BasketItem[], held: ReadonlySet<string>): BasketItem[] {
-  return basket.filter((item) => !isAmong(item, held)).slice(0, MAX_HANDOVER_SLIPS);
+/** How many slips were not entered although the player may think so, not having cancelled here. */
+export function unexpectedlyLeft(records: readonly HandoverRecord[]): number {
+  return sumOf(records, ({ outcome, cancelAsked }) =>
+    outcome && !(cancelAsked && outcome.status === 'cancelled') ? notEnteredCount(outcome) : 0
+  );
+}
+
+/**
+ * Where the basket shows an outcome. A full success must not be taken for the slips that are still
+ * to be paid: it stands below them, and is gone once another one has been added.
+ */
+export function placeOf(
+  outcome: HandoverOutcome,
+  newest: BasketItem | undefined
+): 'above' | 'below' | undefined {
+  if (!newest || notEnteredCount(outcome) > 0) return 'above';
+  return isAmong(newest, new Set([outcome.newestItemId ?? ''])) ? 'below' : undefined;
 }

@@ -21,10 +21,7 @@ function speak({ language }: { language: Language }): void {
 
 function keepCurrent(): () => void {
   const { basket, clock, content, device, handover, preferences, reminders } = stores;
-  const refresh = (): void => {
-    void clock.getState().sync();
-    void content.getState().refreshAll();
-  };
+  const refresh = (): void => void handover.getState().refreshOffer();
   const syncReminders = (always: boolean): void => {
     if (preferences.getState().reminders.length > 0) void reminders.getState().sync({ always });
   };

@@ -1,27 +1,24 @@
-// What the player can do in the basket.
+// What the player can do with a slip in the basket.
+import type { BasketItem } from '../domain/basket';
 import type { ItemProblem } from '../domain/handover';
-import { useBasket, useContent, useHandover } from '../stores/appStores';
+import { stores, useBasket } from '../stores/appStores';
+import { removeBasketItem } from '../stores/basketEdits';
 import { showToast } from '../stores/toastStore';
 import { useWording } from './useWording';
 
 export interface BasketActions {
-  handOver: () => Promise<void>;
-  accept: (problems: readonly ItemProblem[]) => Promise<void>;
-  remove: (id: string) => Promise<void>;
+  accept: (problems: readonly ItemProblem[]) => Promise<boolean>;
+  remove: (item: BasketItem) => Promise<void>;
 }
 
 export function useBasketActions(): BasketActions {
-  const { t, language } = useWording();
+  const { t } = useWording();
   return {
-    async handOver() {
-      await useHandover.getState().handOver(language);
-      // A refusal means that the cached offer is behind.
-      if (useHandover.getState().problems.length > 0) void useContent.getState().refreshAll();
-    },
-    accept: useHandover.getState().accept,
-    async remove(id) {
-      const undo = await useBasket.getState().remove(id);
-      if (undo) showToast({ tone: 'quiet', text: t('basket.removed'), undo });
+    accept: useBasket.getState().accept,
+    async remove(item) {
+      const undo = await removeBasketItem(stores, item);
+      if (undo === 'held') showToast({ tone: 'wrong', text: t('basket.notRemoved') });
+      else if (undo) showToast({ tone: 'quiet', text: t('basket.removed'), undo });
     },
   };
 }

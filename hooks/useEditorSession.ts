@@ -10,7 +10,8 @@ import type { Slip } from '../domain/slip';
 import { firstDrawDateOf, startDates } from '../domain/term';
 import type { SlipProblem } from '../domain/validation';
 import { newId, secureBytes } from '../services/randomness';
-import { useBasket, useFavourites, useHandover } from '../stores/appStores';
+import { stores, useBasket, useFavourites } from '../stores/appStores';
+import { editBasketItem } from '../stores/basketEdits';
 import { createEditorStore, draftFaults, isEdited, type EditorStore } from '../stores/editorStore';
 import { showToast } from '../stores/toastStore';
 import { useOpenTab, useStack, type EditorParams } from './routes';
@@ -90,7 +91,7 @@ export function useEditorSession(
     if (favourite) return useFavourites.getState().replaceSlip(favourite.id, slip);
     // As of opening, so that the basket points out a deadline that has passed since.
     const shown = { slip, firstDrawDate: firstDrawDateOf(slip, draws, openedAt) };
-    return item ? useHandover.getState().edit(item, shown) : useBasket.getState().add(shown);
+    return item ? editBasketItem(stores, item, shown) : useBasket.getState().add(shown);
   }
 
   return {

@@ -1,9 +1,16 @@
 // The basket. Its newest slip comes first.
 import { create } from 'zustand';
 
-import { basketItemSchema, editedItem, withAccepted, type BasketItem } from '../domain/basket';
+import {
+  basketItemSchema,
+  editedItem,
+  withAccepted,
+  withoutEntered,
+  type BasketItem,
+} from '../domain/basket';
 import type { ItemProblem } from '../domain/handover';
 import type { Slip } from '../domain/slip';
+import type { ShelfOptions } from '../services/storage/shelf';
 import type { Platform } from './platform';
 import { removeWithUndo, shelfState, type Bound, type ShelfState, type Undo } from './shelfState';
 
@@ -16,11 +23,24 @@ export interface BasketState extends ShelfState<BasketItem> {
   add: (shown: ShownSlip) => Promise<boolean>;
   replace: (original: BasketItem, shown: ShownSlip, wasEntered?: boolean) => Promise<boolean>;
   remove: (id: string) => Promise<Undo | undefined>;
+  /** False too while part of the basket cannot be read, since the slips may be in that part. */
+  removeEntered: (items: readonly { id: string }[]) => Promise<boolean>;
   accept: (problems: readonly ItemProblem[]) => Promise<boolean>;
 }
 
+export const BASKET_LIST: ShelfOptions<BasketItem> = {
+  name: 'basket',
+  schema: () => basketItemSchema,
+  migrations: [
+    ({ earlierIds, ...item }) => ({
+      ...item,
+      earlier: (earlierIds as string[] | undefined)?.map((id) => ({ id })),
+    }),
+  ],
+};
+
 export function createBasketStore({ data, newId, clock }: Platform): Bound<BasketState> {
-  const shelf = data.shelf({ name: 'basket', schema: () => basketItemSchema });
+  const shelf = data.shelf(BASKET_LIST);
   return create<BasketState>((set, get) => ({
     ...shelfState(shelf, set, get),
 
@@ -42,6 +62,11 @@ export function createBasketStore({ data, newId, clock }: Platform): Bound<Baske
       }),
 
     remove: (id) => removeWithUndo(get(), (item) => item.id === id),
+
+    async removeEntered(entered) {
+      const ids = new Set(entered.map(({ id }) => id));
+      return (await get().change((items) => withoutEntered(items, ids))) && get().intact;
+    },
 
     accept: (problems) =>
       get().change((items) =>

@@ -14,7 +14,8 @@ export interface ClockState {
   now: () => number;
   /** Takes the last known offset, for a start without a connection. */
   load: () => Promise<void>;
-  sync: () => Promise<void>;
+  /** False if the backend did not answer. */
+  sync: () => Promise<boolean>;
 }
 
 /** `phoneClock` is the phone's own time, which may be minutes or days off. */
@@ -36,11 +37,12 @@ export function createClockStore(
 
     async sync() {
       const backendTime = await backend.fetchTime();
-      if (backendTime === undefined) return;
+      if (backendTime === undefined) return false;
       exactOffsetMs = backendTime - phoneClock();
-      if (Math.abs(exactOffsetMs - get().offsetMs) < NOTICEABLE_MS) return;
+      if (Math.abs(exactOffsetMs - get().offsetMs) < NOTICEABLE_MS) return true;
       set({ offsetMs: exactOffsetMs });
       await stored.write({ offsetMs: exactOffsetMs }).catch(() => undefined);
+      return true;
     },
   }));
 }

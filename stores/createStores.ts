@@ -51,13 +51,13 @@ export function createStores(keyValue: KeyValue, outside: Omit<Platform, 'data'>
   const basket = createBasketStore(platform);
   const favourites = createFavouritesStore(platform);
   const checks = createChecksStore(platform);
-  const handover = createHandoverStore(platform, { basket, checks });
+  const handover = createHandoverStore(platform, { basket, checks, content, time: clock });
   const reminders = createRemindersStore(platform, { preferences, content, clock });
 
   async function wipe(): Promise<void> {
     await platform.data.wipe();
     device.setState({ faults: [] });
-    handover.setState({ waits: {}, problems: [], failure: undefined });
+    handover.setState({ waits: {}, refusal: undefined, failure: undefined });
     checks.setState({ lookUps: {} });
     await Promise.all(
       [handover, basket, favourites, checks, preferences].map((s) => s.getState().load())
@@ -88,7 +88,7 @@ export function createStores(keyValue: KeyValue, outside: Omit<Platform, 'data'>
 
     async deleteLocalData() {
       try {
-        await handover.getState().between(wipe);
+        await handover.getState().runExclusive(wipe);
         return true;
       } catch {
         return false;

@@ -18,9 +18,10 @@ export function deviceStores(keyValue: KeyValue, backend: BackendClient): Stores
     clock: () => Date.now(),
     newId,
     phoneLanguage: getLocales()[0]?.languageCode === 'en' ? 'en' : 'de',
-    onEntered(count) {
+    onEntered(entered, sent) {
       const { t } = wordingFor(stores.preferences.getState().language);
-      showToast({ tone: 'good', text: t('handover.toast', { count }) });
+      if (entered === sent) showToast({ tone: 'good', text: t('handover.toast', { count: sent }) });
+      else showToast({ tone: 'wrong', text: t('handover.enteredSome', { entered, sent }) });
     },
   });
 

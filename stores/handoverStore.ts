@@ -1,25 +1,25 @@
-// The driver around the settlement machine. Its steps run one at a time, and each write is safe to
-// repeat, so a kill between any two of them is mended by settling again.
+// Drives handovers: sends what the basket's view showed, opens the website, and settles the result.
+// Its steps run one at a time.
 import { create } from 'zustand';
 
-import { withoutEntered, type BasketItem } from '../domain/basket';
-import type { HandoverItem, ItemProblem, Language } from '../domain/handover';
+import type { BasketItem } from '../domain/basket';
+import { wouldSend, type BasketRefusal } from '../domain/basketView';
+import type { HandoverItem, Language } from '../domain/handover';
 import {
   handoverRecordSchema,
-  hasUnreadEnding,
-  idsInFlight,
+  hasUnreadOutcome,
+  holdsItem,
   isUnsettled,
-  nextRound,
-  nextStep,
   pauseAfter,
-  type EnteredSlip,
-  type HandoverEnding,
   type HandoverRecord,
-  type Wait,
 } from '../domain/settlement';
 import { serial } from '../utils/serial';
-import type { BasketState, ShownSlip } from './basketStore';
+import { basketViewOf, isOfferCurrent } from './basketFacts';
+import type { BasketState } from './basketStore';
 import type { ChecksState } from './checksStore';
+import type { ClockState } from './clockStore';
+import type { ContentState } from './contentStore';
+import { settleAll, updateRecord, type Waits } from './handoverSettling';
 import type { Platform } from './platform';
 import { shelfState, type Bound, type ShelfState } from './shelfState';
 
@@ -28,150 +28,154 @@ const KEY_REUSE_MS = 60_000;
 /** The second tap of a double tap can land after a quick POST, while the browser is opening. */
 const DOUBLE_TAP_MS = 1500;
 
+/** The one-time URL of a handover, and the slips that it sells. */
+interface Checkout {
+  url: string;
+  items: readonly HandoverItem[];
+}
+
 export type HandoverFailure =
-  { reason: 'noAnswer' | 'busy' | 'rejected' | 'storage' } | { reason: 'browser'; url: string };
+  | { reason: 'noAnswer' | 'busy' | 'rejected' | 'storage' | 'changed' | 'settled' }
+  | ({ reason: 'browser' } & Checkout);
 
 export interface HandoverDriverState extends ShelfState<HandoverRecord> {
   /** By record key. Missing until the backend has been asked. */
-  waits: Record<string, Wait | undefined>;
-  progress?: 'checking' | 'sending' | 'opening';
+  waits: Waits;
+  progress?: 'checking' | 'sending' | 'opening' | 'cancelling';
+  /** Why the last tap opened nothing. It goes when the basket changes. */
   failure?: HandoverFailure;
-  /** Why the backend turned the last basket down. */
-  problems: ItemProblem[];
-  /** When it did. An offer cached before then is known to be behind. */
-  refusedAt: number;
-  handOver: (language: Language) => Promise<void>;
+  refusal?: BasketRefusal;
+  /** Sends the items of the view that the player tapped on, or nothing if that view has changed. */
+  handOver: (items: readonly HandoverItem[], language: Language) => Promise<void>;
   /** Opens the one-time URL. A blocked pop-up needs this to run straight from a tap. */
-  visit: (url: string) => void;
-  /** Takes over a new price or first draw. */
-  accept: (problems: readonly ItemProblem[]) => Promise<void>;
-  /** Stores an edit of a basket slip, which answers what the backend had against it. */
-  edit: (item: BasketItem, shown: ShownSlip) => Promise<boolean>;
+  visit: (checkout: Checkout) => void;
+  /** Fetches the time and the offer. Once both are current, they supersede the last refusal. */
+  refreshOffer: () => Promise<void>;
   settle: () => Promise<void>;
   cancel: (key: string) => Promise<void>;
+  /** Cancels any handover that holds the item. False if the website may still take money for it. */
+  withdraw: (item: BasketItem) => Promise<boolean>;
   /** Ends the wait for a handover that the backend does not know, on the player's word. */
   decide: (key: string, entered: boolean) => Promise<void>;
   dismiss: (key: string) => Promise<boolean>;
-  /** Runs `task` between steps, so that no step in flight writes after it. */
-  between: (task: () => Promise<void>) => Promise<void>;
+  /** Stops a handover that is being sent, and runs `task` once no step can write after it. */
+  runExclusive: (task: () => Promise<void>) => Promise<void>;
 }
 
 interface Neighbours {
   basket: Bound<BasketState>;
   checks: Bound<ChecksState>;
+  content: Bound<ContentState>;
+  time: Bound<ClockState>;
 }
 
 export function createHandoverStore(
   platform: Platform,
-  { basket, checks }: Neighbours
+  { basket, checks, content, time }: Neighbours
 ): Bound<HandoverDriverState> {
   const { backend, browser, clock } = platform;
-  const shelf = platform.data.shelf({ name: 'handovers', schema: () => handoverRecordSchema });
+  const shelf = platform.data.shelf({
+    name: 'handovers',
+    schema: () => handoverRecordSchema,
+    migrations: [({ ending, ...record }) => ({ ...record, outcome: ending })],
+  });
   const queue = serial();
   let waitingSettle: Promise<void> | undefined;
   let askAgain: ReturnType<typeof setTimeout> | undefined;
+  let stopped = false;
 
   return create<HandoverDriverState>((set, get) => {
-    const store = (record: HandoverRecord): Promise<boolean> =>
-      get().change((all) => all.map((other) => (other.key === record.key ? record : other)));
+    const fail = (reason: Exclude<HandoverFailure['reason'], 'browser'>): void =>
+      set({ failure: { reason } });
 
-    /** False too while part of the basket cannot be read, since the slips may be in that part. */
-    async function removeFromBasket(items: readonly HandoverItem[]): Promise<boolean> {
-      const ids = new Set(items.map(({ id }) => id));
-      return (
-        (await basket.getState().change((all) => withoutEntered(all, ids))) &&
-        basket.getState().intact
-      );
-    }
+    basket.subscribe(({ records }, before) => {
+      if (records !== before.records && get().failure) set({ failure: undefined });
+    });
 
-    async function end(
-      record: HandoverRecord,
-      ending: HandoverEnding,
-      entered: EnteredSlip[]
-    ): Promise<boolean> {
-      if (entered.length > 0) {
-        const removed = await removeFromBasket(entered.map(({ item }) => item));
-        if (!(await checks.getState().addEntered(entered)) || !removed) return false;
-      }
-      if (!(await store({ ...record, items: [], ending }))) return false;
-      if (ending.status === 'completed') platform.onEntered(entered.length);
-      return true;
-    }
-
-    async function askAll(cancel: (key: string) => boolean): Promise<void> {
-      await get().load();
-
-      const waits: Record<string, Wait> = {};
-      for (const record of get().records.filter(isUnsettled)) {
-        const before = get().waits[record.key];
-        const answer = await backend.askHandover(record.id, { cancel: cancel(record.key) });
-        const step = nextStep(record, before, answer, clock());
-        if (step.kind === 'wait') waits[record.key] = step.wait;
-        else if (await end(record, step.ending, step.entered)) set({ failure: undefined });
-        else waits[record.key] = { phase: 'unsaved', asks: (before?.asks ?? 0) + 1 };
-      }
-      set({ waits });
+    async function askAll(cancel: (record: HandoverRecord) => boolean): Promise<void> {
+      const before = get().records.filter(isUnsettled);
+      const waits = await settleAll({ ...platform, basket, checks, handovers: get }, cancel);
+      const someEnded = before.some(({ key }) => !waits[key]);
+      set({ waits, ...(someEnded && { failure: undefined }) });
       const pause = Math.min(...Object.values(waits).map((wait) => pauseAfter(wait) ?? Infinity));
       clearTimeout(askAgain);
       if (pause < Infinity) askAgain = setTimeout(get().settle, pause);
+      // The website cancels a payment for which the offer or the open draw has changed.
+      if (someEnded) void get().refreshOffer();
     }
 
-    function recordFor(items: HandoverItem[]): HandoverRecord {
+    function isStillShown(items: readonly HandoverItem[]): boolean {
+      const { records, waits, refusal } = get();
+      const sources = { items: basket.getState().records, content: content.getState() };
+      return wouldSend(basketViewOf({ ...sources, records, waits, refusal, now: clock() }), items);
+    }
+
+    function recordFor(items: readonly HandoverItem[]): HandoverRecord {
       const unanswered = get().records.find(
         (record) =>
           record.id === undefined &&
           clock() - record.startedAt < KEY_REUSE_MS &&
           JSON.stringify(record.items) === JSON.stringify(items)
       );
-      return unanswered ?? { key: platform.newId(), startedAt: clock(), items };
+      return unanswered ?? { key: platform.newId(), startedAt: clock(), items: [...items] };
     }
 
     /** Gives the one-time URL, once a record that leads back to it is stored. */
-    async function send(
-      language: Language,
-      seen: readonly HandoverRecord[]
-    ): Promise<string | void> {
-      await askAll(() => true);
-      // A record that cannot be read may hold slips that are paid.
-      if (!get().intact) return set({ failure: { reason: 'storage' } });
-      if (hasUnreadEnding(get().records, seen)) return;
-      await basket.getState().load();
-      const round = nextRound(basket.getState().records, idsInFlight(get().records));
-      if (round.length === 0) return;
-      set({ progress: 'sending' });
-      const record = recordFor(
-        round.map(({ id, slip, firstDrawDate }) => ({ id, slip, firstDrawDate }))
-      );
-      const stored = await get().change((all) => [record, ...all.filter(isUnsettled)]);
-      if (!stored) return set({ failure: { reason: 'storage' } });
-      const request = { items: record.items, returnUrl: browser.returnUrl(), language };
-      const result = await backend.createHandover(record.key, request);
-      if (result.kind === 'problems') return set({ problems: result.problems, refusedAt: clock() });
+    async function post(record: HandoverRecord, language: Language): Promise<string | void> {
+      const { key, items } = record;
+      if (!(await get().change((all) => [record, ...all.filter(isUnsettled)])))
+        return fail('storage');
+      const returnUrl = browser.returnUrl();
+      const result = await backend.createHandover(key, { items, returnUrl, language });
+      if (result.kind === 'problems') {
+        set({ refusal: { problems: result.problems, superseded: false } });
+        void get().refreshOffer();
+        return fail('changed');
+      }
       if (result.kind === 'failed') {
         // A rejection may concern the key itself, as when the language has changed since.
-        if (result.reason === 'rejected') await get().dismiss(record.key);
-        return set({ failure: { reason: result.reason } });
+        if (result.reason === 'rejected') await get().dismiss(key);
+        return fail(result.reason);
       }
-      if (await store({ ...record, id: result.handover.id })) return result.handover.url;
-      set({ failure: { reason: 'storage' } });
+      const { id, url } = result.handover;
+      return (await updateRecord(get(), key, { id })) ? url : fail('storage');
+    }
+
+    async function send(
+      items: readonly HandoverItem[],
+      language: Language,
+      seen: readonly HandoverRecord[]
+    ): Promise<void> {
+      await askAll(() => true);
+      // A record that cannot be read may hold slips that are paid.
+      if (!get().intact) return fail('storage');
+      if (hasUnreadOutcome(get().records, seen)) return fail('settled');
+      await basket.getState().load();
+      if (stopped || !isStillShown(items)) return fail('changed');
+      set({ progress: 'sending' });
+      const record = recordFor(items);
+      const url = await post(record, language);
+      if (!url) return;
+      get().visit({ url, items });
+      // Nobody else knows a URL that was not opened, so that handover just expires.
+      if (get().failure?.reason === 'changed') await get().dismiss(record.key);
     }
 
     return {
       ...shelfState(shelf, set, get),
       waits: {},
-      problems: [],
-      refusedAt: 0,
 
-      async handOver(language) {
-        if (get().progress) return;
-        set({ progress: 'checking', failure: undefined, problems: [] });
+      async handOver(items, language) {
+        if (get().progress || items.length === 0) return;
+        stopped = false;
+        set({ progress: 'checking', failure: undefined });
         const seen = get().records;
-        const url = await queue(() => send(language, seen));
-        if (url) get().visit(url);
-        else set({ progress: undefined });
+        await queue(() => send(items, language, seen));
+        if (get().progress !== 'opening') set({ progress: undefined });
       },
 
-      visit(url) {
+      visit({ url, items }) {
+        if (stopped || !isStillShown(items)) return fail('changed');
         set({ progress: 'opening', failure: undefined });
         let opening = true;
         const opened = (): void => {
@@ -182,22 +186,19 @@ export function createHandoverStore(
         const timer = setTimeout(opened, DOUBLE_TAP_MS);
         browser
           .open(url)
-          .then(get().settle, () => set({ failure: { reason: 'browser', url } }))
+          .then(get().settle, () => set({ failure: { reason: 'browser', url, items } }))
           .finally(opened);
       },
 
-      async accept(accepted) {
-        if (!(await basket.getState().accept(accepted))) return;
-        set({ problems: get().problems.filter((problem) => !accepted.includes(problem)) });
-      },
-
-      async edit(item, shown) {
-        const own = get().problems.filter(({ itemId }) => itemId === item.id);
-        const answered = own.filter(({ problem }) => problem !== 'alreadySent');
-        if (!(await basket.getState().replace(item, shown, own.length > answered.length)))
-          return false;
-        set({ problems: get().problems.filter((problem) => !answered.includes(problem)) });
-        return true;
+      async refreshOffer() {
+        const { refusal } = get();
+        const [timeIsCurrent] = await Promise.all([
+          time.getState().sync(),
+          content.getState().refreshAll(),
+        ]);
+        const knowsBetter = timeIsCurrent && isOfferCurrent(content.getState());
+        if (knowsBetter && refusal && refusal === get().refusal && !refusal.superseded)
+          set({ refusal: { ...refusal, superseded: true } });
       },
 
       // Prompts that arrive together share one run.
@@ -207,18 +208,36 @@ export function createHandoverStore(
           await askAll(() => false);
         })),
 
-      cancel: (key) => queue(async () => void (await askAll((other) => other === key))),
+      async cancel(key) {
+        await updateRecord(get(), key, { cancelAsked: true });
+        await queue(() => askAll((record) => record.key === key));
+      },
+
+      async withdraw(item) {
+        await get().load();
+        const isHeld = (): boolean => get().records.some((record) => holdsItem(record, item));
+        if (get().progress) return false;
+        if (!isHeld()) return true;
+        set({ progress: 'cancelling' });
+        await queue(() => askAll((record) => holdsItem(record, item)));
+        set({ progress: undefined });
+        return !isHeld();
+      },
 
       decide: (key, entered) =>
         queue(async () => {
           const record = get().records.find((other) => other.key === key);
           if (!record || get().waits[key]?.phase !== 'unknown') return;
-          if (!entered || (await removeFromBasket(record.items))) await get().dismiss(key);
+          if (!entered || (await basket.getState().removeEntered(record.items)))
+            await get().dismiss(key);
         }),
 
       dismiss: (key) => get().change((all) => all.filter((record) => record.key !== key)),
 
-      between: queue,
+      runExclusive(task) {
+        stopped = true;
+        return queue(task);
+      },
     };
   });
 }

@@ -14,6 +14,6 @@ export interface Platform {
   clock: () => number;
   newId: () => string;
   phoneLanguage: Language;
-  /** Shows the success toast. */
-  onEntered: (slips: number) => void;
+  /** Announces how many of the slips that were sent have been entered. */
+  onEntered: (entered: number, sent: number) => void;
 }

@@ -2,11 +2,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { isAcceptable } from '../../domain/basket';
-import type { ItemProblem } from '../../domain/handover';
 import { useStack } from '../../hooks/routes';
 import { useBasketActions } from '../../hooks/useBasketActions';
-import { useLineTerm, type BasketLine } from '../../hooks/useBasketLines';
 import { useWording } from '../../hooks/useWording';
 import { joined, slipOutline, termPhrase } from '../../i18n/phrases';
 import { GAP } from '../../theme/tokens';
@@ -16,67 +13,16 @@ import { Notice, Pill } from '../common/messages';
 import { Txt } from '../common/Txt';
 import { GameLine } from '../numbers/GameLine';
 import { PlayedNumbers } from '../numbers/PlayedNumbers';
+import { SlipChanges, type BasketLineProps } from './SlipChanges';
 
 const PANELS_SHOWN = 2;
 
-function SlipChanges({
-  line,
-  deadline,
-}: {
-  line: BasketLine;
-  deadline?: string;
-}): ReactElement | null {
-  const { t, format } = useWording();
-  const { accept, remove } = useBasketActions();
-  const { item, problems } = line;
-
-  function describe({ problem, costCents = 0, firstDrawDate }: ItemProblem): string[] {
-    if (problem === 'priceChanged') {
-      return [
-        t('problem.priceChanged', {
-          before: format.money(item.slip.costCents),
-          now: format.money(costCents),
-        }),
-      ];
-    }
-    const cause = problem === 'drawClosed' ? [] : [t(`problem.${problem}`)];
-    return firstDrawDate
-      ? [...cause, t('problem.newFirstDraw', { date: format.date(firstDrawDate) })]
-      : cause;
-  }
-
-  const closed = deadline ? [t('problem.deadline', { time: format.clock(deadline) })] : [];
-  const lines = [...closed, ...problems.flatMap(describe)];
-  if (lines.length === 0) return null;
-  const acceptable = problems.every(isAcceptable);
-  return (
-    <Notice
-      silent={problems.length > 0}
-      tone={acceptable ? 'waiting' : 'wrong'}
-      text={lines.join('\n')}
-      testID="slip-changes"
-    >
-      {problems.length > 0 && acceptable && (
-        <Action
-          label={t('basket.accept')}
-          onPress={() => accept(problems)}
-          testID="accept-change"
-        />
-      )}
-      {problems.some(({ problem }) => problem === 'alreadySent') && (
-        <Action label={t('common.remove')} onPress={() => remove(item.id)} testID="remove-sent" />
-      )}
-    </Notice>
-  );
-}
-
-export function BasketCard({ line }: { line: BasketLine }): ReactElement {
+export function BasketCard({ line, locked }: BasketLineProps): ReactElement {
   const wording = useWording();
   const { t, format } = wording;
   const stack = useStack();
   const { remove } = useBasketActions();
-  const { item, game, costCents, inFlight } = line;
-  const { firstDrawDate, deadline } = useLineTerm(line);
+  const { item, game, costCents, firstDrawDate, inFlight, earlierEntered, overlap } = line;
   const { slip } = item;
   const name = game?.name ?? slip.gameId;
   const notes = [slipOutline(wording, slip, game), termPhrase(wording, slip, game, firstDrawDate)];
@@ -94,6 +40,7 @@ export function BasketCard({ line }: { line: BasketLine }): ReactElement {
             icon="create-outline"
             tone="quiet"
             label={t('common.named', { action: t('common.edit'), name })}
+            disabled={locked}
             onPress={() => stack.navigate('Editor', { gameId: slip.gameId, item })}
             testID="basket-edit"
           />
@@ -101,7 +48,8 @@ export function BasketCard({ line }: { line: BasketLine }): ReactElement {
             icon="trash-outline"
             tone="quiet"
             label={t('common.named', { action: t('common.remove'), name })}
-            onPress={() => remove(item.id)}
+            disabled={locked}
+            onPress={() => remove(item)}
             testID="basket-remove"
           />
         </Row>
@@ -112,7 +60,7 @@ export function BasketCard({ line }: { line: BasketLine }): ReactElement {
           <Pill tone="waiting" label={t('basket.held')} />
         </Row>
       )}
-      {item.earlierEntered && (
+      {earlierEntered && (
         <Notice
           tone="waiting"
           icon="copy-outline"
@@ -120,7 +68,23 @@ export function BasketCard({ line }: { line: BasketLine }): ReactElement {
           testID="earlier-entered"
         />
       )}
-      <SlipChanges line={line} deadline={deadline} />
+      {overlap && (
+        <Notice
+          silent
+          tone="waiting"
+          icon="copy-outline"
+          text={t(`basket.overlap.${overlap}`)}
+          testID="overlap"
+        >
+          <Action
+            label={t('common.remove')}
+            disabled={locked}
+            onPress={() => remove(item)}
+            testID="remove-overlap"
+          />
+        </Notice>
+      )}
+      <SlipChanges line={line} locked={locked} />
     </Tile>
   );
 }

@@ -1,49 +1,62 @@
-// The basket's total and its way to the website.
+// The total of what the button sends, and beside it why the button cannot act.
 import type { ReactElement } from 'react';
 
-import { sumOf } from '../../domain/counting';
-import { useBasketActions } from '../../hooks/useBasketActions';
-import type { BasketLine } from '../../hooks/useBasketLines';
+import type { BasketView } from '../../domain/basketView';
 import { useSpoken } from '../../hooks/useSpoken';
 import { useWording } from '../../hooks/useWording';
-import { useDevice, useHandover } from '../../stores/appStores';
+import { useHandover } from '../../stores/appStores';
 import { Action } from '../common/buttons';
 import { Row } from '../common/layout';
 import { Note, Txt } from '../common/Txt';
 
+const ICONS = {
+  send: 'open-outline',
+  busy: 'open-outline',
+  review: 'arrow-up-outline',
+  offline: 'cloud-offline-outline',
+  held: 'time-outline',
+} as const;
+
 export interface BasketFooterProps {
-  lines: readonly BasketLine[];
-  /** What came of the tap shows at the top of the basket. */
-  onSent: () => void;
+  view: BasketView;
+  onPress: () => unknown;
 }
 
-export function BasketFooter({ lines, onSent }: BasketFooterProps): ReactElement {
+export function BasketFooter({ view, onPress }: BasketFooterProps): ReactElement {
   const { t, format } = useWording();
-  const { handOver } = useBasketActions();
-  const online = useDevice((state) => state.online);
+  const { action, items, lines, totalCents } = view;
   const progress = useHandover((state) => state.progress);
-  const free = lines.filter((line) => !line.held);
-  // While some slips are held back, the total is that of the ones that the button would send.
-  const counted = free.length > 0 ? free : lines;
+  const reason = action !== 'send' && action !== 'busy' && t(`basket.reason.${action}`);
   const status = progress && t(`handover.progress.${progress}`);
   const spoken = useSpoken(status);
+  const [some, all] = [items.length, lines.length].map(format.count);
+  const counted = t(some === all ? 'slip.slips' : 'basket.someOf', {
+    some,
+    all,
+    count: lines.length,
+  });
   return (
     <>
+      {reason && (
+        <Note tone="waiting" mostScale={1.3} testID="basket-status">
+          {reason}
+        </Note>
+      )}
       <Row spread>
         <Note mostScale={1.5} {...spoken}>
-          {status ?? t('slip.slips', { count: counted.length })}
+          {status ?? counted}
         </Note>
         <Txt size="title" weight="bold" testID="basket-total">
-          {format.money(sumOf(counted, (line) => line.costCents))}
+          {format.money(totalCents)}
         </Txt>
       </Row>
       <Action
         kind="main"
-        icon={online ? 'open-outline' : 'cloud-offline-outline'}
-        label={t('basket.handOver')}
-        disabled={!online || progress !== undefined || free.length === 0}
-        aria-busy={progress !== undefined}
-        onPress={() => handOver().then(onSent)}
+        icon={ICONS[action]}
+        label={t(action === 'review' ? 'basket.reviewChanges' : 'basket.handOver')}
+        disabled={action !== 'send' && action !== 'review'}
+        aria-busy={action === 'busy'}
+        onPress={onPress}
         testID="hand-over"
       />
     </>

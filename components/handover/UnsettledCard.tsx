@@ -1,21 +1,22 @@
 // A handover that is not settled: how far it got, and what the player can safely do.
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { sumOf } from '../../domain/counting';
-import type { HandoverRecord } from '../../domain/settlement';
-import { useBasketActions } from '../../hooks/useBasketActions';
+import { phaseOf, type HandoverRecord } from '../../domain/settlement';
+import { useNow } from '../../hooks/useNow';
 import { useSpoken } from '../../hooks/useSpoken';
 import { useWebsite } from '../../hooks/useWebsite';
 import { useWording } from '../../hooks/useWording';
 import { joined } from '../../i18n/phrases';
-import { useDevice, useHandover } from '../../stores/appStores';
+import { useHandover } from '../../stores/appStores';
 import { CORNER, INK, wash } from '../../theme/tokens';
 import { Action } from '../common/buttons';
 import { Glyph } from '../common/Glyph';
 import { Column, Row, Tile } from '../common/layout';
 import { Pill } from '../common/messages';
 import { Heading, Note, Txt } from '../common/Txt';
+import { EnteredQuestion } from './EnteredQuestion';
 
 function Step({
   done,
@@ -42,14 +43,20 @@ function Step({
   );
 }
 
-export function UnsettledCard({ record }: { record: HandoverRecord }): ReactElement {
+export interface UnsettledCardProps {
+  record: HandoverRecord;
+  /** Missing while the basket cannot be handed over. */
+  onContinue?: () => unknown;
+}
+
+export function UnsettledCard({ record, onContinue }: UnsettledCardProps): ReactElement {
   const { t, format } = useWording();
-  const { key, items, startedAt } = record;
-  const phase = useHandover((state) => state.waits[key]?.phase ?? 'away');
+  const { key, items, startedAt, payingSince, cancelAsked } = record;
+  const wait = useHandover((state) => state.waits[key]);
+  const phase = phaseOf(record, wait, useNow());
+  const [asking, setAsking] = useState(false);
   const busy = useHandover((state) => state.progress !== undefined);
-  const online = useDevice((state) => state.online);
   const { settle, cancel, decide } = useHandover.getState();
-  const { handOver } = useBasketActions();
   const openWebsite = useWebsite();
   const [title, advice] = [t(`handover.title.${phase}`), t(`handover.advice.${phase}`)];
   const spoken = useSpoken(`${title}. ${advice}`, 'alert');
@@ -66,11 +73,11 @@ export function UnsettledCard({ record }: { record: HandoverRecord }): ReactElem
           <Pill tone="waiting" label={t('handover.open')} />
         </Row>
         <Step done title={t('handover.step.sent')} note={sent} />
-        {(phase === 'paying' || phase === 'overdue') && (
+        {payingSince !== undefined && (
           <Step
             done
             title={t('handover.step.paymentStarted')}
-            note={t('handover.step.onWebsite')}
+            note={t(cancelAsked ? 'handover.step.tooLateToCancel' : 'handover.step.onWebsite')}
           />
         )}
         <Step title={t('handover.step.unconfirmed')} note={advice} />
@@ -82,8 +89,8 @@ export function UnsettledCard({ record }: { record: HandoverRecord }): ReactElem
               grow
               kind="main"
               label={t('handover.continue')}
-              disabled={busy || !online}
-              onPress={handOver}
+              disabled={!onContinue}
+              onPress={onContinue}
               testID="handover-continue"
             />
             <Action
@@ -110,11 +117,18 @@ export function UnsettledCard({ record }: { record: HandoverRecord }): ReactElem
         )}
         {phase === 'unknown' && (
           <>
-            <Action grow label={t('handover.wereEntered')} onPress={() => decide(key, true)} />
+            <Action grow label={t('handover.wereEntered')} onPress={() => setAsking(true)} />
             <Action grow label={t('handover.wereNot')} onPress={() => decide(key, false)} />
           </>
         )}
       </Row>
+      {asking && phase === 'unknown' && (
+        <EnteredQuestion
+          sent={sent}
+          onConfirm={() => decide(key, true)}
+          onClose={() => setAsking(false)}
+        />
+      )}
     </Tile>
   );
 }

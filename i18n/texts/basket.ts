@@ -7,8 +7,22 @@ export const en = {
     addAnother: 'Add another slip',
     handOver: 'Hand over to website',
     hint: 'You sign in and pay on the operator’s website. Nothing is entered before that.',
-    offlineText: 'Handing over needs a connection.',
+    offlineText: 'You can edit the basket, and hand it over later.',
     removed: 'Slip removed',
+    notRemoved: 'This slip stays until its handover is settled.',
+    reviewChanges: 'Review the changes',
+    someOf_one: '{{some}} of 1 slip',
+    someOf_other: '{{some}} of {{all}} slips',
+    reason: {
+      review: 'Something has changed. Please check it first.',
+      offline: 'Handing over needs a connection.',
+      held: 'Held back until the handover is settled.',
+    },
+    deadlineOn: 'Entry closes at {{time}} on {{date}}, slip applies to the next draw',
+    overlap: {
+      basket: 'The same numbers are in your basket once more, for the same draw.',
+      entered: 'You have already entered these numbers for the same draw.',
+    },
     accept: 'Accept',
     acceptAll: 'Accept all changes',
     review_one: '1 slip needs a look before the handover',
@@ -28,12 +42,17 @@ export const en = {
       checking: 'Preparing …',
       sending: 'Sending the basket …',
       opening: 'Opening the website …',
+      cancelling: 'Cancelling the handover …',
     },
     failure: {
-      noAnswer: 'The basket could not be sent. Nothing was charged, and your basket is kept.',
+      noAnswer: 'The basket could not be sent, so the website was not opened. Your basket is kept.',
+      changed:
+        'The basket changed while it was being sent, so the website was not opened. Please check it and hand it over again.',
+      settled:
+        'An earlier handover has just ended, so the website was not opened. Please check what is left in your basket.',
       busy: 'Too many requests at the moment. Please try again in a minute. Your basket is kept.',
       rejected:
-        'The service is not taking baskets at the moment. Nothing was charged, and your basket is kept.',
+        'The service is not taking baskets at the moment, so the website was not opened. Your basket is kept.',
       storage: 'This phone’s storage failed, so the website was not opened. Your basket is kept.',
       browser:
         'The website could not be opened. The browser may still be open, or may block the new window. Your basket is kept.',
@@ -47,6 +66,7 @@ export const en = {
       overdue: 'Waiting for the website',
       unconfirmed: "We can't confirm this yet",
       unknown: "We can't confirm this yet",
+      cancelling: 'Being cancelled',
       unsaved: 'Could not save the result',
     },
     advice: {
@@ -58,11 +78,13 @@ export const en = {
       unconfirmed: 'There is no answer yet. The app asks again by itself.',
       unknown:
         'The service does not know this handover. Please look in your account whether the slips were entered.',
+      cancelling: 'The app cancels this handover as soon as it reaches the service.',
       unsaved: 'The handover has ended, but this phone could not store that. Free some storage.',
     },
     step: {
       sent: 'Basket handed over',
       paymentStarted: 'Payment started',
+      tooLateToCancel: 'It could no longer be cancelled.',
       onWebsite: 'On the operator’s website',
       unconfirmed: 'Entry not confirmed yet',
     },
@@ -70,6 +92,15 @@ export const en = {
     checkAgain: 'Check again',
     wereEntered: 'They were entered',
     wereNot: 'They were not',
+    question: {
+      title: 'Does your account list these slips?',
+      text: 'If so, they leave your basket. The app cannot confirm their entry, and will not check them for wins.',
+      confirm: 'Yes, remove from basket',
+    },
+    totalPaid: 'Total paid',
+    notEntered_one: '1 slip was not entered',
+    notEntered_other: '{{count}} slips were not entered',
+    offerChanged: 'The offer changed before the payment.',
     entered_one: 'Your slip was entered',
     entered_other: 'Your {{count}} slips were entered',
     enteredSome: '{{entered}} of {{sent}} slips entered',
@@ -93,8 +124,23 @@ export const de: typeof en = {
     addAnother: 'Weiteren Spielschein hinzufügen',
     handOver: 'An die Website übergeben',
     hint: 'Anmeldung und Zahlung erfolgen auf der Website des Anbieters. Vorher wird nichts abgegeben.',
-    offlineText: 'Für die Übergabe brauchen Sie eine Verbindung.',
+    offlineText: 'Sie können den Warenkorb bearbeiten und später übergeben.',
     removed: 'Spielschein entfernt',
+    notRemoved: 'Der Spielschein bleibt, bis seine Übergabe geklärt ist.',
+    reviewChanges: 'Änderungen ansehen',
+    someOf_one: '{{some}} von 1 Spielschein',
+    someOf_other: '{{some}} von {{all}} Spielscheinen',
+    reason: {
+      review: 'Etwas hat sich geändert. Bitte zuerst prüfen.',
+      offline: 'Für die Übergabe brauchen Sie eine Verbindung.',
+      held: 'Zurückgehalten, bis die Übergabe geklärt ist.',
+    },
+    deadlineOn:
+      'Annahmeschluss war am {{date}} um {{time}}. Der Spielschein gilt für die nächste Ziehung.',
+    overlap: {
+      basket: 'Dieselben Zahlen liegen für dieselbe Ziehung noch einmal im Warenkorb.',
+      entered: 'Diese Zahlen haben Sie für dieselbe Ziehung bereits abgegeben.',
+    },
     accept: 'Übernehmen',
     acceptAll: 'Alle Änderungen übernehmen',
     review_one: 'Bitte prüfen Sie vor der Übergabe 1 Spielschein',
@@ -115,13 +161,18 @@ export const de: typeof en = {
       checking: 'Wird vorbereitet …',
       sending: 'Warenkorb wird gesendet …',
       opening: 'Website wird geöffnet …',
+      cancelling: 'Übergabe wird abgebrochen …',
     },
     failure: {
       noAnswer:
-        'Der Warenkorb konnte nicht gesendet werden. Es wurde nichts abgebucht, Ihr Warenkorb bleibt erhalten.',
+        'Der Warenkorb konnte nicht gesendet werden, daher wurde die Website nicht geöffnet. Ihr Warenkorb bleibt erhalten.',
+      changed:
+        'Der Warenkorb hat sich beim Senden geändert, daher wurde die Website nicht geöffnet. Bitte prüfen Sie ihn und übergeben Sie ihn erneut.',
+      settled:
+        'Eine frühere Übergabe wurde soeben beendet, daher wurde die Website nicht geöffnet. Bitte prüfen Sie, was noch im Warenkorb liegt.',
       busy: 'Gerade gibt es zu viele Anfragen. Bitte versuchen Sie es in einer Minute erneut. Ihr Warenkorb bleibt erhalten.',
       rejected:
-        'Der Dienst nimmt gerade keine Warenkörbe an. Es wurde nichts abgebucht, Ihr Warenkorb bleibt erhalten.',
+        'Der Dienst nimmt gerade keine Warenkörbe an, daher wurde die Website nicht geöffnet. Ihr Warenkorb bleibt erhalten.',
       storage:
         'Wegen eines Speicherfehlers auf diesem Gerät wurde die Website nicht geöffnet. Ihr Warenkorb bleibt erhalten.',
       browser:
@@ -136,6 +187,7 @@ export const de: typeof en = {
       overdue: 'Warten auf die Website',
       unconfirmed: 'Wir können das noch nicht bestätigen',
       unknown: 'Wir können das noch nicht bestätigen',
+      cancelling: 'Wird abgebrochen',
       unsaved: 'Ergebnis nicht gespeichert',
     },
     advice: {
@@ -147,12 +199,14 @@ export const de: typeof en = {
       unconfirmed: 'Es gibt noch keine Antwort. Die App fragt von selbst wieder nach.',
       unknown:
         'Der Dienst kennt diese Übergabe nicht. Bitte sehen Sie in Ihrem Konto nach, ob die Spielscheine abgegeben wurden.',
+      cancelling: 'Die App bricht diese Übergabe ab, sobald sie den Dienst erreicht.',
       unsaved:
         'Die Übergabe ist beendet, aber dieses Gerät konnte das nicht speichern. Bitte geben Sie Speicher frei.',
     },
     step: {
       sent: 'Warenkorb übergeben',
       paymentStarted: 'Zahlung begonnen',
+      tooLateToCancel: 'Ein Abbruch war nicht mehr möglich.',
       onWebsite: 'Auf der Website des Anbieters',
       unconfirmed: 'Abgabe noch nicht bestätigt',
     },
@@ -160,6 +214,15 @@ export const de: typeof en = {
     checkAgain: 'Erneut prüfen',
     wereEntered: 'Wurden abgegeben',
     wereNot: 'Wurden nicht abgegeben',
+    question: {
+      title: 'Stehen diese Spielscheine in Ihrem Konto?',
+      text: 'Dann werden sie aus dem Warenkorb entfernt. Die App kann die Abgabe nicht bestätigen und prüft sie nicht auf Gewinne.',
+      confirm: 'Ja, aus dem Warenkorb entfernen',
+    },
+    totalPaid: 'Insgesamt bezahlt',
+    notEntered_one: '1 Spielschein wurde nicht abgegeben',
+    notEntered_other: '{{count}} Spielscheine wurden nicht abgegeben',
+    offerChanged: 'Das Angebot hat sich vor der Zahlung geändert.',
     entered_one: 'Ihr Spielschein wurde abgegeben',
     entered_other: 'Ihre {{count}} Spielscheine wurden abgegeben',
     enteredSome: '{{entered}} von {{sent}} Spielscheinen abgegeben',

@@ -11,45 +11,66 @@ import { EmptyShelf, OfflineNotice } from '../../components/common/loadStates';
 import { BlankState } from '../../components/common/messages';
 import { Page, PAGE_SCROLL } from '../../components/common/Page';
 import { Note } from '../../components/common/Txt';
-import { HandoverStanding } from '../../components/handover/HandoverStanding';
+import { HandoverOutcomes, HandoverProgress } from '../../components/handover/HandoverProgress';
 import { FooterNotice } from '../../components/help/FooterNotice';
+import type { BasketLine } from '../../domain/basketView';
 import { useOpenTab } from '../../hooks/routes';
-import { useBasketLines, type BasketLine } from '../../hooks/useBasketLines';
+import { useBasketView } from '../../hooks/useBasketView';
 import { useWording } from '../../hooks/useWording';
-import { useBasket, useDevice } from '../../stores/appStores';
+import { useBasket, useDevice, useHandover } from '../../stores/appStores';
+
+/** The header ends with the notice about the changes, and the slips that have them follow it. */
+const REVIEW_NOTICE_HEIGHT = 120;
 
 export function BasketScreen(): ReactElement {
-  const { t } = useWording();
+  const { t, language } = useWording();
   const openTab = useOpenTab();
-  const lines = useBasketLines();
+  const view = useBasketView();
+  const { lines, action } = view;
   const { loaded, intact, load, records } = useBasket();
   const online = useDevice((state) => state.online);
   const list = useRef<FlatList<BasketLine>>(null);
-  const toTop = (): void => list.current?.scrollToOffset({ offset: 0, animated: false });
+  const headerHeight = useRef(0);
+  const scrollTo = (offset: number): void =>
+    list.current?.scrollToOffset({ offset, animated: false });
   const toGames = (): void => openTab('Games');
   // A new slip comes first, and should be in view.
   const newestId = records.at(0)?.id;
-  useEffect(toTop, [newestId]);
+  useEffect(() => scrollTo(0), [newestId]);
   const hasSlips = lines.length > 0;
+
+  async function act(): Promise<void> {
+    const { handOver, refreshOffer } = useHandover.getState();
+    if (action === 'review') {
+      scrollTo(Math.max(0, headerHeight.current - REVIEW_NOTICE_HEIGHT));
+      return void refreshOffer();
+    }
+    await handOver(view.items, language);
+    // What came of the tap shows at the top.
+    scrollTo(0);
+  }
+
   return (
     <Page
       list
       title={t('basket.title')}
-      footer={hasSlips && <BasketFooter lines={lines} onSent={toTop} />}
+      footer={hasSlips && <BasketFooter view={view} onPress={act} />}
     >
       <FlatList
         {...PAGE_SCROLL}
         ref={list}
         data={lines}
         keyExtractor={({ item }) => item.id}
-        renderItem={({ item }) => <BasketCard line={item} />}
+        renderItem={({ item }) => <BasketCard line={item} locked={action === 'busy'} />}
         initialNumToRender={5}
         windowSize={7}
         ListHeaderComponent={
-          <Column>
+          <Column
+            onLayout={({ nativeEvent }) => (headerHeight.current = nativeEvent.layout.height)}
+          >
             {!online && hasSlips && <OfflineNotice text={t('basket.offlineText')} />}
-            <HandoverStanding />
-            <BasketReview lines={lines} />
+            <HandoverProgress view={view} onContinue={act} />
+            <BasketReview view={view} />
           </Column>
         }
         ListEmptyComponent={
@@ -75,6 +96,7 @@ export function BasketScreen(): ReactElement {
               />
             )}
             {hasSlips && <Note>{t('basket.hint')}</Note>}
+            <HandoverOutcomes place="below" />
             <FooterNotice />
           </Column>
         }

@@ -3,19 +3,40 @@
 import { backendClient } from '../../services/backendClient';
 import { adapterTo, completed } from '../../testing/backend';
 import { fakeDisk } from '../../testing/disk';
-import { NOW, slipOf } from '../../testing/samples';
-import { drained, recordsOf, storesOn } from '../../testing/stores';
+import { GAMES, NOW, slipOf } from '../../testing/samples';
+import { drained, recordsOf, storesOn, viewOf } from '../../testing/stores';
+import { editBasketItem, removeBasketItem } from '../basketEdits';
 
 const pick = (list, n) => list[n % list.length];
 
-export function handoverWorld(api) {
+const MINUTE = 60_000;
+const DEADLINE = Date.parse('2027-01-06T18:00:00+01:00');
+const playOf = ({ slipNumber, weeks }) => `${slipNumber} for ${weeks}`;
+const sold = (slip, costCents, firstDrawDate) => [playOf(slip), costCents, firstDrawDate].join();
+
+/** The feed's answers by address, price and time. Each is asked of the backend once. */
+const feedAnswers = new Map();
+
+export async function handoverWorld(api) {
+  const setPrice = async (panelPrice) => {
+    if (panelPrice !== api.price) await api.publish({ games: [{ ...GAMES.lotto, panelPrice }] });
+    api.price = panelPrice;
+  };
   api.now = NOW;
+  await setPrice(120);
   const disk = fakeDisk();
   const tabs = [];
   /** What the world knows to be true, whatever the app believes. */
   const truth = {
     charged: [],
+    played: [],
     orders: [],
+    /** Slips that the player was told had been removed, and did not bring back. */
+    withdrawn: new Set(),
+    chargedAfterRemoval: [],
+    notAsShown: [],
+    refused: false,
+    stopped: false,
     seenInBasket: new Set(),
     removed: new Set(),
     toldCompleted: new Set(),
@@ -24,7 +45,9 @@ export function handoverWorld(api) {
     resent: false,
   };
   let steps = [];
-  let [online, undo, app, edits] = [true, undefined, undefined, 0];
+  let feedSteps = [];
+  const soldAt = new Map();
+  let [online, undo, app, added, skew] = [true, undefined, undefined, 0, 0];
 
   /** Holds `work` back until the test takes that step. `survives` a kill if it has left the phone. */
   const gate = (owner, work, survives = false) =>
@@ -46,15 +69,17 @@ export function handoverWorld(api) {
     const link = disk.connect();
     const keyValue = {
       ...link,
-      set: (...args) => gate(run, () => link.set(...args)),
+      set: (key, value) =>
+        /^(cache|clock)/.test(key) ? link.set(key, value) : gate(run, () => link.set(key, value)),
       remove: (keys) => gate(run, () => link.remove(keys)),
     };
     const cross = (work) => async (lose) =>
       lose || !online ? Promise.reject(new Error('lost')) : work();
     const adapter = async (request) => {
+      if (!request.url.startsWith('/handovers')) return feedAnswer(request);
       const reply = await gate(
         run,
-        cross(() => adapterTo(api)(request)),
+        cross(() => send(request)),
         true
       );
       return gate(
@@ -63,26 +88,68 @@ export function handoverWorld(api) {
           if (reply.data.status === 'completed') truth.toldCompleted.add(request.url.split('/')[2]);
           if (reply.data.problems?.some(({ problem }) => problem === 'alreadySent'))
             truth.resent = true;
+          truth.refused ||= reply.status === 422;
           return reply;
         })
       );
     };
     const browser = {
       returnUrl: () => 'app://handover',
-      open: (url) => new Promise((close) => tabs.push({ url, close })),
+      open(url) {
+        const [shown, offered] = [run.shownAtTap, soldAt.get(url)];
+        if (JSON.stringify(shown) !== JSON.stringify(offered))
+          truth.notAsShown.push({ shown, offered });
+        return new Promise((close) => tabs.push({ url, close }));
+      },
     };
     app = {
       run,
       ...storesOn(keyValue, {
         backend: backendClient('', adapter),
         browser,
-        clock: () => api.now,
+        clock: () => api.now + skew,
         onEntered: () => (truth.toasts += 1),
       }),
     };
     undo = undefined;
+    app.handover.subscribe(({ failure }) => (truth.stopped ||= failure?.reason === 'changed'));
+    void app.start();
     void app.basket.getState().load();
-    void app.handover.getState().settle();
+    actions.linkOrForeground();
+  }
+
+  /** Notes what the backend will give the website for each handover that it creates. */
+  async function send(request) {
+    const reply = await adapterTo(api)(request);
+    if (reply.status === 201 && !soldAt.has(reply.data.url)) {
+      const row = api.db.selectFrom('handovers').select('items').where('id', '=', reply.data.id);
+      const items = JSON.parse((await row.executeTakeFirst()).items);
+      soldAt.set(reply.data.url, {
+        slips: items.map(({ slip, firstDrawDate }) => sold(slip, slip.costCents, firstDrawDate)),
+        totalCents: items.reduce((sum, { slip }) => sum + slip.costCents, 0),
+      });
+    }
+    return reply;
+  }
+
+  /** Feeds arrive only with `feedsArrive`, so the app often acts on an outdated offer. */
+  async function feedAnswer(request) {
+    const answer = await new Promise((resolve) => feedSteps.push({ request, resolve }));
+    if (!online) throw new Error('lost');
+    return answer;
+  }
+
+  async function feedsArrive() {
+    while (feedSteps.length > 0) {
+      const waiting = feedSteps;
+      feedSteps = [];
+      for (const { request, resolve } of waiting) {
+        const key = [request.url, api.price, api.now].join();
+        if (!feedAnswers.has(key)) feedAnswers.set(key, await adapterTo(api)(request));
+        resolve(feedAnswers.get(key));
+      }
+      await drained();
+    }
   }
 
   async function step(n, lose = false) {
@@ -102,6 +169,9 @@ export function handoverWorld(api) {
     tab.done = true;
     for (const order of outcome.orders ?? []) {
       truth.charged.push(order.itemId);
+      const { slip } = tab.basket.items.find(({ id }) => id === order.itemId);
+      truth.played.push(playOf(slip));
+      if (truth.withdrawn.has(order.itemId)) truth.chargedAfterRemoval.push(order.itemId);
       truth.orders.push(order.orderNumber);
     }
     const { status } = await api.outcome(tab.basket.id, outcome);
@@ -111,32 +181,54 @@ export function handoverWorld(api) {
 
   const onTab = (act) => (n) => tabs.length > 0 && act(tabAt(n), n);
   const actions = {
-    add: () => void app.basket.getState().add({ slip: slipOf() }),
+    add() {
+      const slip = slipOf({ slipNumber: `${(added += 1)}`.padStart(7, '9') });
+      void app.basket.getState().add({ slip, firstDrawDate: '2027-01-06' });
+    },
+    openEditor: (n) => (app.editing ??= itemAt(n)),
+    /** Switches between one week and two, so a second edit changes the slip back. */
     edit(n) {
-      const item = itemAt(n);
-      if (item) truth.removed.add(item.id);
-      if (item)
-        void app.basket
-          .getState()
-          .replace(item, { slip: slipOf({ slipNumber: `${(edits += 1)}`.padStart(7, '9') }) });
+      const [own, item] = [app, app.editing ?? itemAt(n)];
+      if (!item || own.saving) return;
+      truth.removed.add(item.id);
+      const slip = slipOf({ slipNumber: item.slip.slipNumber, weeks: 3 - item.slip.weeks });
+      Object.assign(own, { editing: undefined, saving: true });
+      const shown = { slip, firstDrawDate: item.firstDrawDate };
+      void editBasketItem(own, item, shown).then(() => (own.saving = false));
     },
     remove(n) {
       const item = itemAt(n);
-      if (item) truth.removed.add(item.id);
-      if (item)
-        void app.basket
-          .getState()
-          .remove(item.id)
-          .then((given) => (undo = given));
+      if (!item || app.saving || app.editing) return;
+      truth.removed.add(item.id);
+      void removeBasketItem(app, item).then((result) => {
+        if (typeof result !== 'function') return;
+        truth.withdrawn.add(item.id);
+        undo = () => truth.withdrawn.delete(item.id) && result();
+      });
     },
     undo() {
       truth.forgot ||= undo !== undefined;
       void undo?.();
     },
-    handOver: () => void app.handover.getState().handOver('de'),
+    handOver() {
+      const { action, items, lines, totalCents } = viewOf(app);
+      if (action === 'review') void app.basket.getState().accept(lines.flatMap((l) => l.problems));
+      if (action !== 'send') return;
+      const free = lines.filter(({ held }) => !held);
+      const slips = free.map((line) => sold(line.item.slip, line.costCents, line.firstDrawDate));
+      app.run.shownAtTap = { slips, totalCents };
+      void app.handover.getState().handOver(items, 'de');
+    },
+    feedsArrive,
+    changePrice: () => setPrice(api.price === 120 ? 12 : 120),
+    passDeadline: () => (api.now = Math.max(api.now, DEADLINE + MINUTE)),
+    skewClock: (n) => (skew = pick([6, -6, 9 * 60, -3 * 24 * 60, 20 * 24 * 60, 0], n) * MINUTE),
     cancel: (n) =>
       void app.handover.getState().cancel(pick(app.handover.getState().records, n)?.key),
-    linkOrForeground: () => void app.handover.getState().settle(),
+    linkOrForeground() {
+      void app.handover.getState().settle();
+      void app.handover.getState().refreshOffer();
+    },
     timers: () => jest.advanceTimersByTime(5000),
     closeBrowser: onTab((tab) => tab.close()),
     loseReply: (n) => step(n, true),
@@ -147,6 +239,7 @@ export function handoverWorld(api) {
     kill() {
       app.run.dead = true;
       steps = steps.filter(({ survives }) => survives);
+      feedSteps = [];
       launch();
     },
     loseRecord() {
@@ -156,7 +249,7 @@ export function handoverWorld(api) {
         .forEach((key) => disk.values.delete(key));
       actions.kill();
     },
-    wait: (n) => (api.now += (n % 2 ? 11 : 61) * 60_000 * Number(api.now < NOW + 5 * 3_600_000)),
+    wait: (n) => (api.now += (n % 2 ? 11 : 61) * MINUTE * Number(api.now < NOW + 5 * 3_600_000)),
     openWebsite: onTab(async (tab) => (tab.basket ??= (await api.redeem(tab.url)).body)),
     startPaying: onTab(startPaying),
     pay: onTab(async (tab, n) => {
@@ -176,14 +269,23 @@ export function handoverWorld(api) {
     const inBasket = new Set((await stored('basket')).map(({ id }) => id));
     inBasket.forEach((id) => truth.seenInBasket.add(id));
     expect({
-      paidTwice: truth.charged.filter((id, i) => truth.charged.indexOf(id) !== i),
+      paidTwice: truth.played.filter((play, i) => truth.played.indexOf(play) !== i),
+      notAsShown: truth.notAsShown,
+      chargedAfterRemoval: truth.forgot ? [] : truth.chargedAfterRemoval,
       lost: [...truth.seenInBasket].filter(
         (id) => !inBasket.has(id) && !truth.charged.includes(id) && !truth.removed.has(id)
       ),
       falseToasts: Math.max(0, truth.toasts - truth.toldCompleted.size),
       // The backend's guard is the second line: an app that has its record never needs it.
       resentKnowingly: truth.resent && !truth.forgot,
-    }).toEqual({ paidTwice: [], lost: [], falseToasts: 0, resentKnowingly: false });
+    }).toEqual({
+      paidTwice: [],
+      notAsShown: [],
+      chargedAfterRemoval: [],
+      lost: [],
+      falseToasts: 0,
+      resentKnowingly: false,
+    });
   }
 
   async function runOut() {
@@ -197,11 +299,11 @@ export function handoverWorld(api) {
     await runOut();
     for (const tab of tabs.filter(({ paying }) => paying))
       await finish(tab, completed(tab.basket.items));
-    api.now += 61 * 60_000;
+    api.now += 61 * MINUTE;
     actions.linkOrForeground();
     await runOut();
     await checkAlways();
-    expect((await stored('handover')).filter(({ id, ending }) => id && !ending)).toEqual([]);
+    expect((await stored('handover')).filter(({ id, outcome }) => id && !outcome)).toEqual([]);
     if (truth.forgot) return;
     expect((await stored('basket')).filter(({ id }) => truth.charged.includes(id))).toEqual([]);
     expect((await stored('checks')).map(({ orderNumber }) => orderNumber).sort()).toEqual(

@@ -10,7 +10,7 @@ import { isReturnLink } from '../../services/websiteBrowser';
 import { adapterTo, completed, testBackend } from '../../testing/backend';
 import { fakeDisk } from '../../testing/disk';
 import { annualSlip, fullSlip, GAMES, itemOf, many, NOW, slipOf } from '../../testing/samples';
-import { drained, recordsOf, storesOn } from '../../testing/stores';
+import { drained, recordsOf, storesOn, tapHandOver } from '../../testing/stores';
 import { entryOf, FEEDS, gamesOf } from '../contentStore';
 import version1 from './fixtures/storage-v1.json';
 
@@ -22,8 +22,13 @@ afterEach(() => jest.useRealTimers());
 test('the version 1 store opens whole', async () => {
   const stores = storesOn(fakeDisk({ entries: version1.stored }).connect());
   await stores.start();
+  const renamed = ({ earlierIds, ending, ...record }) => ({
+    ...record,
+    ...(earlierIds && { earlier: earlierIds.map((id) => ({ id })) }),
+    ...(ending && { outcome: ending }),
+  });
   for (const name of ['basket', 'favourites', 'checks', 'handover']) {
-    expect(await recordsOf(stores[name])).toMatchObject(version1.expected[name]);
+    expect(await recordsOf(stores[name])).toMatchObject(version1.expected[name].map(renamed));
   }
   expect(stores.preferences.getState()).toMatchObject(version1.expected.preferences);
   expect(gamesOf(stores.content.getState())).toHaveLength(5);
@@ -82,7 +87,7 @@ test('only a real edit gives a basket item a new id', async () => {
   expect(basket.getState().records[0].id).toBe(item.id);
   await basket.getState().replace(item, { slip: slipOf({ weeks: 2 }) });
   expect(basket.getState().records).toMatchObject([
-    { id: expect.not.stringMatching(item.id), earlierIds: [item.id] },
+    { id: expect.not.stringMatching(item.id), earlier: [{ id: item.id }] },
   ]);
 });
 
@@ -165,7 +170,8 @@ describe('with the backend', () => {
     ]) {
       const before = playerWith(disk);
       await before.handover.getState().settle();
-      await before.handover.getState().handOver('de');
+      await before.basket.getState().load();
+      await tapHandOver(before);
       await before.handover.getState().settle();
       const { id, items } = (await api.redeem(before.opened[0])).body;
       await api.payment(id);
@@ -182,10 +188,11 @@ describe('with the backend', () => {
 
   test('nothing is sent if the record cannot be stored', async () => {
     const disk = fakeDisk();
-    const { basket, handover, opened } = playerWith(disk);
+    const player = playerWith(disk);
+    const { basket, handover, opened } = player;
     await basket.getState().add({ slip: slipOf() });
     disk.capBytes = disk.usedBytes;
-    await handover.getState().handOver('de');
+    await tapHandOver(player);
     expect([
       opened,
       handover.getState().failure,

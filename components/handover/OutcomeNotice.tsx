@@ -1,24 +1,26 @@
 // How a handover ended. It stays until the player dismisses it or hands over again.
 import type { ReactElement } from 'react';
 
+import { sumOf } from '../../domain/counting';
 import { findGame } from '../../domain/game';
-import type { HandoverEnding } from '../../domain/settlement';
+import type { HandoverOutcome } from '../../domain/settlement';
 import { useStack } from '../../hooks/routes';
 import { useGames } from '../../hooks/useOffer';
 import { useWebsite } from '../../hooks/useWebsite';
 import { useWording } from '../../hooks/useWording';
+import { joined } from '../../i18n/phrases';
 import { Action } from '../common/buttons';
-import { Column, Row } from '../common/layout';
+import { Column, Row, Rule } from '../common/layout';
 import { Notice } from '../common/messages';
 import { Note, Txt } from '../common/Txt';
 
 const ORDERS_SHOWN = 20;
 
-function hasMoved({ shownDate, firstDrawDate }: HandoverEnding['orders'][number]): boolean {
+function hasMoved({ shownDate, firstDrawDate }: HandoverOutcome['orders'][number]): boolean {
   return Boolean(shownDate) && shownDate !== firstDrawDate;
 }
 
-function EnteredOrders({ orders }: Pick<HandoverEnding, 'orders'>): ReactElement {
+function EnteredOrders({ orders }: Pick<HandoverOutcome, 'orders'>): ReactElement {
   const { t, format } = useWording();
   const games = useGames();
   const shown = [...orders.filter(hasMoved), ...orders.filter((order) => !hasMoved(order))].slice(
@@ -49,20 +51,27 @@ function EnteredOrders({ orders }: Pick<HandoverEnding, 'orders'>): ReactElement
       {orders.length > shown.length && (
         <Note>{t('handover.moreOrders', { count: orders.length - shown.length })}</Note>
       )}
+      <Rule />
+      <Row spread accessible testID="paid-total">
+        <Txt weight="medium">{t('handover.totalPaid')}</Txt>
+        <Txt weight="bold">{format.money(sumOf(orders, (order) => order.costCents))}</Txt>
+      </Row>
     </>
   );
 }
 
-export interface EndingNoticeProps {
-  ending: HandoverEnding;
+export interface OutcomeNoticeProps {
+  /** When the basket was handed over. */
+  startedAt: number;
+  outcome: HandoverOutcome;
   onDismiss: () => unknown;
 }
 
-export function EndingNotice({ ending, onDismiss }: EndingNoticeProps): ReactElement {
-  const { t } = useWording();
+export function OutcomeNotice({ outcome, startedAt, onDismiss }: OutcomeNoticeProps): ReactElement {
+  const { t, format } = useWording();
   const stack = useStack();
   const openWebsite = useWebsite();
-  const { status, message, orders, sentCount } = ending;
+  const { status, message, reason, orders, sentCount } = outcome;
   const testID = `handover-${status}`;
   const dismiss = (
     <Action kind="link" label={t('common.dismiss')} onPress={onDismiss} testID="handover-dismiss" />
@@ -87,17 +96,20 @@ export function EndingNotice({ ending, onDismiss }: EndingNoticeProps): ReactEle
       </Notice>
     );
   }
-  if (status !== 'completed')
+  if (status !== 'completed') {
+    const sent = joined([t('slip.slips', { count: sentCount }), format.stamp(startedAt)]);
+    const text = [sent, reason && t(`handover.${reason}`), message].filter(Boolean).join('\n');
     return (
-      <Notice tone="quiet" title={t(`handover.${status}`)} text={message} testID={testID}>
+      <Notice tone="quiet" title={t(`handover.${status}`)} text={text} testID={testID}>
         {dismiss}
       </Notice>
     );
+  }
   const all = orders.length === sentCount;
   return (
     <Notice
       tone={all ? 'good' : 'waiting'}
-      icon="checkmark-circle-outline"
+      icon={all ? 'checkmark-circle-outline' : 'alert-circle-outline'}
       title={
         all
           ? t('handover.entered', { count: sentCount })

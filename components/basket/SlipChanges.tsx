@@ -1,0 +1,67 @@
+// What has changed for a basket slip since it was added, and the way to accept it.
+import type { ReactElement } from 'react';
+
+import { isAcceptable } from '../../domain/basket';
+import type { BasketLine } from '../../domain/basketView';
+import type { ItemProblem } from '../../domain/handover';
+import { useBasketActions } from '../../hooks/useBasketActions';
+import { useWording } from '../../hooks/useWording';
+import { Action } from '../common/buttons';
+import { Notice } from '../common/messages';
+
+export interface BasketLineProps {
+  line: BasketLine;
+  /** While a handover is being sent, no slip can be changed. */
+  locked: boolean;
+}
+
+export function SlipChanges({ line, locked }: BasketLineProps): ReactElement | null {
+  const { t, format } = useWording();
+  const { accept, remove } = useBasketActions();
+  const { item, problems, missedDeadline } = line;
+
+  function describe({ problem, costCents = 0, firstDrawDate }: ItemProblem): string[] {
+    if (problem === 'priceChanged') {
+      const [before, now] = [item.slip.costCents, costCents].map(format.money);
+      return [t('problem.priceChanged', { before, now })];
+    }
+    const cause = problem === 'drawClosed' ? [] : [t(`problem.${problem}`)];
+    return firstDrawDate
+      ? [...cause, t('problem.newFirstDraw', { date: format.date(firstDrawDate) })]
+      : cause;
+  }
+
+  const lines = problems.flatMap(describe);
+  if (missedDeadline) {
+    const { at, today } = missedDeadline;
+    const when = { time: format.clock(at), date: format.day(at) };
+    lines.unshift(t(today ? 'problem.deadline' : 'basket.deadlineOn', when));
+  }
+  if (lines.length === 0) return null;
+  const acceptable = problems.every(isAcceptable);
+  return (
+    <Notice
+      silent={problems.length > 0}
+      tone={acceptable ? 'waiting' : 'wrong'}
+      text={lines.join('\n')}
+      testID="slip-changes"
+    >
+      {problems.length > 0 && acceptable && (
+        <Action
+          label={t('basket.accept')}
+          disabled={locked}
+          onPress={() => accept(problems)}
+          testID="accept-change"
+        />
+      )}
+      {problems.some(({ problem }) => problem === 'alreadySent') && (
+        <Action
+          label={t('common.remove')}
+          disabled={locked}
+          onPress={() => remove(item)}
+          testID="remove-sent"
+        />
+      )}
+    </Notice>
+  );
+}
