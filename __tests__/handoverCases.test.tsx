@@ -501,7 +501,7 @@ describe('a slip that was edited while its earlier version was paid', () => {
       expect(phone.pages).toHaveLength(1);
       app.disk.unreadable = undefined;
       await app.launch();
-      expect(await app.stored('basket')).toMatchObject([{ earlierEntered: true }]);
+      expect(await app.stored('basket')).toMatchObject([{ enteredIds: [expect.any(String)] }]);
     }
   );
 

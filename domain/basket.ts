@@ -13,7 +13,8 @@ export const basketItemSchema = z.object({
   firstDrawDate: dateSchema.optional(),
   /** What this item was before its edits. Format version 1 kept only the ids. */
   earlier: z.array(z.object({ id: z.string(), play: playSchema.optional() })).optional(),
-  earlierEntered: z.boolean().optional(),
+  /** Those of its versions that are known to have been entered. */
+  enteredIds: z.array(z.string()).optional(),
 });
 export type BasketItem = z.infer<typeof basketItemSchema>;
 
@@ -37,13 +38,18 @@ export function editedItem(
   return { ...item, ...edit, id: same?.id ?? newId, earlier };
 }
 
+export function withEnteredVersions(item: BasketItem, entered: ReadonlySet<string>): BasketItem {
+  const known = item.enteredIds ?? [];
+  const ids = [item, ...(item.earlier ?? [])].map(({ id }) => id);
+  const news = ids.filter((id) => entered.has(id) && !known.includes(id));
+  return news.length > 0 ? { ...item, enteredIds: [...known, ...news] } : item;
+}
+
 /** Entered items leave. One that was edited meanwhile stays, and says so. */
 export function withoutEntered(items: BasketItem[], entered: ReadonlySet<string>): BasketItem[] {
   return items
     .filter((item) => !entered.has(item.id))
-    .map((item) =>
-      isAmong(item, entered) && !item.earlierEntered ? { ...item, earlierEntered: true } : item
-    );
+    .map((item) => withEnteredVersions(item, entered));
 }
 
 export function isAcceptable({ costCents, firstDrawDate }: ItemProblem): boolean {

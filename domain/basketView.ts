@@ -1,5 +1,5 @@
 // The one view of the basket. The screen draws it, and a tap on its button sends its `items`.
-import { hasAccepted, isAmong, withAccepted, type BasketItem } from './basket';
+import { hasAccepted, isAmong, withAccepted, withEnteredVersions, type BasketItem } from './basket';
 import { sumOf } from './counting';
 import { todayBeside } from './dates';
 import type { Draw } from './draw';
@@ -94,7 +94,8 @@ function lineOf(item: BasketItem, facts: BasketFacts, handovers: Handovers): Bas
   const draws = game ? facts.drawsOf(game) : [];
   const sent = handovers.sent.get(item.id);
   const held = isAmong(item, handovers.heldIds);
-  const entered = handovers.enteredIds.has(item.id);
+  const { enteredIds = [] } = withEnteredVersions(item, handovers.enteredIds);
+  const entered = enteredIds.includes(item.id);
 
   function problemsOf(): ItemProblem[] {
     if (held) return [];
@@ -114,7 +115,7 @@ function lineOf(item: BasketItem, facts: BasketFacts, handovers: Handovers): Bas
     firstDrawDate,
     problems,
     held,
-    earlierEntered: !entered && (item.earlierEntered || isAmong(item, handovers.enteredIds)),
+    earlierEntered: !entered && enteredIds.length > 0,
   };
   if (game && !held && firstDrawDate === nextOpenDate) {
     const when = { now, addedAt: Date.parse(item.addedAt), shownDate: item.firstDrawDate };

@@ -5,6 +5,7 @@ import {
   basketItemSchema,
   editedItem,
   withAccepted,
+  withEnteredVersions,
   withoutEntered,
   type BasketItem,
 } from '../domain/basket';
@@ -32,9 +33,10 @@ export const BASKET_LIST: ShelfOptions<BasketItem> = {
   name: 'basket',
   schema: () => basketItemSchema,
   migrations: [
-    ({ earlierIds, ...item }) => ({
+    ({ earlierIds, earlierEntered, ...item }) => ({
       ...item,
       earlier: (earlierIds as string[] | undefined)?.map((id) => ({ id })),
+      enteredIds: earlierEntered ? earlierIds : undefined,
     }),
   ],
 };
@@ -56,7 +58,7 @@ export function createBasketStore({ data, newId, clock }: Platform): Bound<Baske
         const isNew = edited.id !== original.id;
         // An item that is gone was entered while the editor was open.
         const marked =
-          isNew && (wasEntered || !current) ? { ...edited, earlierEntered: true } : edited;
+          wasEntered || !current ? withEnteredVersions(edited, new Set([original.id])) : edited;
         if (current) return items.map((item) => (item === current ? marked : item));
         return isNew ? [marked, ...items] : items;
       }),

@@ -40,7 +40,6 @@ export function BasketCard({ line, locked }: BasketLineProps): ReactElement {
             icon="create-outline"
             tone="quiet"
             label={t('common.named', { action: t('common.edit'), name })}
-            disabled={locked}
             onPress={() => stack.navigate('Editor', { gameId: slip.gameId, item })}
             testID="basket-edit"
           />

@@ -11,7 +11,7 @@ import { Notice } from '../common/messages';
 
 export interface BasketLineProps {
   line: BasketLine;
-  /** While a handover is being sent, no slip can be changed. */
+  /** While a handover is being sent, no slip can be removed or repriced. */
   locked: boolean;
 }
 

@@ -305,7 +305,11 @@ export async function handoverWorld(api) {
     await checkAlways();
     expect((await stored('handover')).filter(({ id, outcome }) => id && !outcome)).toEqual([]);
     if (truth.forgot) return;
-    expect((await stored('basket')).filter(({ id }) => truth.charged.includes(id))).toEqual([]);
+    // A slip that was edited back after its entry stays, marked as entered.
+    const payable = (await stored('basket')).filter(
+      ({ id, enteredIds }) => !enteredIds?.includes(id)
+    );
+    expect(payable.filter(({ id }) => truth.charged.includes(id))).toEqual([]);
     expect((await stored('checks')).map(({ orderNumber }) => orderNumber).sort()).toEqual(
       truth.orders.sort()
     );

@@ -3,6 +3,7 @@ import { createServer } from 'node:http';
 import * as fc from 'fast-check';
 
 import { MINUTE_MS } from '../../domain/dates';
+import { phaseOf } from '../../domain/settlement';
 import { wordingFor } from '../../i18n/wording';
 import { backendClient } from '../../services/backendClient';
 import { memoryReminders } from '../../services/reminders/memoryReminders';
@@ -22,9 +23,10 @@ afterEach(() => jest.useRealTimers());
 test('the version 1 store opens whole', async () => {
   const stores = storesOn(fakeDisk({ entries: version1.stored }).connect());
   await stores.start();
-  const renamed = ({ earlierIds, ending, ...record }) => ({
+  const renamed = ({ earlierIds, earlierEntered, ending, ...record }) => ({
     ...record,
     ...(earlierIds && { earlier: earlierIds.map((id) => ({ id })) }),
+    ...(earlierEntered && { enteredIds: earlierIds }),
     ...(ending && { outcome: ending }),
   });
   for (const name of ['basket', 'favourites', 'checks', 'handover']) {
@@ -235,13 +237,12 @@ test('while the website is paying the app asks again, backing off, and is overdu
     .change(() => [{ key: 'k', id: 'h', startedAt: NOW, items: [itemOf()] }]);
   await handover.getState().settle();
   await jest.advanceTimersByTimeAsync(29 * MINUTE_MS);
-  expect([asked.slice(0, 8), handover.getState().waits.k.phase]).toEqual([
-    [0, 2, 6, 14, 30, 62, 122, 182],
-    'paying',
-  ]);
+  const phase = () =>
+    phaseOf(handover.getState().records[0], handover.getState().waits.k, Date.now());
+  expect([asked.slice(0, 8), phase()]).toEqual([[0, 2, 6, 14, 30, 62, 122, 182], 'paying']);
   await jest.advanceTimersByTimeAsync(2 * MINUTE_MS);
   await drained();
-  expect(handover.getState().waits.k.phase).toBe('overdue');
+  expect(phase()).toBe('overdue');
 });
 
 test("a 404 that is not the backend's own is no answer", async () => {
