@@ -7,9 +7,12 @@ import { annuitySchema, centsSchema, idSchema } from './game';
 /** The most past days that one answer of the draws feed spans. */
 export const MOST_PAST_DAYS = 400;
 
+/** In the order in which a draw passes them. */
+export const DRAW_STATUSES = ['upcoming', 'drawn', 'payoutsFinal'] as const;
+
 const digitsSchema = z.string().regex(/^\d{1,7}$/, 'Use 1 to 7 digits, as text');
 
-const payoutRowSchema = z.object({
+export const payoutRowSchema = z.object({
   class: z.int().positive(),
   description: z.string(),
   winners: z.number().nonnegative(),
@@ -29,7 +32,7 @@ export const drawSchema = z.object({
   addOnResults: z.record(idSchema, digitsSchema),
   endings: z.record(idSchema, z.array(digitsSchema)).nullish(),
   jackpotCents: centsSchema,
-  status: z.enum(['upcoming', 'drawn', 'payoutsFinal']),
+  status: z.enum(DRAW_STATUSES),
   payouts: z.array(payoutRowSchema),
   addOnPayouts: z.record(idSchema, z.array(payoutRowSchema)).nullish(),
 });

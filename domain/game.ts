@@ -13,7 +13,7 @@ const countSchema = z.int().positive();
 export const annuitySchema = z.object({ monthlyCents: centsSchema, years: countSchema });
 export type Annuity = z.infer<typeof annuitySchema>;
 
-const addOnTermsSchema = z.object({
+export const addOnTermsSchema = z.object({
   name: z.string().min(1),
   priceCents: centsSchema,
   per: z.enum(['draw', 'week']),
@@ -22,7 +22,7 @@ const addOnTermsSchema = z.object({
 });
 export type AddOnTerms = z.infer<typeof addOnTermsSchema>;
 
-const plannedPrizeSchema = z.object({
+export const plannedPrizeSchema = z.object({
   class: countSchema,
   amountCents: centsSchema,
   annuity: annuitySchema.nullish(),

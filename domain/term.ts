@@ -1,5 +1,5 @@
 // Which draws a slip plays. Deadlines come from the feed's draws, oldest first.
-import { datesOn, MINUTE_MS, todayBeside, weekdayOf, type Weekday } from './dates';
+import { datesOn, MINUTE_MS, shiftDate, todayBeside, weekdayOf, type Weekday } from './dates';
 import { drawDate, type Draw } from './draw';
 import type { AddOnTerms, Game } from './game';
 import type { Play } from './slip';
@@ -50,16 +50,19 @@ export function playedDates(play: Play, game: Game, firstDrawDate: string): stri
   return datesOn(play.drawDays, firstDrawDate, spanOf(play, game).draws);
 }
 
-/** The add-on's own draw dates, given the slip's dates and the days on which it is drawn. */
+/** The add-on's own draw dates. A slip takes part in each of them once. */
 export function addOnDates(
   terms: AddOnTerms,
-  drawnOn: readonly Weekday[],
+  isDrawn: (date: string) => boolean,
   slipDates: readonly string[],
   weeks: number
 ): string[] {
-  return terms.per === 'week'
-    ? datesOn(drawnOn, slipDates[0], weeks)
-    : slipDates.flatMap((date) => datesOn(drawnOn, date, 1));
+  const firstFrom = (date: string): string =>
+    isDrawn(date) ? date : firstFrom(shiftDate(date, 1));
+  if (terms.per === 'draw') return [...new Set(slipDates.map(firstFrom))];
+  const dates = [firstFrom(slipDates[0])];
+  while (dates.length < weeks) dates.push(firstFrom(shiftDate(dates[dates.length - 1], 1)));
+  return dates;
 }
 
 /** The feed drops a past draw until it is published, so its deadline may come from the schedule. */

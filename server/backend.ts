@@ -94,10 +94,10 @@ export async function buildBackend(options: BackendOptions): Promise<Router> {
   });
   await options.before?.(router);
 
-  const catalogue = openCatalogue(db);
+  const catalogue = openCatalogue(db, clock);
   const website = settings.OPERATOR_SITE_URL;
   const site = { accountUrl: `${website}/account`, registerUrl: `${website}/register`, demo };
-  feedRoutes(router, { catalogue, clock, site });
+  feedRoutes(router, { catalogue, clock, site, settings });
   timeRoute(router, clock);
   healthRoute(router, db, clock);
   await router.register(async (logged: Router) => {

@@ -1,5 +1,6 @@
 // The executable's commands.
 import { join } from 'node:path';
+import { parseArgs } from 'node:util';
 
 import { buildBackend } from './backend';
 import { connectDatabase } from './database/connect';
@@ -16,6 +17,8 @@ const USAGE = `Usage: lottery-companion <command>
   demo                 The sample offer, the demo website and the app's web build
   serve                The backend alone, for production
   publish <file.json>  Send games, draws and news to a running backend
+    --dry-run            Print what would change, and change nothing
+    --correct <draw id>  Let the file replace this draw's results. May be repeated.
 
 Settings come from the environment: see docs/operating.md.`;
 
@@ -49,18 +52,24 @@ async function demo(): Promise<void> {
   console.log(`The demo is running at ${origin}`);
 }
 
-async function publish(file: string): Promise<void> {
+async function publish(args: string[]): Promise<void> {
+  const { values, positionals } = parseArgs({
+    args,
+    allowPositionals: true,
+    options: { 'dry-run': { type: 'boolean' }, correct: { type: 'string', multiple: true } },
+  });
+  if (positionals.length !== 1) throw new Error(USAGE);
   const { publishFile } = await import('./publishFile');
   const { BACKEND_URL, PORT, BACKOFFICE_SECRET } = readSettings(publishSettingsSchema, process.env);
-  console.log(
-    await publishFile(file, BACKEND_URL ?? `http://127.0.0.1:${PORT}`, BACKOFFICE_SECRET)
-  );
+  const backend = { url: BACKEND_URL ?? `http://127.0.0.1:${PORT}`, secret: BACKOFFICE_SECRET };
+  const options = { dryRun: values['dry-run'], corrections: values.correct };
+  console.log(await publishFile(positionals[0], backend, options));
 }
 
 async function run([command, ...rest]: string[]): Promise<void> {
   if (command === 'demo' && rest.length === 0) return demo();
   if (command === 'serve' && rest.length === 0) return serve();
-  if (command === 'publish' && rest.length === 1) return publish(rest[0]);
+  if (command === 'publish') return publish(rest);
   if (command === '--help' || command === '-h') return console.log(USAGE);
   throw new Error(USAGE);
 }

@@ -8,7 +8,7 @@ import { LARGE_BODY_BYTES } from './http/routing';
 
 const TIMEOUT_MS = 60_000;
 
-async function readJson(file: string): Promise<string> {
+async function readJson(file: string): Promise<unknown> {
   const text = legacyHookDecode(await readFile(file), 'utf-8');
   const lineAt = (position: number): number => text.slice(0, position).split('\n').length;
   const garbled = text.indexOf('\ufffd');
@@ -18,7 +18,7 @@ async function readJson(file: string): Promise<string> {
     );
   }
   try {
-    return JSON.stringify(JSON.parse(text));
+    return JSON.parse(text);
   } catch (error) {
     const { message } = error as Error;
     const position = /position (\d+)/.exec(message)?.[1];
@@ -27,13 +27,37 @@ async function readJson(file: string): Promise<string> {
   }
 }
 
-/** Gives the line to print. Throws with the backend's faults, one per line. */
+interface PublishOptions {
+  dryRun?: boolean;
+  corrections?: string[];
+}
+
+function bodyOf(content: unknown, file: string, { dryRun, corrections }: PublishOptions): string {
+  if (typeof content !== 'object' || content === null || Array.isArray(content)) {
+    throw new Error(`${file}: put the records into {"games": […], "draws": […], "news": […]}`);
+  }
+  const named = (content as { corrections?: unknown }).corrections ?? [];
+  return JSON.stringify({
+    ...content,
+    ...(dryRun && { dryRun }),
+    ...(corrections && { corrections: [named, corrections].flat() }),
+  });
+}
+
+function summaryOf(answer: object): string {
+  const { games, draws, news, changes } = answer as Record<string, number> & { changes?: string[] };
+  if (!changes) return `Published ${games} games, ${draws} draws and ${news} news items.`;
+  const lines = changes.length > 0 ? changes : ['Nothing would change.'];
+  return [...lines, 'This was a dry run. Nothing was published.'].join('\n');
+}
+
+/** Gives the text to print. Throws with the backend's faults, one per line. */
 export async function publishFile(
   file: string,
-  backendUrl: string,
-  secret: string
+  { url: backendUrl, secret }: { url: string; secret: string },
+  options: PublishOptions
 ): Promise<string> {
-  const body = await readJson(file);
+  const body = bodyOf(await readJson(file), file, options);
   if (Buffer.byteLength(body) > LARGE_BODY_BYTES) {
     throw new Error(
       `${file} holds more than ${LARGE_BODY_BYTES / 2 ** 20} MB. Split it into several files.`
@@ -48,10 +72,7 @@ export async function publishFile(
     throw new Error(`No answer from ${backendUrl}. Check BACKEND_URL.`, { cause: error });
   });
   const answer: unknown = await response.json().catch(() => null);
-  if (response.ok && answer) {
-    const { games, draws, news } = answer as Record<string, number>;
-    return `Published ${games} games, ${draws} draws and ${news} news items.`;
-  }
+  if (response.ok && answer) return summaryOf(answer);
   const reason = errorBodySchema.safeParse(answer).data?.message;
   throw new Error(
     `Nothing was published.\n${reason ?? `${backendUrl} answered ${response.status}`}`

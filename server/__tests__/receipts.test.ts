@@ -82,7 +82,10 @@ onEachDatabase((newUrl) => {
 
   test('a corrected result counts at once', async () => {
     respond = json(winCases.orders[1]);
-    await api.publish({ draws: [{ ...winCases.draws[0], superNumber: 1 }] });
+    await api.publish({
+      draws: [{ ...winCases.draws[0], superNumber: 1 }],
+      corrections: [winCases.draws[0].id],
+    });
     expect((await check()).body).toMatchObject({ status: 'win', winCents: 600 });
   });
 });

@@ -1,7 +1,7 @@
 // Holds a published draw to its game. A mistake here would tell winners that they lost.
 import { hasDuplicates } from '../../domain/counting';
-import { dateSchema, DAY_MS } from '../../domain/dates';
-import { drawDate, drawIdOf, type Draw } from '../../domain/draw';
+import { DAY_MS } from '../../domain/dates';
+import { drawDate, type Draw } from '../../domain/draw';
 import { findGame, type Game, type GameFault } from '../../domain/game';
 import { GRID_NAMES, GRIDS } from '../../domain/grids';
 import {
@@ -14,6 +14,7 @@ import {
   playsEndings,
   type Lottery,
 } from '../../domain/lotteries';
+import { hasEntries } from './drawMerge';
 import { faultList } from './gameChecks';
 
 const FURTHEST_MOVE_DAYS = 6;
@@ -24,7 +25,7 @@ function upcomingFaults(draw: Draw): GameFault[] {
   const parts = { numbers, extraNumbers, addOnResults, endings, payouts, addOnPayouts };
   const message = 'An upcoming draw has no results';
   for (const [field, part] of Object.entries(parts)) {
-    expect(Object.values(part ?? {}).flat().length === 0, field, message);
+    expect(!hasEntries(part), field, message);
   }
   expect(draw.superNumber == null, 'superNumber', message);
   return faults;
@@ -56,47 +57,70 @@ function lotteryFaults(lottery: Lottery, draw: Draw, game: Game): GameFault[] {
   expect(!hasDuplicates(digits), digitField, 'An ending stands twice');
 
   const tableField = id === game.id ? 'payouts' : `addOnPayouts.${id}`;
-  const listed = payoutTable(lottery, draw).map((row) => row.class);
+  const table = payoutTable(lottery, draw);
+  const listed = table.map((row) => row.class);
   const classes = classesOf(lottery, draw, game);
   const unknown = listed.filter((winClass) => !classes.includes(winClass));
   expect(unknown.length === 0, tableField, `Has no such class: ${unknown.slice(0, 9).join(', ')}`);
   expect(!hasDuplicates(listed), tableField, 'A class stands twice');
   const missing = classes.filter((winClass) => !listed.includes(winClass));
-  const complete = draw.status !== 'payoutsFinal' || missing.length === 0;
-  expect(complete, tableField, `A final table needs every class; missing: ${missing.join(', ')}`);
+  if (draw.status !== 'payoutsFinal') return faults;
+  expect(
+    missing.length === 0,
+    tableField,
+    `A final table needs every class; missing: ${missing.join(', ')}`
+  );
+  const pays = table.some((row) => row.amountCents > 0 || row.annuity?.monthlyCents);
+  expect(pays || table.length === 0, tableField, 'A final table must pay something in some class');
   return faults;
 }
 
-export function drawFaults(draw: Draw, offer: readonly Game[]): GameFault[] {
-  const game = findGame(offer, draw.gameId);
-  if (!game || game.annual) {
-    return [{ field: 'gameId', message: 'No such game with draws of its own' }];
-  }
+/** A result under a misspelt add-on would be missing from every check. */
+function strayFaults(
+  draw: Draw,
+  old: Draw,
+  lotteries: readonly Lottery[],
+  game: Game
+): GameFault[] {
+  const addOns = lotteries.slice(1);
+  const known = {
+    addOnResults: addOns.filter(({ rule }) => !playsEndings(rule)).map(({ id }) => id),
+    endings: lotteries.map(({ rule }): string => rule).filter(playsEndings),
+    addOnPayouts: addOns.map(({ id }) => id),
+  };
+  return (['addOnResults', 'endings', 'addOnPayouts'] as const).flatMap((part) =>
+    Object.keys(draw[part] ?? {})
+      .filter((id) => ![...known[part], ...Object.keys(old[part] ?? {})].includes(id))
+      .map((id) => ({ field: `${part}.${id}`, message: `Not drawn with ${game.name}` }))
+  );
+}
+
+/** `old` is what the draw was before: the stored record, or the scheduled one. */
+export function drawFaults(draw: Draw, old: Draw, offer: readonly Game[]): GameFault[] {
+  const game = findGame(offer, draw.gameId) as Game;
   const { faults, expect } = faultList();
-  const date = drawDate(draw);
-  const named = draw.id === drawIdOf(game.id, date) && dateSchema.safeParse(date).success;
-  expect(named, 'id', `Use ${game.id}-<YYYY-MM-DD>`);
   expect(Date.parse(draw.deadlineAt) <= Date.parse(draw.drawAt), 'deadlineAt', 'Lies after drawAt');
-  // A copy of last week's file with its old id would replace last week's result.
-  const isNear =
-    Math.abs(Date.parse(draw.drawAt.slice(0, 10)) - Date.parse(date)) <=
-    FURTHEST_MOVE_DAYS * DAY_MS;
+  const moved = Math.abs(Date.parse(draw.drawAt.slice(0, 10)) - Date.parse(drawDate(draw)));
   expect(
-    !named || isNear,
+    moved <= FURTHEST_MOVE_DAYS * DAY_MS,
     'drawAt',
     `Lies over ${FURTHEST_MOVE_DAYS} days from the date in the id`
   );
   if (draw.status === 'upcoming') return [...faults, ...upcomingFaults(draw)];
 
-  // A withdrawn add-on may be left out, but what a draw says of it must be whole.
-  const offered = new Set(addOnsDrawnWith(game.id, offer).map(({ id }) => id));
-  const addOns = addOnsDrawnWith(game.id, offer, { withdrawn: true }).filter(
-    (lottery) => offered.has(lottery.id) || drawnDigits(lottery, draw).length > 0
+  // Only a draw's first results need every add-on on offer, but what it says of one must be whole.
+  const needed = old.status === 'upcoming' ? addOnsDrawnWith(game.id, offer) : [];
+  const main = mainLottery(game);
+  const addOns = addOnsDrawnWith(game.id, offer, { withdrawn: true });
+  const carried = addOns.filter(
+    (lottery) =>
+      needed.some(({ id }) => id === lottery.id) ||
+      [drawnDigits(lottery, draw), payoutTable(lottery, draw)].some(hasEntries)
   );
-  const lotteries = [mainLottery(game), ...addOns];
   return [
     ...faults,
     ...numberFaults(draw, game),
-    ...lotteries.flatMap((lottery) => lotteryFaults(lottery, draw, game)),
+    ...strayFaults(draw, old, [main, ...addOns], game),
+    ...[main, ...carried].flatMap((lottery) => lotteryFaults(lottery, draw, game)),
   ];
 }

@@ -4,7 +4,7 @@ import { MOST_PAST_DAYS } from '../../domain/draw';
 import { Refusal } from '../http/refusal';
 
 /** How far the feed looks ahead, and how far back unless it is asked for more. */
-const FEED_DAYS = 56;
+export const FEED_DAYS = 56;
 
 export interface AskedSpan {
   from?: string;

@@ -17,6 +17,8 @@ interface Variant {
 
 export interface FeedAnswer extends Record<'unchanged' | 'plain' | 'gzip', Variant> {
   tag: string;
+  /** The memory that it holds. */
+  bytes: number;
 }
 
 const ENCODINGS = ['gzip' as const];
@@ -41,11 +43,14 @@ export async function prepareAnswer(records: unknown): Promise<FeedAnswer> {
       ...more,
     },
   });
+  const compressed = await promisify(gzip)(plain);
   return {
     tag,
+    // Small buffers are slices of larger ones, which they keep alive.
+    bytes: plain.buffer.byteLength + compressed.buffer.byteLength,
     unchanged: { status: 304, headers },
     plain: carrying(plain),
-    gzip: carrying(await promisify(gzip)(plain), { 'content-encoding': 'gzip' }),
+    gzip: carrying(compressed, { 'content-encoding': 'gzip' }),
   };
 }
 

@@ -1,5 +1,5 @@
 // The content feed for the app, and the back office's one call.
-import type { FastifyReply } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 
 import { dateSchema } from '../../domain/dates';
@@ -11,16 +11,28 @@ import { errorBodySchema } from '../../domain/handover';
 import { requireBearer } from '../http/bearer';
 import { Refusal } from '../http/refusal';
 import { LARGE_BODY_BYTES, type Clock, type Router } from '../http/routing';
-import type { Catalogue, Offer } from './catalogue';
+import type { BackendSettings } from '../settings';
+import type { Catalogue } from './catalogue';
 import { prepareAnswer, sendAnswer, type FeedAnswer } from './feedAnswer';
-import { contentFaultSchema, publicationSchema, readPublication } from './publication';
+import { contentFaultSchema, readPublication } from './publication';
+import { publicationSchema } from './publicationSchema';
+import { changesAfter, type Offer } from './snapshot';
 import { timedCache, type Timed } from './timedCache';
 
 interface FeedParts {
   catalogue: Catalogue;
   clock: Clock;
   site: Site;
+  settings: BackendSettings;
 }
+
+type Build = (offer: Offer, now: number) => Timed<unknown> | Promise<Timed<unknown>>;
+
+/** For feeds whose keys the caller chooses: counts a client's cache misses, and throws past its limit. */
+type MissLimit = (request: FastifyRequest, reply: FastifyReply) => Promise<unknown>;
+
+/** A span of draws can be a megabyte to build, so its limit is the general one divided by this. */
+const SPAN_MISS_COST = 10;
 
 const queryDateSchema = z
   .union([dateSchema, z.literal('')], { error: 'Use YYYY-MM-DD' })
@@ -34,29 +46,41 @@ const changesQuerySchema = z.object({
   after: z.string().max(15).regex(/^\d*$/, 'Use a revision').optional(),
 });
 
-export function feedRoutes(router: Router, { catalogue, clock, site }: FeedParts): void {
-  const answers = timedCache<FeedAnswer>();
+export function feedRoutes(router: Router, { catalogue, clock, site, settings }: FeedParts): void {
+  const answers = timedCache<FeedAnswer>(({ bytes }) => bytes);
+  const limit = (max: number): MissLimit => router.rateLimit({ max }).bind(router);
+  const spanLimit = limit(Math.ceil(settings.RATE_LIMIT_PER_MIN / SPAN_MISS_COST));
+  const changesLimit = limit(settings.RATE_LIMIT_PER_MIN);
 
-  type Build = (offer: Offer, now: number) => Timed<unknown> | Promise<Timed<unknown>>;
-
-  async function buildAndSend(reply: FastifyReply, key: string, build: Build): Promise<void> {
+  async function answerOf(
+    reply: FastifyReply,
+    key: string,
+    build: Build,
+    missLimit?: MissLimit
+  ): Promise<FeedAnswer> {
+    const offer = await catalogue.lastKnownOffer();
+    const now = clock();
+    if (!answers.peek(offer, key, now)) await missLimit?.(reply.request, reply);
     try {
-      const offer = await catalogue.offer();
-      const now = clock();
-      const answer = await answers.get(offer, key, now, async () => {
+      return await answers.get(offer, key, now, async () => {
         const { value, changesAt } = await build(offer, now);
         return { value: await prepareAnswer(value), changesAt };
       });
-      sendAnswer(reply, answer);
     } catch (error) {
-      reply.send(error);
+      // Old draws come from the database. While it is down, the last answer is the best there is.
+      const last = !(error instanceof Refusal) && answers.outdated(offer, key);
+      if (!last) throw error;
+      return last;
     }
   }
 
-  function serve(reply: FastifyReply, key: string, build: Build): void {
+  function serve(reply: FastifyReply, key: string, build: Build, missLimit?: MissLimit): void {
     const ready = answers.peek(catalogue.trustedOffer(), key, clock());
-    if (ready) sendAnswer(reply, ready);
-    else void buildAndSend(reply, key, build);
+    if (ready) return sendAnswer(reply, ready);
+    answerOf(reply, key, build, missLimit).then(
+      (answer) => sendAnswer(reply, answer),
+      (error: unknown) => reply.send(error)
+    );
   }
 
   const documented = (summary: string, answer: z.ZodType): object => ({
@@ -84,27 +108,30 @@ export function feedRoutes(router: Router, { catalogue, clock, site }: FeedParts
     ...documented("A game's draws, oldest first, up to eight weeks ahead", z.array(drawSchema)),
     querystring: drawsQuerySchema,
   };
-  router.get(
-    '/draws',
-    { schema: drawsSchema },
-    ({ query: { gameId, from = '', to = '' } }, reply) =>
-      serve(reply, `draws/${from}/${to}/${gameId}`, async ({ games }, now) => {
-        const game = findGame(games, gameId);
-        if (!game) throw new Refusal(404, 'unknownGame', 'No such game is on offer');
-        const draws = await catalogue.calendar(game, now, { from, to });
-        return { value: draws, changesAt: draws.map((draw) => draw.drawAt) };
-      })
-  );
+  router.get('/draws', { schema: drawsSchema }, ({ query }, reply) => {
+    const { gameId, from = '', to = '' } = query;
+    const build: Build = async ({ games }, now) => {
+      const game = findGame(games, gameId);
+      if (!game) throw new Refusal(404, 'unknownGame', 'No such game is on offer');
+      const draws = await catalogue.calendar(game, now, { from, to });
+      return { value: draws, changesAt: draws.map((draw) => draw.drawAt) };
+    };
+    serve(reply, `draws/${from}/${to}/${gameId}`, build, from || to ? spanLimit : undefined);
+  });
 
   const changesSchema = {
     ...documented('The draws that had news after a content revision', drawChangesSchema),
     querystring: changesQuerySchema,
   };
-  router.get('/draw-changes', { schema: changesSchema }, ({ query: { after = '' } }, reply) =>
-    serve(reply, `changes/${after}`, async () => ({
-      value: await catalogue.drawChanges(after ? Number(after) : undefined),
-    }))
-  );
+  router.get('/draw-changes', { schema: changesSchema }, ({ query }, reply) => {
+    const after = query.after ? Number(query.after) : undefined;
+    const build: Build = async (offer) => {
+      // The revision may come from an instance whose snapshot is a moment newer.
+      const isAhead = after !== undefined && after > offer.revision;
+      return { value: changesAfter(isAhead ? await catalogue.freshOffer() : offer, after) };
+    };
+    serve(reply, `changes/${after}`, build, changesLimit);
+  });
 }
 
 export function backOfficeRoutes(router: Router, catalogue: Catalogue, secret: string): void {
@@ -116,12 +143,17 @@ export function backOfficeRoutes(router: Router, catalogue: Catalogue, secret: s
       // `readPublication` checks the body, so that a type error names its record too.
       validatorCompiler: () => () => true,
       schema: {
-        summary: 'Insert or replace games, draws and news by id, all or nothing',
+        summary: 'Publish games, draws and news by id, all or nothing',
         tags: ['back office'],
         security: [{ backOffice: [] }],
         body: publicationSchema,
         response: {
-          200: z.object({ games: z.int(), draws: z.int(), news: z.int() }),
+          200: z.object({
+            games: z.int(),
+            draws: z.int(),
+            news: z.int(),
+            changes: z.array(z.string()).optional().describe('In a dry run: what would change'),
+          }),
           422: errorBodySchema.extend({ problems: z.array(contentFaultSchema) }),
           '4xx': errorBodySchema,
         },
@@ -129,9 +161,10 @@ export function backOfficeRoutes(router: Router, catalogue: Catalogue, secret: s
     },
     async (request) => {
       const publication = readPublication(request.body);
-      await catalogue.publish(publication, Date.now());
-      const { games, draws, news } = publication;
-      return { games: games.length, draws: draws.length, news: news.length };
+      const changes = await catalogue.publish(publication);
+      const { games, draws, news, dryRun } = publication;
+      const sent = { games: games.length, draws: draws.length, news: news.length };
+      return dryRun ? { ...sent, changes } : sent;
     }
   );
 }

@@ -1,9 +1,12 @@
 // Keeps what was derived from an offer until the offer changes or the value's own time is up.
-import { MINUTE_MS } from '../../domain/dates';
-import type { Offer } from './catalogue';
+import { LRUCache } from 'lru-cache';
 
-/** `from` is the caller's to choose, so the number of keys needs a bound. */
-const MOST_ENTRIES = 64;
+import { MINUTE_MS } from '../../domain/dates';
+import type { Offer } from './snapshot';
+
+/** Callers choose dates and revisions, and with them the keys. */
+const MOST_ENTRIES = 2000;
+const MOST_BYTES = 16 * 2 ** 20;
 
 export interface Timed<T> {
   value: T;
@@ -13,32 +16,56 @@ export interface Timed<T> {
 
 export interface TimedCache<T> {
   peek: (offer: Offer | undefined, key: string, now: number) => T | undefined;
+  /** Callers who miss the same key at once share one build. */
   get: (offer: Offer, key: string, now: number, build: () => Promise<Timed<T>>) => Promise<T>;
+  /** The value that was built last for this offer, even if its time is up. */
+  outdated: (offer: Offer, key: string) => T | undefined;
 }
 
-export function timedCache<T>(): TimedCache<T> {
-  const entries = new Map<string, { offer: Offer; from: number; until: number; value: T }>();
+interface Entry<T> {
+  from: number;
+  until: number;
+  value: T;
+}
+
+export function timedCache<T>(bytesOf: (value: T) => number = () => 1): TimedCache<T> {
+  const entries = new LRUCache<string, Entry<T> & { revision: number }>({
+    max: MOST_ENTRIES,
+    maxSize: MOST_BYTES,
+    sizeCalculation: ({ value }) => bytesOf(value),
+  });
+  const building = new Map<string, Promise<T>>();
+
+  function entryOf(offer: Offer | undefined, key: string): Entry<T> | undefined {
+    const entry = entries.get(key);
+    return entry?.revision === offer?.revision ? entry : undefined;
+  }
 
   const peek: TimedCache<T>['peek'] = (offer, key, now) => {
-    const entry = entries.get(key);
-    const holds = entry && entry.offer === offer && entry.from <= now && now < entry.until;
-    return holds ? entry.value : undefined;
+    const entry = entryOf(offer, key);
+    return entry && entry.from <= now && now < entry.until ? entry.value : undefined;
+  };
+
+  const buildAndKeep: TimedCache<T>['get'] = async ({ revision }, key, now, build) => {
+    const { value, changesAt = [] } = await build();
+    // The full minute covers the change of day in every zone.
+    const nextMinute = now - (now % MINUTE_MS) + MINUTE_MS;
+    const coming = changesAt.map(Date.parse).filter((moment) => moment > now);
+    const until = coming.reduce((a, b) => Math.min(a, b), nextMinute);
+    entries.set(key, { revision, from: now, until, value });
+    return value;
   };
 
   return {
     peek,
+    outdated: (offer, key) => entryOf(offer, key)?.value,
     async get(offer, key, now, build) {
-      const cached = peek(offer, key, now);
-      if (cached) return cached;
-      const { value, changesAt = [] } = await build();
-      // The full minute covers the change of day in every zone.
-      const nextMinute = now - (now % MINUTE_MS) + MINUTE_MS;
-      const coming = changesAt.map(Date.parse).filter((moment) => moment > now);
-      const until = coming.reduce((a, b) => Math.min(a, b), nextMinute);
-      entries.delete(key);
-      entries.set(key, { offer, from: now, until, value });
-      if (entries.size > MOST_ENTRIES) entries.delete(entries.keys().next().value as string);
-      return value;
+      const name = `${offer.revision} ${key}`;
+      const known = peek(offer, key, now) ?? building.get(name);
+      if (known) return known;
+      const built = buildAndKeep(offer, key, now, build).finally(() => building.delete(name));
+      building.set(name, built);
+      return built;
     },
   };
 }

@@ -32,11 +32,22 @@ export interface DrawRow {
   revision: number;
   /** 1 once a published result was replaced. */
   corrected: number;
+  /** 1 once it has results or times set by hand. Until then it follows the schedule. */
+  own_times: number;
 }
 
 export interface Tables {
-  games: { id: string; position: number; record: string };
+  /** Every record that a game has had. `position` is its place in the offer. */
+  game_versions: {
+    id: string;
+    revision: number;
+    published_at: number;
+    position: number;
+    record: string;
+  };
   draws: DrawRow;
+  /** What each correction replaced. */
+  replaced_draws: { id: string; revision: number; replaced_at: number; record: string };
   news: { id: string; record: string };
   /** One row. It rises with each publication, which tells other instances to reload. */
   content_revision: { revision: number };

@@ -1,10 +1,11 @@
-// Evaluates a sold order against the published draws.
+// Evaluates an order on the terms of its sale, against the published draws.
 import { drawIdOf } from '../../domain/draw';
-import { findGame } from '../../domain/game';
+import { drawGameId } from '../../domain/game';
 import type { ReceiptAnswer, SoldOrder } from '../../domain/receipt';
 import { evaluateOrder, fieldAtFault, planOrder } from '../../domain/wins';
 import type { Catalogue } from '../content/catalogue';
-import { scheduledDraw } from '../content/schedule';
+import { gameOn, gamesAt, lastDrawnOn, scheduledOn } from '../content/history';
+import type { Offer } from '../content/snapshot';
 import type { Clock } from '../http/routing';
 import { operatorFailure } from './operator';
 
@@ -13,25 +14,42 @@ export interface EvaluationParts {
   clock: Clock;
 }
 
+/** Without the operator's word, an order counts as sold when entry closed for its first draw. */
+async function saleOf(order: SoldOrder, offer: Offer, catalogue: Catalogue): Promise<number> {
+  if (order.soldAt) return Date.parse(order.soldAt);
+  const { slip, firstDrawDate } = order;
+  const { history } = offer;
+  // A game that never changed has the same terms at every moment.
+  const versions = history.get(slip.gameId) ?? [];
+  if (versions.length < 2) return Date.parse(firstDrawDate);
+  const gameId = drawGameId(versions[0].game);
+  const [published] = await catalogue.drawsById([drawIdOf(gameId, firstDrawDate)]);
+  const first = published ?? scheduledOn(history, gameId, firstDrawDate);
+  // Entry has closed at the deadline itself.
+  return Date.parse(first?.deadlineAt ?? firstDrawDate) - 1;
+}
+
 export async function evaluateReceipt(
-  parts: EvaluationParts,
+  { catalogue, clock }: EvaluationParts,
   order: SoldOrder
 ): Promise<ReceiptAnswer> {
   // The revision is read before the draws, so the answer is at least as new as it says.
-  const { games, revision } = await parts.catalogue.offer();
-  const plan = planOrder(order, games);
+  const offer = await catalogue.offer();
+  const { history, fixedDrawIds, revision } = offer;
+  const games = gamesAt(history, await saleOf(order, offer, catalogue));
+  const plan = planOrder(order, games, ({ id }, date) => {
+    const isFixed = fixedDrawIds.has(drawIdOf(id, date));
+    return Boolean(isFixed ? lastDrawnOn(history, id, date) : gameOn(history, id, date));
+  });
   if (!plan) throw operatorFailure('notEvaluable', { field: fieldAtFault(order, games) });
   const ids = plan.participations.flatMap(({ lottery, dates }) =>
     dates.map((date) => drawIdOf(lottery.drawnWith, date))
   );
-  const published = new Map((await parts.catalogue.drawsById(ids)).map((draw) => [draw.id, draw]));
+  const published = new Map((await catalogue.drawsById(ids)).map((draw) => [draw.id, draw]));
   const answer = evaluateOrder(
     plan,
-    (gameId, date) => {
-      const game = findGame(games, gameId);
-      return published.get(drawIdOf(gameId, date)) ?? (game && scheduledDraw(game, date));
-    },
-    parts.clock()
+    (gameId, date) => published.get(drawIdOf(gameId, date)) ?? scheduledOn(history, gameId, date),
+    clock()
   );
   return answer.detail ? { ...answer, detail: { ...answer.detail, revision } } : answer;
 }

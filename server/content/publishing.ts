@@ -1,0 +1,174 @@
+// One publication, inside its transaction: check it against what is stored, then write what changes.
+import { sql, type InsertObject } from 'kysely';
+
+import { drawDate } from '../../domain/draw';
+import type { NewsItem } from '../../domain/feed';
+import { findGame, type Game } from '../../domain/game';
+import type { Database, DrawRow, Tables } from '../database/tables';
+import { differences, shown, type Difference } from './differences';
+import { reviewDraw, type DrawChange } from './drawReview';
+import { gameFaults } from './gameChecks';
+import { currentGames, readHistory, standingDraw, withVersions } from './history';
+import { newsFaults, newsItemOf } from './newsReview';
+import { faultsIn, refusalOf } from './publication';
+import type { Publication } from './publicationSchema';
+
+const ROWS_PER_INSERT = 500;
+
+interface Change<T> {
+  record: T;
+  /** Undefined for a new record. */
+  differences?: Difference[];
+}
+
+interface Changes {
+  games: Change<Game>[];
+  draws: DrawChange[];
+  news: Change<NewsItem>[];
+  /** The games' ids, in the order of the offer. */
+  order: string[];
+  storedDraws: ReadonlyMap<string, DrawRow>;
+}
+
+function changesAmong<T extends { id: string }>(sent: T[], stored: readonly T[]): Change<T>[] {
+  const byId = new Map(stored.map((record) => [record.id, record]));
+  return sent
+    .map((record) => {
+      const old = byId.get(record.id);
+      return { record, differences: old && differences(old, record) };
+    })
+    .filter((change) => change.differences?.length !== 0);
+}
+
+async function review(db: Database, publication: Publication, now: number): Promise<Changes> {
+  const before = await readHistory(db);
+  const changedGames = changesAmong(publication.games, currentGames(before));
+  const history = withVersions(
+    before,
+    changedGames.map(({ record }) => ({ from: now, game: record }))
+  );
+  const games = currentGames(history);
+  const untouched = games.filter((game) => !findGame(publication.games, game.id));
+  const offerFaults = [
+    ...faultsIn('games', publication.games, (game) => gameFaults(game, games)),
+    ...faultsIn('published games', untouched, (game) => gameFaults(game, games)),
+  ];
+  if (offerFaults.length > 0) throw refusalOf(offerFaults);
+
+  const ids = publication.draws.map(({ id }) => id);
+  const rows =
+    ids.length > 0 ? await db.selectFrom('draws').selectAll().where('id', 'in', ids).execute() : [];
+  const standing = rows.flatMap((row) => standingDraw(history, row) ?? []);
+  const stored = new Map(standing.map((draw) => [draw.id, draw]));
+  const context = { history, games, stored, corrections: new Set(publication.corrections), now };
+  const draws: DrawChange[] = [];
+  const news = publication.news.map((item) => newsItemOf(item, games));
+  const faults = [
+    ...faultsIn('draws', publication.draws, (sent) => {
+      const reviewed = reviewDraw(sent, context);
+      if (reviewed.change) draws.push(reviewed.change);
+      return reviewed.faults;
+    }),
+    ...faultsIn('news', news, (item) => newsFaults(item, games)),
+  ];
+  if (faults.length > 0) throw refusalOf(faults);
+
+  const newsRows = await db.selectFrom('news').select('record').execute();
+  const storedNews = newsRows.map(({ record }) => JSON.parse(record) as NewsItem);
+  return {
+    games: changedGames,
+    draws,
+    news: changesAmong(news, storedNews),
+    order: [...history.keys()],
+    storedDraws: new Map(rows.map((row) => [row.id, row])),
+  };
+}
+
+function describe({ games, draws, news }: Changes): string[] {
+  const lines = (name: string, found?: Difference[]): string[] =>
+    found?.map((d) => `${name}: ${d.path.join('.')}: ${shown(d.before)} → ${shown(d.after)}`) ?? [
+      `${name}: new`,
+    ];
+  return [
+    ...games.flatMap((change) => lines(`game ${change.record.id}`, change.differences)),
+    ...draws.flatMap((change) =>
+      lines(`${change.replaced ? 'correction' : 'draw'} ${change.draw.id}`, change.differences)
+    ),
+    ...news.flatMap((change) => lines(`news ${change.record.id}`, change.differences)),
+  ];
+}
+
+/** With `replace`, a row takes the place of the one with its id. */
+async function insert<T extends keyof Tables>(
+  db: Database,
+  table: T,
+  rows: InsertObject<Tables, T>[],
+  { replace = false } = {}
+): Promise<void> {
+  const columns = Object.keys(rows[0] ?? {}).map((name) => [name, sql.ref(`excluded.${name}`)]);
+  for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
+    await db
+      .insertInto(table)
+      .values(rows.slice(start, start + ROWS_PER_INSERT))
+      .$if(replace, (query) =>
+        query.onConflict((c) => c.expression(sql`id`).doUpdateSet(Object.fromEntries(columns)))
+      )
+      .execute();
+  }
+}
+
+async function write(db: Database, changes: Changes, revision: number, now: number): Promise<void> {
+  await db.updateTable('content_revision').set({ revision }).execute();
+  await insert(db, 'publications', [{ revision }]);
+  const games = changes.games.map(({ record }) => ({
+    id: record.id,
+    position: changes.order.indexOf(record.id),
+    revision,
+    published_at: now,
+    record: JSON.stringify(record),
+  }));
+  const draws = changes.draws.map(({ draw, ...change }) => {
+    const old = changes.storedDraws.get(draw.id);
+    const isNews = change.differences.some(({ path }) => path[0] !== 'jackpotCents');
+    return {
+      id: draw.id,
+      game_id: draw.gameId,
+      date: drawDate(draw),
+      record: JSON.stringify(draw),
+      revision: isNews ? revision : (old?.revision ?? 0),
+      corrected: old?.corrected || Number(change.changesPrizes),
+      own_times: Number(change.hasOwnTimes),
+    };
+  });
+  const replaced = changes.draws.flatMap(({ replaced: draw }) =>
+    draw ? { id: draw.id, revision, replaced_at: now, record: JSON.stringify(draw) } : []
+  );
+  const news = changes.news.map(({ record }) => ({
+    id: record.id,
+    record: JSON.stringify(record),
+  }));
+  await insert(db, 'game_versions', games);
+  await insert(db, 'replaced_draws', replaced);
+  await insert(db, 'draws', draws, { replace: true });
+  await insert(db, 'news', news, { replace: true });
+}
+
+/** Gives a line for each change. */
+export async function writePublication(
+  db: Database,
+  publication: Publication,
+  now: number
+): Promise<string[]> {
+  // First, so that publications queue on this row and each is checked against the one before.
+  const last = await db
+    .updateTable('content_revision')
+    .set((eb) => ({ revision: eb.ref('revision') }))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  const changes = await review(db, publication, now);
+  const lines = describe(changes);
+  // It follows the clock, so that a restored backup never gives a lost revision a second meaning.
+  const revision = Math.max(last.revision + 1, Math.floor(now));
+  if (lines.length > 0 && !publication.dryRun) await write(db, changes, revision, now);
+  return lines;
+}
