@@ -157,8 +157,11 @@ test('21: a changed price opens nothing until it is accepted', async ({ player }
 });
 
 test('23: the one-time URL is opened twice', async ({ player }) => {
+  const created = player.page.waitForResponse('**/handovers');
   const website = await player.handOver();
   await website.reload();
+  await expect(website.getByTestId('demo-item')).toHaveCount(2);
+  await website.goto((await (await created).json()).url);
   await expect(website.getByRole('heading')).toHaveText('This link is used or has expired');
   await website.close();
   await pay(await player.handOver('handover-continue'));

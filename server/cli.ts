@@ -17,6 +17,8 @@ const USAGE = `Usage: lottery-companion <command>
   demo                 The sample offer, the demo website and the app's web build
   serve                The backend alone, for production
   publish <file.json>  Send games, draws and news to a running backend
+  try-handover         Hand a test basket to a running backend, and follow it
+  try-order <number>   Look an order up at the website, and name what is at fault
     --dry-run            Print what would change, and change nothing
     --correct <draw id>  Let the file replace this draw's results. May be repeated.
 
@@ -24,6 +26,8 @@ Settings come from the environment: see docs/operating.md.`;
 
 /** Requests in flight get this long to finish. */
 const SHUTDOWN_GRACE_MS = 10_000;
+/** Node's default of 511 drops connections when a draw night's players arrive together. */
+const WAITING_CONNECTIONS = 4096;
 
 function closeOnSignal(router: Router): void {
   const close = (): void => {
@@ -40,7 +44,7 @@ async function serve(): Promise<void> {
   const db = await connectDatabase({ url: settings.DATABASE_URL, file });
   const router = await buildBackend({ db, settings });
   router.addHook('onClose', () => db.destroy());
-  await router.listen({ port: settings.PORT, host: settings.HOST });
+  await router.listen({ port: settings.PORT, host: settings.HOST, backlog: WAITING_CONNECTIONS });
   closeOnSignal(router);
 }
 
@@ -70,6 +74,10 @@ async function run([command, ...rest]: string[]): Promise<void> {
   if (command === 'demo' && rest.length === 0) return demo();
   if (command === 'serve' && rest.length === 0) return serve();
   if (command === 'publish') return publish(rest);
+  if (command === 'try-handover' && rest.length === 0)
+    return (await import('./trials')).tryHandover(process.env);
+  if (command === 'try-order' && rest.length > 0)
+    return (await import('./trials')).tryOrder(process.env, rest.join(' '));
   if (command === '--help' || command === '-h') return console.log(USAGE);
   throw new Error(USAGE);
 }

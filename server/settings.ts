@@ -80,6 +80,16 @@ export const publishSettingsSchema = commonSettingsSchema
   .pick({ PORT: true })
   .extend({ BACKEND_URL: secureUrlSchema.optional(), BACKOFFICE_SECRET: secretSchema });
 
+export const trialSettingsSchema = commonSettingsSchema
+  .pick({ PORT: true, RETURN_URLS: true })
+  .extend({ BACKEND_URL: secureUrlSchema.optional() });
+
+export const orderTrialSettingsSchema = trialSettingsSchema.extend({
+  OPERATOR_API_URL: secureUrlSchema,
+  OPERATOR_SECRET: secretSchema,
+  OPERATOR_TIMEOUT_MS: commonSettingsSchema.shape.OPERATOR_TIMEOUT_MS,
+});
+
 /** Throws with one line per setting at fault. An empty value counts as not set. */
 export function readSettings<T>(schema: z.ZodType<T>, env: Record<string, string | undefined>): T {
   const given = Object.entries(env).map(([name, value]) => [name, value?.trim() || undefined]);

@@ -27,9 +27,24 @@ onEachDatabase((newUrl) => {
     const basket = (await api.redeem(body.url)).body;
     expect(basket).toEqual({
       id: body.id,
+      expiresAt: '2027-01-06T10:00:00.000Z',
       items: [
-        { ...items[0], firstDrawDate: '2027-01-06' },
-        { ...items[1], firstDrawDate: '2027-01-23' },
+        {
+          ...items[0],
+          firstDrawDate: '2027-01-06',
+          lastDrawDate: '2027-01-06',
+          drawCount: 1,
+          deadlineAt: '2027-01-06T18:00:00+01:00',
+          price: { stakeCents: 120, addOns: [], feeCents: 0 },
+        },
+        {
+          ...items[1],
+          firstDrawDate: '2027-01-23',
+          lastDrawDate: '2028-01-15',
+          drawCount: 52,
+          deadlineAt: '2027-01-23T19:00:00+01:00',
+          price: { stakeCents: 5200, addOns: [], feeCents: 0 },
+        },
       ],
       totalCents: 5320,
       returnUrl: 'app://handover',

@@ -58,7 +58,11 @@ async function reviewedItems(parts: HandoverParts, { items }: HandoverRequest): 
     throw new Refusal(422, 'invalidBasket', 'Some slips cannot be handed over', { problems });
   }
   return JSON.stringify(
-    items.map((item, i) => ({ ...item, firstDrawDate: reviewed[i].firstDrawDate }))
+    items.map((item, i) => ({
+      ...item,
+      firstDrawDate: reviewed[i].firstDrawDate,
+      ...reviewed[i].terms(),
+    }))
   );
 }
 

@@ -5,10 +5,13 @@ import { itemProblems, type HandoverItem, type ItemProblem } from '../../domain/
 import { firstDrawDateOf } from '../../domain/term';
 import type { Catalogue } from '../content/catalogue';
 import { timedCache } from '../content/timedCache';
+import { itemTerms, type ItemTerms } from './itemTerms';
 
 export interface ReviewedItem {
   problems: ItemProblem[];
   firstDrawDate: string | undefined;
+  /** Only for an item without problems. */
+  terms: () => ItemTerms | undefined;
 }
 
 export type BasketReview = (items: readonly HandoverItem[], now: number) => Promise<ReviewedItem[]>;
@@ -25,9 +28,14 @@ export function basketReview(catalogue: Catalogue): BasketReview {
             value: (await catalogue.calendar(game, now)).filter((d) => d.status === 'upcoming'),
           }))
         : [];
+      const firstDrawDate = firstDrawDateOf(item.slip, draws, now);
       reviewed.push({
         problems: itemProblems(item, game, draws, now),
-        firstDrawDate: firstDrawDateOf(item.slip, draws, now),
+        firstDrawDate,
+        terms: () =>
+          game && firstDrawDate
+            ? itemTerms(item.slip, game, firstDrawDate, { games: offer.games, draws })
+            : undefined,
       });
     }
     return reviewed;

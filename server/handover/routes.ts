@@ -2,6 +2,7 @@
 import * as z from 'zod';
 
 import { boundedList } from '../../domain/bounds';
+import { hasDuplicates } from '../../domain/counting';
 import {
   errorBodySchema,
   handoverCreatedSchema,
@@ -23,6 +24,7 @@ import {
 } from './appSteps';
 import { overdueHandovers } from './ledger';
 import {
+  liveBasket,
   outcomeSchema,
   recordOutcome,
   redeemedSchema,
@@ -110,6 +112,19 @@ export function websiteHandoverRoutes(router: Router, parts: HandoverParts): voi
     async ({ body }) => redeemToken(parts, body.token)
   );
 
+  router.get(
+    '/operator/handovers/:id/basket',
+    {
+      onRequest,
+      schema: {
+        ...step,
+        summary: 'The redeemed basket again, while the handover is opened or paying',
+        response: { 200: redeemedSchema, '4xx': errorBodySchema },
+      },
+    },
+    async (request) => liveBasket(parts, request.params.id)
+  );
+
   router.post(
     '/operator/handovers/:id/payment',
     {
@@ -126,7 +141,14 @@ export function websiteHandoverRoutes(router: Router, parts: HandoverParts): voi
       bodyLimit: LARGE_BODY_BYTES,
       schema: { ...step, summary: 'Report how the handover ended', body: outcomeSchema },
     },
-    async (request) => recordOutcome(parts, request.params.id, request.body)
+    async (request) => {
+      const state = await recordOutcome(parts, request.params.id, request.body);
+      // Against the manual, but the money has moved, so the outcome stands.
+      if (hasDuplicates((state.orders ?? []).map((order) => order.orderNumber))) {
+        request.log.warn({ cause: 'sharedOrderNumber' }, 'One order number names several slips');
+      }
+      return state;
+    }
   );
 
   router.get(

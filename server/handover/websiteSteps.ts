@@ -4,7 +4,7 @@ import { hash } from 'node:crypto';
 import * as z from 'zod';
 
 import { hasDuplicates, sumOf } from '../../domain/counting';
-import { dateSchema } from '../../domain/dates';
+import { dateSchema, instantSchema } from '../../domain/dates';
 import {
   enteredOrderSchema,
   handoverItemSchema,
@@ -14,12 +14,20 @@ import {
 } from '../../domain/handover';
 import { Refusal } from '../http/refusal';
 import { knownHandover, stateOf, type HandoverParts } from './appSteps';
-import { advance, claim, findHandover, release } from './ledger';
+import { itemTermsSchema } from './itemTerms';
+import { advance, claim, findHandover, LIFETIME_MS, release } from './ledger';
 import type { ReviewedItem } from './review';
 
 export const redeemedSchema = z.object({
   id: z.string(),
-  items: z.array(handoverItemSchema.extend({ firstDrawDate: dateSchema })),
+  expiresAt: instantSchema
+    .optional()
+    .describe('Announce the payment before it. Absent once you have.'),
+  items: z.array(
+    handoverItemSchema
+      .extend({ firstDrawDate: dateSchema, ...itemTermsSchema.partial().shape })
+      .describe('Only a handover created by version 1.0.0 lacks the optional fields')
+  ),
   totalCents: z.int(),
   returnUrl: z.string(),
   language: languageSchema,
@@ -45,12 +53,29 @@ async function basketOf({ db }: HandoverParts, id: string): Promise<Redeemed> {
   return { id, items, totalCents, returnUrl: row.return_url, language: row.language };
 }
 
+function expiryOf(openedAt: number): string {
+  return new Date(openedAt + LIFETIME_MS.opened).toISOString();
+}
+
+/** The redeemed basket again, as for a reloaded page. */
+export async function liveBasket(parts: HandoverParts, id: string): Promise<Redeemed> {
+  await knownHandover(parts, id);
+  // Read before the status, since the items are emptied when the handover ends.
+  const basket = await basketOf(parts, id);
+  const { status, changed_at } = await knownHandover(parts, id);
+  if (status === 'opened') return { ...basket, expiresAt: expiryOf(changed_at) };
+  if (status === 'paying') return basket;
+  throw new Refusal(410, 'gone', `There is no basket to show: the handover is ${status}`);
+}
+
 export async function redeemToken(parts: HandoverParts, token: string): Promise<Redeemed> {
   const { db, clock } = parts;
   const head = await findHandover(db, 'token', token, clock());
   if (head?.status === 'created') {
     const basket = await basketOf(parts, head.id);
-    if (await advance(db, head.id, ['created'], { status: 'opened' }, clock())) return basket;
+    const now = clock();
+    const wonStep = await advance(db, head.id, ['created'], { status: 'opened' }, now);
+    if (wonStep) return { ...basket, expiresAt: expiryOf(now) };
   }
   throw new Refusal(410, 'gone', 'The link is unknown, used, cancelled or expired');
 }

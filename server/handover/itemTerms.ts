@@ -1,0 +1,50 @@
+// What a slip plays and costs, worked out at the handover so that the website needs no rules.
+import * as z from 'zod';
+
+import { priceSlip } from '../../domain/cost';
+import { dateSchema, instantSchema } from '../../domain/dates';
+import { drawDate, type Draw } from '../../domain/draw';
+import { centsSchema, drawGameId, findGame, type Game } from '../../domain/game';
+import type { Slip } from '../../domain/slip';
+import { playedDates } from '../../domain/term';
+import { scheduledDraw } from '../content/schedule';
+
+const addOnPriceSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  priceCents: centsSchema,
+  per: z.enum(['draw', 'week']),
+  times: z.int(),
+  totalCents: centsSchema,
+});
+
+export const itemTermsSchema = z.object({
+  deadlineAt: instantSchema.describe("The first draw's entry deadline"),
+  drawCount: z.int(),
+  lastDrawDate: dateSchema.describe("Of the slip's own game. An add-on may be drawn later."),
+  price: z
+    .object({ stakeCents: centsSchema, addOns: z.array(addOnPriceSchema), feeCents: centsSchema })
+    .describe('The parts of `slip.costCents`'),
+});
+export type ItemTerms = z.infer<typeof itemTermsSchema>;
+
+export function itemTerms(
+  slip: Slip,
+  game: Game,
+  firstDrawDate: string,
+  { games, draws }: { games: readonly Game[]; draws: readonly Draw[] }
+): ItemTerms {
+  // `draws` end eight weeks ahead, and an annual ticket may start later.
+  const drawn = findGame(games, drawGameId(game)) ?? game;
+  const { deadlineAt } =
+    draws.find((draw) => drawDate(draw) === firstDrawDate) ??
+    (scheduledDraw(drawn, firstDrawDate) as Draw);
+  const dates = playedDates(slip, game, firstDrawDate);
+  const { stakeCents, addOns, feeCents } = priceSlip(slip, game);
+  return {
+    deadlineAt,
+    drawCount: dates.length,
+    lastDrawDate: dates[dates.length - 1],
+    price: { stakeCents, addOns, feeCents },
+  };
+}
