@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { AppFrame } from './components/frame/AppFrame';
+import { SecondTapGuard } from './components/frame/SecondTapGuard';
 import { useAppStart } from './hooks/useAppStart';
 import { WordingProvider } from './hooks/useWording';
 import { Screens } from './navigation/Screens';
@@ -26,7 +27,9 @@ export function LotteryApp(): ReactElement {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         {phase !== 'starting' && (
           <WordingProvider>
-            <AppFrame>{phase === 'ready' ? admitted : <OtherWindowScreen />}</AppFrame>
+            <SecondTapGuard>
+              <AppFrame>{phase === 'ready' ? admitted : <OtherWindowScreen />}</AppFrame>
+            </SecondTapGuard>
           </WordingProvider>
         )}
       </SafeAreaProvider>

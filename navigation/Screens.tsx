@@ -16,6 +16,8 @@ import { ResponsiblePlayScreen } from '../screens/settings/ResponsiblePlayScreen
 import { SettingsOverviewScreen } from '../screens/settings/SettingsOverviewScreen';
 import { HistoryScreen } from '../screens/winCheck/HistoryScreen';
 import { ReceiptScreen } from '../screens/winCheck/ReceiptScreen';
+import { holdSecondTap } from '../services/secondTap';
+import { endToasts } from '../stores/toastStore';
 import { INK } from '../theme/tokens';
 import { guardScreen, rootNavigation } from './guardScreen';
 import { followLinks } from './links';
@@ -34,11 +36,14 @@ export function Screens(): ReactElement {
   const calm = useCalm();
   const [ready, setReady] = useState(false);
   useEffect(() => (ready ? followLinks() : undefined), [ready]);
+  // The screens close when the data is deleted or another window takes it. Undo must end with them.
+  useEffect(() => endToasts, []);
   return (
     <NavigationContainer
       ref={rootNavigation}
       theme={THEME}
       documentTitle={{ enabled: false }}
+      onStateChange={holdSecondTap}
       onReady={() => setReady(true)}
     >
       <Navigator

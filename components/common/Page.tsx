@@ -11,6 +11,7 @@ import { GAP, INK } from '../../theme/tokens';
 import { GlyphAction } from './buttons';
 import { Column, Row } from './layout';
 import { pullControl, RefreshButton } from './pullToRefresh';
+import { Toasts } from './Toasts';
 import { Heading } from './Txt';
 
 export interface PageProps {
@@ -67,6 +68,7 @@ export function Page({
           {children}
         </ScrollView>
       )}
+      <Toasts />
       {footer ? <Column style={styles.footer}>{footer}</Column> : null}
     </View>
   );

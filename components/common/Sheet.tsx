@@ -1,9 +1,10 @@
 // A sheet at the bottom of the screen. It shows for as long as it is rendered.
-import type { ReactElement, ReactNode } from 'react';
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useWording } from '../../hooks/useWording';
+import { holdSecondTap } from '../../services/secondTap';
 import { CORNER, GAP, INK, WIDEST_PAGE } from '../../theme/tokens';
 import { GlyphAction } from './buttons';
 import { Row } from './layout';
@@ -23,6 +24,10 @@ export function Sheet({ title, onClose, holdsInput, list, children }: SheetProps
   const { t } = useWording();
   const { top, bottom } = useSafeAreaInsets();
   const isWeb = Platform.OS === 'web';
+  useLayoutEffect(() => {
+    holdSecondTap();
+    return holdSecondTap;
+  }, []);
   return (
     <Modal
       transparent

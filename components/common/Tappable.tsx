@@ -1,6 +1,13 @@
 // Anything that can be pressed: feedback, the keyboard, and no second run while the first is busy.
 import { selectionAsync } from 'expo-haptics';
-import { useRef, type KeyboardEvent, type ReactElement, type ReactNode } from 'react';
+import {
+  useId,
+  useLayoutEffect,
+  useRef,
+  type KeyboardEvent,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {
   Platform,
   Pressable,
@@ -10,36 +17,38 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-/** A write can finish between the two taps of a double tap. */
-const DOUBLE_TAP_MS = 400;
+import { holdSecondTap } from '../../services/secondTap';
+
+let lastPressedId: string | undefined;
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   /** While a promise that it returns is open, further presses do nothing. */
   onPress?: () => unknown;
-  /** Also ignores the second tap of a double tap, for presses that add something to pay for. */
-  once?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
 export function Tappable({
   onPress,
-  once,
   style,
   role = 'button',
   ...props
 }: TappableProps): ReactElement {
-  const guard = useRef({ busy: false, lastAt: -Infinity });
+  const busy = useRef(false);
+  const id = useId();
+  // When the pressed control goes, or takes on another job, something else lies under the finger.
+  useLayoutEffect(() => () => void (lastPressedId === id && holdSecondTap()), [id, props.testID]);
 
   async function press(): Promise<void> {
-    const { busy, lastAt } = guard.current;
-    if (busy || (once && performance.now() - lastAt < DOUBLE_TAP_MS)) return;
+    if (busy.current) return;
     if (Platform.OS !== 'web') selectionAsync().catch(() => undefined);
-    guard.current.lastAt = performance.now();
+    lastPressedId = id;
     const result = onPress?.();
     if (!(result instanceof Promise)) return;
-    guard.current.busy = true;
-    await result.finally(() => (guard.current.busy = false));
+    // A write can finish between the two taps of a double tap.
+    holdSecondTap();
+    busy.current = true;
+    await result.finally(() => (busy.current = false));
   }
 
   // On the web, Pressable answers the space bar for buttons only.

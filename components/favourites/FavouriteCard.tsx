@@ -55,7 +55,6 @@ export const FavouriteCard = memo(function FavouriteCard({
           <Glyph name="reorder-three-outline" tone="quiet" />
         </Pressable>
         <Action
-          once
           grow
           label={t('editor.add')}
           aria-label={named(t('editor.add'))}

@@ -4,15 +4,16 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useFeed } from '../../hooks/useOffer';
+import { useSpoken } from '../../hooks/useSpoken';
 import { useWording } from '../../hooks/useWording';
 import type { en } from '../../i18n/texts';
 import { useDevice } from '../../stores/appStores';
 import { FEEDS } from '../../stores/contentStore';
+import { useLatestToast } from '../../stores/toastStore';
 import { GAP, INK, WIDEST_PAGE } from '../../theme/tokens';
 import { Action } from '../common/buttons';
 import { Notice } from '../common/messages';
 import { Txt } from '../common/Txt';
-import { Toasts } from './Toasts';
 
 function DemoStrip(): ReactElement | null {
   const { t } = useWording();
@@ -45,6 +46,13 @@ function StorageFaults(): ReactElement | null {
   );
 }
 
+/** Here and not in each page, so that a phone says a toast once. */
+function SpokenToasts(): null {
+  useSpoken(useLatestToast(({ toast }) => toast));
+  useSpoken(useLatestToast(({ removals }) => removals.at(0)));
+  return null;
+}
+
 export function AppFrame({ children }: { children: ReactNode }): ReactElement {
   const { top, left, right } = useSafeAreaInsets();
   return (
@@ -56,7 +64,7 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
         <DemoStrip />
         <StorageFaults />
         {children}
-        <Toasts />
+        <SpokenToasts />
       </View>
     </KeyboardAvoidingView>
   );
