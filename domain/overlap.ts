@@ -1,8 +1,8 @@
 // Whether a slip plays numbers that already play in the same draws.
 import { drawGameId, findGame, type Game } from './game';
 import { hasGrid } from './grids';
+import { openDatesIn, type RunningOrder } from './orderWatch';
 import { ascending } from './quickTip';
-import { ownDraws, type ReceiptCheck } from './receiptCheck';
 import type { Play } from './slip';
 import { playedDates } from './term';
 
@@ -13,16 +13,14 @@ export interface Entry {
 }
 
 /** The orders that may have draws to come. */
-export function orderEntries(checks: readonly ReceiptCheck[], games: readonly Game[]): Entry[] {
-  return checks.flatMap(({ status, detail, entered }): Entry[] => {
-    if (status !== 'pending') return [];
-    if (detail)
-      return [{ slip: detail.slip, dates: () => ownDraws(detail).map(({ date }) => date) }];
-    const game = findGame(games, entered?.slip.gameId);
-    if (!entered || !game) return [];
-    return [
-      { slip: entered.slip, dates: () => playedDates(entered.slip, game, entered.firstDrawDate) },
-    ];
+export function orderEntries(orders: readonly RunningOrder[], games: readonly Game[]): Entry[] {
+  return orders.flatMap((order): Entry[] => {
+    const { slip, firstDrawDate } = order.running;
+    const game = findGame(games, slip.gameId);
+    if (!game) return [];
+    const dates = (): string[] =>
+      openDatesIn(order, drawGameId(game)) ?? playedDates(slip, game, firstDrawDate);
+    return [{ slip, dates }];
   });
 }
 

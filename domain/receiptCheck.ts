@@ -1,7 +1,7 @@
-// The ReceiptCheck record of Check history, and when and how it is refreshed.
+// The ReceiptCheck record of Check history, and how an answer updates it.
 import * as z from 'zod';
 
-import { dateSchema, instantSchema, MINUTE_MS } from './dates';
+import { dateSchema, instantSchema } from './dates';
 import { centsSchema } from './game';
 import {
   checkSourceSchema,
@@ -13,9 +13,6 @@ import {
 } from './receipt';
 import { slipSchema } from './slip';
 
-/** While a result is awaited, an order is asked about at most this often. */
-const RECHECK_MS = 5 * MINUTE_MS;
-
 export const receiptCheckSchema = z.object({
   id: z.string(),
   orderNumber: z.string(),
@@ -26,33 +23,30 @@ export const receiptCheckSchema = z.object({
   detail: receiptDetailSchema.nullable(),
   /** For an order from a handover: what was entered, until the operator describes it. */
   entered: z.object({ slip: slipSchema, firstDrawDate: dateSchema }).optional(),
+  /** When the operator last said that it does not know an order which it had described before. */
+  unknownAt: instantSchema.optional(),
 });
 export type ReceiptCheck = z.infer<typeof receiptCheckSchema>;
 
 /**
- * The check after an answer, or null where the answer must not replace what is known. An order from
- * a handover stays pending while the operator does not know it yet.
+ * The check after an answer. "Not found" never replaces what is known, and an order from a handover
+ * stays pending while the operator does not know it yet.
  */
-export function withAnswer(
-  check: ReceiptCheck,
-  answer: ReceiptAnswer,
-  now: number
-): ReceiptCheck | null {
+export function withAnswer(check: ReceiptCheck, answer: ReceiptAnswer, now: number): ReceiptCheck {
   const checkedAt = new Date(now).toISOString();
-  if (answer.status !== 'notFound') return { ...check, ...answer, checkedAt, entered: undefined };
-  if (check.detail) return null;
+  if (answer.status !== 'notFound')
+    return { ...check, ...answer, checkedAt, entered: undefined, unknownAt: undefined };
+  if (check.detail) return { ...check, unknownAt: checkedAt };
   return { ...check, checkedAt, status: check.entered ? 'pending' : 'notFound' };
 }
 
-export function isDue({ status, detail, entered, checkedAt }: ReceiptCheck, now: number): boolean {
-  if (status !== 'pending') return false;
-  const last = Date.parse(checkedAt);
-  const waited = now - last >= RECHECK_MS;
-  if (!detail) return waited && now >= Date.parse(entered?.firstDrawDate ?? checkedAt);
-  return detail.draws.some(({ state, drawAt }) => {
-    const drawn = Date.parse(drawAt);
-    return state !== 'final' && drawn <= now && (waited || last < drawn);
-  });
+export function wasCorrected({ detail }: ReceiptCheck): boolean {
+  return detail?.draws.some(({ corrected }) => corrected) ?? false;
+}
+
+/** True also for a prize without a cash amount: an annuity, or a car. */
+export function hasWon({ detail }: ReceiptCheck): boolean {
+  return detail !== null && detail.prizes.length + detail.extraPrizes.length > 0;
 }
 
 /** The draws of the slip's own lottery, without those of its add-ons. */

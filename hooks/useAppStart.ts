@@ -1,9 +1,10 @@
-// Starts the app, and keeps its content, handovers and reminders current while it runs.
+// Starts the app, and keeps its content, handovers, orders and reminders current while it runs.
 import { useDeferredValue, useEffect, useState } from 'react';
 import { AppState, Platform } from 'react-native';
 
 import { MINUTE_MS } from '../domain/dates';
 import type { Language } from '../domain/handover';
+import type { RefreshScope } from '../domain/orderWatch';
 import { translator } from '../i18n/wording';
 import { onConnection, onForeground } from '../services/deviceEvents';
 import { claimStorage } from '../services/soleWindow';
@@ -20,20 +21,23 @@ function speak({ language }: { language: Language }): void {
 }
 
 function keepCurrent(): () => void {
-  const { basket, clock, content, device, handover, preferences, reminders } = stores;
-  const refresh = (): void => void handover.getState().refreshOffer();
+  const { basket, checks, clock, content, device, handover, preferences, reminders } = stores;
+  const refresh = (scope: RefreshScope): void => {
+    void handover.getState().refreshOffer();
+    if (device.getState().online) void checks.getState().refresh(scope);
+  };
   const syncReminders = (always: boolean): void => {
     if (preferences.getState().reminders.length > 0) void reminders.getState().sync({ always });
   };
   const lookAgain = (): void => {
     void handover.getState().settle();
-    refresh();
+    refresh('retry');
     syncReminders(true);
   };
   void basket.getState().load();
   lookAgain();
   const timer = setInterval(
-    () => AppState.currentState === 'active' && refresh(),
+    () => AppState.currentState === 'active' && refresh('due'),
     REFRESH_EVERY_MS
   );
   const stops = [
@@ -44,9 +48,10 @@ function keepCurrent(): () => void {
       device.setState({ online });
       if (regained) lookAgain();
     }),
-    // Which draws were asked for, and when reminders fire, rested on the time before.
+    // Which draws and orders were asked for, and when reminders fire, rested on the time before.
     clock.subscribe(() => {
       void content.getState().refreshAll();
+      void checks.getState().refresh();
       syncReminders(false);
     }),
     preferences.subscribe(speak),

@@ -1,13 +1,15 @@
 // The numbers that already play a game's draws: in the basket, or on a known ticket.
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import type { NumberInPlay } from '../domain/annualTicket';
 import { drawGameId, type Game } from '../domain/game';
+import { openDatesIn } from '../domain/orderWatch';
 import type { Play } from '../domain/slip';
 import { firstDrawDateOf } from '../domain/term';
 import { planOrder } from '../domain/wins';
-import { useBasket, useChecks } from '../stores/appStores';
+import { useBasket } from '../stores/appStores';
 import { useDraws, useGames } from './useOffer';
+import { useRunningOrders } from './useRunningOrders';
 
 export function useNumbersInPlay(
   game: Game,
@@ -17,8 +19,7 @@ export function useNumbersInPlay(
   const games = useGames();
   const draws = useDraws(game);
   const items = useBasket((state) => state.records);
-  const checks = useChecks((state) => state.records);
-  useEffect(() => void useChecks.getState().load(), []);
+  const orders = useRunningOrders();
   return useMemo(() => {
     const lottery = drawGameId(game);
     const planned = (slip: Play, firstDrawDate: string | undefined): NumberInPlay[] => {
@@ -31,11 +32,11 @@ export function useNumbersInPlay(
       .flatMap(({ slip, firstDrawDate }) =>
         planned(slip, slip.annual ? firstDrawDateOf(slip, draws, now) : firstDrawDate)
       );
-    const onTickets = checks.flatMap(({ detail, entered }): NumberInPlay[] => {
-      if (!detail) return entered ? planned(entered.slip, entered.firstDrawDate) : [];
-      const dates = detail.draws.filter((draw) => draw.lottery === lottery).map(({ date }) => date);
-      return [{ slipNumber: detail.slip.slipNumber, dates }];
+    const onTickets = orders.flatMap((order): NumberInPlay[] => {
+      const { slip, firstDrawDate } = order.running;
+      const dates = openDatesIn(order, lottery);
+      return dates ? [{ slipNumber: slip.slipNumber, dates }] : planned(slip, firstDrawDate);
     });
     return [...inBasket, ...onTickets];
-  }, [game, games, draws, items, checks, now, exceptItemId]);
+  }, [game, games, draws, items, orders, now, exceptItemId]);
 }

@@ -1,17 +1,19 @@
 // One order's check: what is known of it, kept current while its screen is open.
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
+import { isOutdatedBy, nextCheckAt } from '../domain/orderWatch';
 import type { CheckSource } from '../domain/receipt';
-import { isDue, type ReceiptCheck } from '../domain/receiptCheck';
+import type { ReceiptCheck } from '../domain/receiptCheck';
 import { useChecks, useDevice } from '../stores/appStores';
+import { latestCheck, type LookUp } from '../stores/checksStore';
 import { useNow } from './useNow';
 
 export interface KnownReceipt {
   check: ReceiptCheck | undefined;
   isSaved: boolean;
-  /** Why what is shown may be out of date, or why nothing is. */
-  trouble: 'offline' | 'failed' | undefined;
-  refresh: () => void;
+  /** Only `answered` means that what is shown is current. */
+  phase: LookUp['phase'] | 'offline';
+  refresh: () => Promise<unknown>;
 }
 
 export function useReceipt(orderNumber: string, source: CheckSource): KnownReceipt {
@@ -20,27 +22,31 @@ export function useReceipt(orderNumber: string, source: CheckSource): KnownRecei
     state.records.find((check) => check.orderNumber === orderNumber)
   );
   const lookUp = useChecks((state) => state.lookUps[orderNumber]);
+  const news = useChecks((state) => state.news);
+  const [newsAtOpening] = useState(news);
   const now = useNow();
-  const latest = lookUp?.check;
-  // The latest answer also shows when it could not be stored.
-  const check = latest && (!saved || latest.checkedAt > saved.checkedAt) ? latest : saved;
-  const dueAt = check && isDue(check, now) ? now : undefined;
+  const check = latestCheck(saved, lookUp);
+  const dueAt = check && (nextCheckAt(check) ?? Infinity) <= now ? now : undefined;
+  // The store's own refresh sees to saved orders.
+  const freshNews =
+    !saved && check && news && news !== newsAtOpening && isOutdatedBy(check, news)
+      ? news
+      : undefined;
 
   // Also when it is final, since a result can be corrected.
   useEffect(() => {
-    const { lookUp: ask, load } = useChecks.getState();
-    void (online ? ask(orderNumber, source) : load());
+    const { lookUp: ask, find } = useChecks.getState();
+    void (online ? ask(orderNumber, source) : find(orderNumber));
   }, [orderNumber, source, online]);
 
   useEffect(() => {
-    if (online && dueAt) void useChecks.getState().lookUp(orderNumber, source);
-  }, [orderNumber, source, online, dueAt]);
+    if (online && (dueAt || freshNews)) void useChecks.getState().lookUp(orderNumber, source);
+  }, [orderNumber, source, online, dueAt, freshNews]);
 
-  const failed = lookUp?.phase === 'failed' ? 'failed' : undefined;
   return {
     check,
     isSaved: saved !== undefined,
-    trouble: online ? failed : 'offline',
-    refresh: () => void useChecks.getState().lookUp(orderNumber, source),
+    phase: online ? (lookUp?.phase ?? 'asking') : 'offline',
+    refresh: () => useChecks.getState().lookUp(orderNumber, source),
   };
 }

@@ -7,6 +7,7 @@ import {
 } from 'axios';
 import type * as z from 'zod';
 
+import { isConsistent } from '../domain/answerConsistency';
 import { backendTimeSchema } from '../domain/backendTime';
 import {
   errorBodySchema,
@@ -29,11 +30,16 @@ export type CreateResult =
   | { kind: 'problems'; problems: ItemProblem[] }
   | { kind: 'failed'; reason: 'noAnswer' | 'busy' | 'rejected' };
 
+export type CheckResult =
+  | { kind: 'answered'; answer: ReceiptAnswer }
+  | { kind: 'busy'; retryAfterMs: number }
+  | { kind: 'failed' };
+
 /** No call throws. Undefined stands for a timeout, a refusal or an answer that is not valid. */
 export interface BackendClient {
   fetchFeed: <T>(path: string, schema: z.ZodType<T>) => Promise<T | undefined>;
   fetchTime: () => Promise<number | undefined>;
-  checkReceipt: (orderNumber: string, source: CheckSource) => Promise<ReceiptAnswer | undefined>;
+  checkReceipt: (orderNumber: string, source: CheckSource) => Promise<CheckResult>;
   createHandover: (key: string, request: HandoverRequest) => Promise<CreateResult>;
   askHandover: (id: string, options: { cancel: boolean }) => Promise<BackendAnswer>;
 }
@@ -42,6 +48,15 @@ interface Reply {
   /** 0 when nothing came back. */
   status: number;
   data?: unknown;
+  headers?: Record<string, unknown>;
+}
+
+/** The wait that a busy backend asks for. A proxy in front of it may give a date instead of seconds. */
+function retryAfterMs({ status, headers }: Reply): number | undefined {
+  const value = headers?.['retry-after'];
+  if ((status !== 429 && status !== 503) || typeof value !== 'string') return undefined;
+  const wait = /^\d+$/.test(value) ? Number(value) * 1000 : Date.parse(value) - Date.now();
+  return wait > 0 ? wait : 0;
 }
 
 export function backendClient(baseURL: string, adapter?: AxiosAdapter): BackendClient {
@@ -85,7 +100,10 @@ export function backendClient(baseURL: string, adapter?: AxiosAdapter): BackendC
         url: '/receipt-checks',
         data: { orderNumber, source },
       });
-      return read(reply, 200, receiptAnswerSchema);
+      const answer = read(reply, 200, receiptAnswerSchema);
+      if (answer && isConsistent(answer)) return { kind: 'answered', answer };
+      const wait = retryAfterMs(reply);
+      return wait === undefined ? { kind: 'failed' } : { kind: 'busy', retryAfterMs: wait };
     },
 
     async createHandover(key, data) {

@@ -55,10 +55,10 @@ export function createStores(keyValue: KeyValue, outside: Omit<Platform, 'data'>
   const reminders = createRemindersStore(platform, { preferences, content, clock });
 
   async function wipe(): Promise<void> {
-    await platform.data.wipe();
+    content.getState().stopCaching();
+    await checks.getState().resetAround(platform.data.wipe);
     device.setState({ faults: [] });
     handover.setState({ waits: {}, refusal: undefined, failure: undefined });
-    checks.setState({ lookUps: {} });
     await Promise.all(
       [handover, basket, favourites, checks, preferences].map((s) => s.getState().load())
     );

@@ -125,7 +125,7 @@ export async function testBackend({
 /** An axios adapter that reaches the backend without a socket. */
 export function adapterTo(backend) {
   return async ({ method, url, data, headers }) => {
-    const { status, body } = await backend.send(method.toUpperCase(), url, data, headers.toJSON());
-    return { status, data: body, headers: {} };
+    const answer = await backend.send(method.toUpperCase(), url, data, headers.toJSON());
+    return { status: answer.status, data: answer.body, headers: answer.headers };
   };
 }

@@ -18,7 +18,9 @@ function TicketDraw({ detail, draw }: { detail: ReceiptDetail; draw: PlayedDraw 
   return (
     <Column gap="xs" testID="ticket-draw">
       <Row spread>
-        <Note>{joined([format.date(draw.date), addOn?.name])}</Note>
+        <Note>
+          {joined([format.date(draw.date), addOn?.name, draw.corrected && t('check.corrected')])}
+        </Note>
         {result && <Digits digits={detail.slip.slipNumber} matched={result.matchedDigits} />}
       </Row>
       <DrawOutcome detail={detail} draw={draw} />
@@ -52,9 +54,9 @@ export function TicketDraws({ detail }: { detail: ReceiptDetail }): ReactElement
           testID="toggle-draws"
         />
       </Row>
-      {shown.length === 0 && byDate.some(({ state }) => state !== 'final') && (
-        <Note>{t('annual.noWinsYet')}</Note>
-      )}
+      {shown.length === 0 &&
+        detail.extraPrizes.length === 0 &&
+        byDate.some(({ state }) => state !== 'final') && <Note>{t('annual.noWinsYet')}</Note>}
       {shown.map((draw, position) => (
         <TicketDraw key={position} detail={detail} draw={draw} />
       ))}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { ticketProgress } from '../../domain/annualTicket';
 import type { ReceiptDetail } from '../../domain/receipt';
-import { ownDraws, type ReceiptCheck } from '../../domain/receiptCheck';
+import { hasWon, ownDraws, type ReceiptCheck } from '../../domain/receiptCheck';
 import { shareOf } from '../../domain/slip';
 import { useNow } from '../../hooks/useNow';
 import { useWording } from '../../hooks/useWording';
@@ -42,14 +42,18 @@ export function TicketReport({ check, detail }: TicketReportProps): ReactElement
   const { slip, prizes } = detail;
   const draws = ownDraws(detail);
   const progress = ticketProgress(draws, now);
+  const { status, winCents = 0 } = check;
+  const isAmount = winCents > 0 || (status === 'pending' && !hasWon(check));
   return (
     <>
       <AmountTile
-        label={t(check.status === 'pending' ? 'annual.wonSoFar' : 'annual.wonInAll')}
+        label={t(status === 'pending' ? 'annual.wonSoFar' : 'annual.wonInAll')}
         headline={
-          check.status === 'noWin' ? t('check.status.noWin') : format.money(check.winCents ?? 0)
+          isAmount
+            ? format.money(winCents)
+            : t(hasWon(check) ? 'check.status.win' : 'check.status.noWin')
         }
-        isAmount={check.status !== 'noWin'}
+        isAmount={isAmount}
         prizes={prizes}
       >
         <Note align="center">

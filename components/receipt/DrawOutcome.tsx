@@ -32,6 +32,7 @@ export function DrawOutcome({
           key={prize.class}
           label={className(wording, rule, prize.class, prize.count)}
           prize={prize}
+          withoutAmount={t('check.askForPrize')}
           tone="good"
         />
       ))}

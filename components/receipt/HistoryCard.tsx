@@ -2,11 +2,13 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { ReceiptCheck } from '../../domain/receiptCheck';
+import { hasWon, wasCorrected, type ReceiptCheck } from '../../domain/receiptCheck';
 import { useStack } from '../../hooks/routes';
 import { useGame } from '../../hooks/useOffer';
 import { useWording } from '../../hooks/useWording';
+import { joined } from '../../i18n/phrases';
 import { useChecks } from '../../stores/appStores';
+import { latestCheck, type ChecksState } from '../../stores/checksStore';
 import { showToast } from '../../stores/toastStore';
 import { GlyphAction } from '../common/buttons';
 import { Row, Tile } from '../common/layout';
@@ -23,17 +25,32 @@ const TONES = {
   error: 'wrong',
 } as const;
 
+/** Why an entry may not be the last word. */
+function doubtAbout(
+  { lookUps, watched }: ChecksState,
+  orderNumber: string
+): 'asking' | 'outdated' | undefined {
+  const phase = lookUps[orderNumber]?.phase;
+  if (phase === 'asking' || phase === 'waiting') return 'asking';
+  const order = watched.find((each) => each.orderNumber === orderNumber);
+  return order?.hasNews || order?.failedAt !== undefined ? 'outdated' : undefined;
+}
+
 export const HistoryCard = memo(function HistoryCard({
-  check,
+  check: saved,
 }: {
   check: ReceiptCheck;
 }): ReactElement {
   const { t, format } = useWording();
   const stack = useStack();
+  const check = useChecks((state) => latestCheck(saved, state.lookUps[saved.orderNumber]));
+  const doubt = useChecks((state) => doubtAbout(state, saved.orderNumber));
   const { orderNumber, source, status, winCents, detail, entered } = check;
   const game = useGame(entered?.slip.gameId);
   const order = t('handover.order', { number: orderNumber });
   const first = detail?.draws[0].date ?? entered?.firstDrawDate;
+  const reservation = doubt ?? (check.unknownAt && 'noLongerKnown');
+  const asOf = (): string => t('feed.asOf', { time: format.stamp(Date.parse(check.checkedAt)) });
 
   async function remove(): Promise<void> {
     const undo = await useChecks.getState().remove(orderNumber);
@@ -49,7 +66,11 @@ export const HistoryCard = memo(function HistoryCard({
         <GameLine
           kind={detail?.gameKind ?? game?.kind}
           title={detail?.gameName ?? game?.name ?? t('check.yourSlip')}
-          notes={[order, first && t('handover.firstDraw', { date: format.date(first) })]}
+          notes={[
+            order,
+            first && t('handover.firstDraw', { date: format.date(first) }),
+            reservation && joined([t(`check.${reservation}`), asOf()]),
+          ]}
           end={
             winCents ? (
               <Txt weight="bold" tone="good">
@@ -60,7 +81,13 @@ export const HistoryCard = memo(function HistoryCard({
         />
       </Tappable>
       <Row style={styles.foot}>
-        <Pill tone={TONES[status]} label={t(`check.status.${status}`)} />
+        <Row wrap grow gap="xs">
+          <Pill tone={TONES[status]} label={t(`check.status.${status}`)} />
+          {status === 'pending' && !winCents && hasWon(check) && (
+            <Pill tone="good" label={t('check.status.win')} />
+          )}
+          {wasCorrected(check) && <Pill tone="link" label={t('check.corrected')} />}
+        </Row>
         <GlyphAction
           icon="trash-outline"
           tone="quiet"

@@ -31,7 +31,7 @@ export const PlayedDrawTile = memo(function PlayedDrawTile({
     <Tile testID="played-draw">
       <Row spread>
         <Heading>{name}</Heading>
-        <Note>{format.date(draw.date)}</Note>
+        <Note>{joined([format.date(draw.date), draw.corrected && t('check.corrected')])}</Note>
       </Row>
       {result && (
         <>

@@ -1,7 +1,7 @@
 // The head of a checked slip's result: the amount, "No win" or "Draw pending".
 import type { ReactElement } from 'react';
 
-import type { ReceiptCheck } from '../../domain/receiptCheck';
+import { hasWon, type ReceiptCheck } from '../../domain/receiptCheck';
 import { useGame } from '../../hooks/useOffer';
 import { useWording } from '../../hooks/useWording';
 import { joined, slipOutline, termPhrase } from '../../i18n/phrases';
@@ -26,9 +26,11 @@ export function SlipVerdict({ check }: { check: ReceiptCheck }): ReactElement {
         isAmount={isCashWin}
         prizes={detail?.prizes}
       >
-        {status === 'pending' && winCents > 0 && (
+        {status === 'pending' && hasWon(check) && (
           <Txt weight="medium" tone="good" align="center">
-            {t('check.wonSoFar', { price: format.money(winCents) })}
+            {winCents > 0
+              ? t('check.wonSoFar', { price: format.money(winCents) })
+              : t('check.hasWon')}
           </Txt>
         )}
         {status === 'pending' && (

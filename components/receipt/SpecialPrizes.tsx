@@ -19,6 +19,7 @@ export function SpecialPrizes({ detail }: { detail: ReceiptDetail }): ReactEleme
           label={prize.description}
           note={format.date(prize.date)}
           prize={prize}
+          withoutAmount={t('check.inKind')}
           tone="good"
         />
       ))}

@@ -1,32 +1,39 @@
-// Check history. Pending checks are asked about again once their draw has been.
-import { useEffect, type ReactElement } from 'react';
+// Check history, read as far as it is scrolled.
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
 import { Action } from '../../components/common/buttons';
-import { EmptyShelf, OfflineNotice } from '../../components/common/loadStates';
+import { EmptyShelf } from '../../components/common/loadStates';
 import { BlankState } from '../../components/common/messages';
 import { Page, PAGE_SCROLL } from '../../components/common/Page';
+import { pullControl } from '../../components/common/pullToRefresh';
 import { HistoryCard } from '../../components/receipt/HistoryCard';
+import { HistoryNotice } from '../../components/receipt/HistoryNotice';
 import { useOpenTab } from '../../hooks/routes';
-import { useNow } from '../../hooks/useNow';
 import { useWording } from '../../hooks/useWording';
 import { useChecks, useDevice } from '../../stores/appStores';
 
 const FIRST_SCREENFUL = 6;
+const NEXT_STRETCH = 50;
 
 export function HistoryScreen(): ReactElement {
   const { t } = useWording();
   const openTab = useOpenTab();
-  const { records, loaded, intact, load, refreshDue } = useChecks();
-  const online = useDevice((state) => state.online);
-  const now = useNow();
-  useEffect(() => void load(FIRST_SCREENFUL), [load]);
-  useEffect(
-    () => void (loaded && (online ? refreshDue() : load())),
-    [loaded, online, now, refreshDue, load]
+  const [records, loaded, intact, refreshing] = useChecks(
+    useShallow((state) => [state.records, state.loaded, state.intact, state.refreshing] as const)
   );
+  const { load, refresh } = useChecks.getState();
+  const online = useDevice((state) => state.online);
+  useFocusEffect(
+    useCallback(() => {
+      void load(FIRST_SCREENFUL).then(() => (online ? refresh('retry') : undefined));
+    }, [online, load, refresh])
+  );
+  const pull = { running: refreshing, run: () => refresh('watched') };
   return (
-    <Page list title={t('check.history')}>
+    <Page list title={t('check.history')} refresh={pull}>
       <FlatList
         {...PAGE_SCROLL}
         data={records}
@@ -34,7 +41,9 @@ export function HistoryScreen(): ReactElement {
         renderItem={({ item }) => <HistoryCard check={item} />}
         initialNumToRender={FIRST_SCREENFUL}
         windowSize={7}
-        ListHeaderComponent={online ? null : <OfflineNotice />}
+        refreshControl={pullControl(pull)}
+        onEndReached={() => void load(records.length + NEXT_STRETCH)}
+        ListHeaderComponent={<HistoryNotice />}
         ListEmptyComponent={
           <EmptyShelf loaded={loaded} intact={intact} onRetry={() => load()}>
             <BlankState

@@ -5,10 +5,10 @@ import { FlatList } from 'react-native';
 import { TicketPill, TicketReport } from '../../components/annual/TicketReport';
 import { Action } from '../../components/common/buttons';
 import { Column } from '../../components/common/layout';
-import { StaleNotice } from '../../components/common/loadStates';
 import { BlankState, Busy } from '../../components/common/messages';
 import { Page, PAGE_SCROLL } from '../../components/common/Page';
 import { Note } from '../../components/common/Txt';
+import { CheckNotices } from '../../components/receipt/CheckNotices';
 import { PlayedDrawTile } from '../../components/receipt/PlayedDrawTile';
 import { SlipVerdict } from '../../components/receipt/SlipVerdict';
 import type { RouteProps } from '../../hooks/routes';
@@ -17,10 +17,10 @@ import { useWording } from '../../hooks/useWording';
 import { useChecks } from '../../stores/appStores';
 import { showToast } from '../../stores/toastStore';
 
-function NoResult({ check, trouble, refresh }: KnownReceipt): ReactElement {
+function NoResult({ phase, refresh }: KnownReceipt): ReactElement {
   const { t } = useWording();
   const retry = <Action kind="main" label={t('common.retry')} onPress={refresh} testID="retry" />;
-  if (trouble === 'offline')
+  if (phase === 'offline')
     return (
       <BlankState
         icon="cloud-offline-outline"
@@ -28,7 +28,7 @@ function NoResult({ check, trouble, refresh }: KnownReceipt): ReactElement {
         text={t('check.offlineText')}
       />
     );
-  if (trouble === 'failed') {
+  if (phase === 'failed') {
     return (
       <BlankState
         icon="alert-circle-outline"
@@ -40,7 +40,13 @@ function NoResult({ check, trouble, refresh }: KnownReceipt): ReactElement {
       </BlankState>
     );
   }
-  if (!check) return <Busy />;
+  if (phase !== 'answered')
+    return (
+      <>
+        <Busy />
+        {phase === 'waiting' && <Note align="center">{t('check.waiting')}</Note>}
+      </>
+    );
   return (
     <BlankState
       icon="help-circle-outline"
@@ -56,7 +62,7 @@ function NoResult({ check, trouble, refresh }: KnownReceipt): ReactElement {
 export function ReceiptScreen({ route: { params } }: RouteProps<'Receipt'>): ReactElement {
   const { t, format } = useWording();
   const receipt = useReceipt(params.orderNumber, params.source);
-  const { check, isSaved, trouble, refresh } = receipt;
+  const { check, isSaved } = receipt;
   const order = (
     <Note align="center" selectable>
       {t('handover.order', { number: params.orderNumber })}
@@ -98,9 +104,7 @@ export function ReceiptScreen({ route: { params } }: RouteProps<'Receipt'>): Rea
         maxToRenderPerBatch={3}
         ListHeaderComponent={
           <Column style={{ gap: 12 }}>
-            {trouble && (
-              <StaleNotice offline={trouble === 'offline'} asOf={checkedAt} onRetry={refresh} />
-            )}
+            <CheckNotices {...receipt} check={check} />
             {ticket ? <TicketReport {...ticket} /> : <SlipVerdict check={check} />}
           </Column>
         }

@@ -1,0 +1,37 @@
+// What stands above a verdict: that it may be out of date, or that it was corrected.
+import type { ReactElement } from 'react';
+
+import { wasCorrected, type ReceiptCheck } from '../../domain/receiptCheck';
+import type { KnownReceipt } from '../../hooks/useReceipt';
+import { useWording } from '../../hooks/useWording';
+import { StaleNotice } from '../common/loadStates';
+import { Notice } from '../common/messages';
+
+export function CheckNotices({
+  check,
+  phase,
+  refresh,
+}: KnownReceipt & { check: ReceiptCheck }): ReactElement {
+  const { t, format } = useWording();
+  const checkedAt = Date.parse(check.checkedAt);
+  const asOf = t('feed.asOf', { time: format.stamp(checkedAt) });
+  return (
+    <>
+      {(phase === 'offline' || phase === 'failed') && (
+        <StaleNotice offline={phase === 'offline'} asOf={checkedAt} onRetry={refresh} />
+      )}
+      {(phase === 'asking' || phase === 'waiting') && (
+        <Notice tone="waiting" title={t(`check.${phase}`)} text={asOf} testID="checking-notice" />
+      )}
+      {check.unknownAt && <Notice tone="waiting" title={t('check.noLongerKnown')} text={asOf} />}
+      {wasCorrected(check) && (
+        <Notice
+          tone="quiet"
+          title={t('check.corrected')}
+          text={t('check.correctedText')}
+          testID="corrected-notice"
+        />
+      )}
+    </>
+  );
+}
