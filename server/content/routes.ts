@@ -2,7 +2,7 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 
-import { dateSchema } from '../../domain/dates';
+import { dateSchema, DAY_MS } from '../../domain/dates';
 import { drawSchema } from '../../domain/draw';
 import { drawChangesSchema } from '../../domain/drawChanges';
 import { currentNews, newsItemSchema, siteSchema, type Site } from '../../domain/feed';
@@ -13,6 +13,7 @@ import { Refusal } from '../http/refusal';
 import { LARGE_BODY_BYTES, type Clock, type Router } from '../http/routing';
 import type { BackendSettings } from '../settings';
 import type { Catalogue } from './catalogue';
+import { FEED_DAYS } from './drawSpan';
 import { prepareAnswer, sendAnswer, type FeedAnswer } from './feedAnswer';
 import { contentFaultSchema, readPublication } from './publication';
 import { publicationSchema } from './publicationSchema';
@@ -31,8 +32,8 @@ type Build = (offer: Offer, now: number) => Timed<unknown> | Promise<Timed<unkno
 /** For feeds whose keys the caller chooses: counts a client's cache misses, and throws past its limit. */
 type MissLimit = (request: FastifyRequest, reply: FastifyReply) => Promise<unknown>;
 
-/** A span of draws can be a megabyte to build, so its limit is the general one divided by this. */
-const SPAN_MISS_COST = 10;
+/** A span of old draws can be a megabyte to build, so its limit is the general one divided by this. */
+const ARCHIVE_MISS_COST = 10;
 
 const queryDateSchema = z
   .union([dateSchema, z.literal('')], { error: 'Use YYYY-MM-DD' })
@@ -49,8 +50,8 @@ const changesQuerySchema = z.object({
 export function feedRoutes(router: Router, { catalogue, clock, site, settings }: FeedParts): void {
   const answers = timedCache<FeedAnswer>(({ bytes }) => bytes);
   const limit = (max: number): MissLimit => router.rateLimit({ max }).bind(router);
-  const spanLimit = limit(Math.ceil(settings.RATE_LIMIT_PER_MIN / SPAN_MISS_COST));
-  const changesLimit = limit(settings.RATE_LIMIT_PER_MIN);
+  const archiveLimit = limit(Math.ceil(settings.RATE_LIMIT_PER_MIN / ARCHIVE_MISS_COST));
+  const generalLimit = limit(settings.RATE_LIMIT_PER_MIN);
 
   async function answerOf(
     reply: FastifyReply,
@@ -116,7 +117,11 @@ export function feedRoutes(router: Router, { catalogue, clock, site, settings }:
       const draws = await catalogue.calendar(game, now, { from, to });
       return { value: draws, changesAt: draws.map((draw) => draw.drawAt) };
     };
-    serve(reply, `draws/${from}/${to}/${gameId}`, build, from || to ? spanLimit : undefined);
+    const missLimit: MissLimit = (...call) =>
+      (to || Date.parse(from) < clock() - FEED_DAYS * DAY_MS ? archiveLimit : generalLimit)(
+        ...call
+      );
+    serve(reply, `draws/${from}/${to}/${gameId}`, build, from || to ? missLimit : undefined);
   });
 
   const changesSchema = {
@@ -130,7 +135,7 @@ export function feedRoutes(router: Router, { catalogue, clock, site, settings }:
       const isAhead = after !== undefined && after > offer.revision;
       return { value: changesAfter(isAhead ? await catalogue.freshOffer() : offer, after) };
     };
-    serve(reply, `changes/${after}`, build, changesLimit);
+    serve(reply, `changes/${after}`, build, generalLimit);
   });
 }
 
