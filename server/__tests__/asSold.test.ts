@@ -127,7 +127,7 @@ onEachDatabase((newUrl) => {
       { ...twiceWeekly('0000001', '2027-01-09'), soldAt: new Date(NOW).toISOString() },
       { slip: annualSlip(), firstDrawDate: '2026-06-06' },
     ];
-    const samples = sampleContent()(NOW).draws.filter(
+    const samples = sampleContent(NOW).draws.filter(
       ({ id, gameId }) =>
         gameId === 'annuity' || (gameId !== 'keno' && id.slice(-10) > '2026-12-14')
     );
