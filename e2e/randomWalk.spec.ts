@@ -1,0 +1,184 @@
+// A seeded walk through the app with taps, double taps, restarts and a slow backend. The website must
+// get what the basket's text said, and no slip or favourite may appear or vanish unasked.
+import { expect } from '@playwright/test';
+import * as fc from 'fast-check';
+
+import { doubleTap, pointOn } from './support/doubleTap';
+import { test } from './support/player';
+
+const SEEDS = [3, 11];
+const STEPS = 18;
+/** More would not all be rendered at once. */
+const MOST_LISTED = 4;
+
+const first = (text, pattern) => pattern.exec(text)?.[1];
+const PRICE = /(€[\d,.]+)/;
+const SLIP_NUMBER = /(\d{7})/;
+
+/** Runs in the page, and keeps what the basket read at the moment when its button was pressed. */
+function noteBasketAtTap() {
+  const all = (testId) => [...document.querySelectorAll(`[data-testid=${testId}]`)];
+  const note = ({ target }) => {
+    if (!target.closest('[data-testid=hand-over]:not([aria-disabled=true])')) return;
+    const cards = all('basket-item').map((card) => card.innerText);
+    window.basketAtTap = { cards, total: all('basket-total')[0].innerText };
+  };
+  addEventListener('click', note, true);
+}
+
+function walker(player, roll) {
+  const count = { slips: 0, favourites: 0, handovers: 0 };
+  let [price, slow, day] = [120, false, 6];
+
+  /** Every third tap is double: a second click on the same spot, whatever is there by then. */
+  async function tap(...testIds) {
+    for (const testId of testIds) {
+      if (roll(3)) await player.tap(testId);
+      else {
+        await player.id(testId).first().click({ trial: true });
+        await doubleTap(player, await pointOn(player, testId), 120 + roll(150));
+      }
+    }
+  }
+
+  const editor = {
+    async fill(gameId) {
+      await tap('tab-games', `play-${gameId}`);
+      await expect(player.id('counter-numbers')).toContainText('0 of');
+      await tap('quick-tip');
+    },
+    async setWeeks() {
+      await player.tap(`weeks-${1 + roll(5)}`);
+    },
+  };
+
+  async function basketAtTap() {
+    const { cards, total } = await player.page.evaluate(() => window.basketAtTap);
+    const patterns = [PRICE, /from \w+ (\d+ \w+)/, SLIP_NUMBER];
+    return { slips: cards.map((text) => patterns.map((pattern) => first(text, pattern))), total };
+  }
+
+  async function readWebsite(website) {
+    const rows = await website.getByTestId('demo-item').allInnerTexts();
+    const patterns = [PRICE, /(\d+ \w+) 2027/, SLIP_NUMBER];
+    return {
+      slips: rows.map((text) => patterns.map((pattern) => first(text, pattern))),
+      total: await website.getByTestId('demo-total').innerText(),
+    };
+  }
+
+  const moves = {
+    async addSlip() {
+      if (count.slips >= MOST_LISTED) return moves.handOver();
+      await editor.fill(roll(3) ? 'lotto' : 'jackpot');
+      await editor.setWeeks();
+      await tap('add-to-basket');
+      count.slips += 1;
+    },
+    async saveFavourite() {
+      if (count.favourites >= MOST_LISTED) return;
+      await editor.fill('lotto');
+      await tap('save-favourite');
+      await player.id('favourite-name').fill(`Tip ${roll(100)}`);
+      await tap('favourite-save');
+      await expect(player.id('favourite-name')).toBeHidden();
+      await tap('back');
+      count.favourites += 1;
+    },
+    async useFavourite() {
+      if (count.favourites === 0) return moves.saveFavourite();
+      await tap('tab-favourites');
+      const choice = roll(3);
+      if (choice === 0 && count.slips < MOST_LISTED) {
+        await tap('favourite-add');
+        count.slips += 1;
+      } else if (choice === 1 && count.favourites < MOST_LISTED) {
+        await tap('favourite-more', 'favourite-duplicate');
+        count.favourites += 1;
+      } else {
+        await tap('favourite-more', 'favourite-delete');
+        count.favourites -= 1;
+      }
+    },
+    async editSlip() {
+      if (count.slips === 0) return moves.addSlip();
+      await tap('tab-basket', 'basket-edit');
+      await editor.setWeeks();
+      await tap('add-to-basket');
+    },
+    async removeSlip() {
+      if (count.slips === 0) return moves.addSlip();
+      await tap('tab-basket', 'basket-remove');
+      await expect(player.id('basket-item')).toHaveCount(count.slips - 1);
+      if (roll(2)) await tap('undo');
+      else count.slips -= 1;
+    },
+    async changeOffer() {
+      if (roll(3)) await player.changeGame('lotto', { panelPrice: (price = 132 - price) });
+      else await player.setClock(`2027-01-${`${(day += 1)}`.padStart(2, '0')}T22:00:00+01:00`);
+      if (roll(2)) await player.comeToForeground();
+    },
+    slowDown: () => player.setSwitches({ delayMs: (slow = !slow) ? 300 : 0 }),
+    restart: () => player.restart(),
+    async handOver() {
+      if (count.slips === 0) await moves.addSlip();
+      await tap('tab-basket');
+      const button = player.id('hand-over');
+      for (let tries = 0; ; tries += 1) {
+        expect(tries, 'a changed basket can be accepted and handed over').toBeLessThan(8);
+        await expect(button).toBeEnabled();
+        const pages = player.context.pages().length;
+        await tap('hand-over');
+        const opened = () => player.context.pages().length > pages;
+        const stopped = player.id('basket-review').or(player.id('handover-failure'));
+        await expect.poll(async () => opened() || (await stopped.count()) > 0).toBe(true);
+        if (opened()) return finish(player.context.pages().at(-1), await basketAtTap());
+        if (await player.id('accept-change').count()) {
+          await player.tap(
+            (await player.id('accept-all').count()) ? 'accept-all' : 'accept-change'
+          );
+          await expect(player.id('basket-review')).toBeHidden();
+        }
+      }
+    },
+  };
+
+  async function finish(website, shown) {
+    await website.getByTestId('demo-pay').waitFor();
+    expect(await readWebsite(website)).toEqual(shown);
+    count.handovers += 1;
+    const pays = roll(2);
+    await website.getByTestId(pays ? 'demo-pay' : 'demo-cancel').click();
+    await expect(player.id(pays ? 'handover-completed' : 'handover-cancelled')).toBeVisible();
+    if (pays) count.slips = 0;
+  }
+
+  async function expectCounts() {
+    await player.tap('tab-favourites');
+    await expect(player.id('favourite')).toHaveCount(count.favourites);
+    await player.tap('tab-basket');
+    await expect(player.id('basket-item')).toHaveCount(count.slips);
+  }
+
+  return { moves, count, expectCounts };
+}
+
+for (const seed of SEEDS) {
+  test(`random walk ${seed}`, async ({ player }) => {
+    test.setTimeout(240_000);
+    const numbers = fc.sample(fc.noBias(fc.nat(1e6)), { seed, numRuns: 2000 });
+    const roll = (sides) => numbers.pop() % sides;
+    const { moves, count, expectCounts } = walker(player, roll);
+    const names = [...Object.keys(moves), 'handOver', 'changeOffer', 'useFavourite'];
+    await player.context.addInitScript(noteBasketAtTap);
+    await player.start();
+    for (let step = 1; step <= STEPS; step += 1) {
+      const name = step === STEPS ? 'handOver' : names[roll(names.length)];
+      await test.step(`${step}: ${name}`, async () => {
+        await moves[name]();
+        await expectCounts();
+      });
+    }
+    expect(count.handovers).toBeGreaterThan(1);
+  });
+}
