@@ -4,10 +4,10 @@ import * as z from 'zod';
 import { priceSlip } from '../../domain/cost';
 import { dateSchema, instantSchema } from '../../domain/dates';
 import { drawDate, type Draw } from '../../domain/draw';
-import { centsSchema, drawGameId, findGame, type Game } from '../../domain/game';
+import { centsSchema, drawGameId, type Game } from '../../domain/game';
 import type { Slip } from '../../domain/slip';
 import { playedDates } from '../../domain/term';
-import { scheduledDraw } from '../content/schedule';
+import { scheduledOn, type OfferHistory } from '../content/history';
 
 const addOnPriceSchema = z.object({
   id: z.string(),
@@ -32,13 +32,12 @@ export function itemTerms(
   slip: Slip,
   game: Game,
   firstDrawDate: string,
-  { games, draws }: { games: readonly Game[]; draws: readonly Draw[] }
+  { history, draws }: { history: OfferHistory; draws: readonly Draw[] }
 ): ItemTerms {
   // `draws` end eight weeks ahead, and an annual ticket may start later.
-  const drawn = findGame(games, drawGameId(game)) ?? game;
   const { deadlineAt } =
     draws.find((draw) => drawDate(draw) === firstDrawDate) ??
-    (scheduledDraw(drawn, firstDrawDate) as Draw);
+    (scheduledOn(history, drawGameId(game), firstDrawDate) as Draw);
   const dates = playedDates(slip, game, firstDrawDate);
   const { stakeCents, addOns, feeCents } = priceSlip(slip, game);
   return {

@@ -34,7 +34,7 @@ export function basketReview(catalogue: Catalogue): BasketReview {
         firstDrawDate,
         terms: () =>
           game && firstDrawDate
-            ? itemTerms(item.slip, game, firstDrawDate, { games: offer.games, draws })
+            ? itemTerms(item.slip, game, firstDrawDate, { history: offer.history, draws })
             : undefined,
       });
     }
