@@ -23,7 +23,7 @@ async function readJson(file: string): Promise<unknown> {
     const { message } = error as Error;
     const position = /position (\d+)/.exec(message)?.[1];
     const place = position ? `${file}, line ${lineAt(Number(position))}` : file;
-    throw new Error(`${place}: not valid JSON. ${message}`, { cause: error });
+    throw new Error(`${place}: not valid JSON. ${message.replace(/\s+/g, ' ')}`, { cause: error });
   }
 }
 

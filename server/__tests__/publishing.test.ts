@@ -1,7 +1,7 @@
-import { DAY_MS } from '../../domain/dates';
+import { DAY_MS, shiftDate } from '../../domain/dates';
 import { onEachDatabase, testBackend } from '../../testing/backend';
 import { drawOf, example } from '../../testing/draws';
-import { GAMES } from '../../testing/samples';
+import { GAMES, many } from '../../testing/samples';
 
 const SATURDAY = 'lotto-2027-01-02';
 const NEXT = 'lotto-2027-01-09';
@@ -53,13 +53,18 @@ onEachDatabase((newUrl) => {
       [{ ...wednesday, addOnPayouts: { game77, super6: unpaid(super6) } }, 'super6: A final table'],
       [{ id: wednesday.id, payouts: wednesday.payouts }, 'numbers: Needs 6 numbers, has 0'],
       [{ id: SATURDAY, addOnResults: { spiel77: '1234567' } }, 'spiel77: Not drawn with LOTTO'],
+      [{ id: NEXT, jackpotCents: null }, 'jackpotCents: Invalid input'],
+      [{ id: SATURDAY, superNumber: null }, 'superNumber: Needs 0 to 9'],
       [{ id: NEXT, jackpot: 5 }, 'Unrecognized key: "jackpot"'],
       [{ id: SATURDAY, payouts: [{ ...final.payouts[0], anuity: {} }] }, '"anuity"'],
       ...['2027-01-09', '01/09/2027 19:25', '2027-01-09 19:25 EST', '2027-01-09 7:25 pm'].map(
         (drawAt) => [{ id: NEXT, drawAt }, `drawAt: Cannot read "${drawAt}"`]
       ),
     ].map(([draw, cause]) => [{ draws: [draw] }, cause]);
+    const year = many(365, (back) => ({ id: `keno-${shiftDate('2026-12-31', -back)}` }));
     cases.push(
+      [{ draws: [...year, year[0]] }, 'draws[365] (keno-2026-12-31): id: Named twice'],
+      [{ draws: [...year, { id: 'lotto-2027-01-07' }] }, 'draws[365] (lotto-2027-01-07): id'],
       [{ news: [{ ...item, title: ' \u200b\n' }] }, 'title: Is blank'],
       [{ news: [{ ...item, gameID: 'lotto' }] }, 'Unrecognized key: "gameID"'],
       [{ games: [{ ...GAMES.lotto, maxCost: 100 }] }, 'Unrecognized key: "maxCost"'],
@@ -174,6 +179,7 @@ onEachDatabase((newUrl) => {
       '2027-01-09T21:00+02',
       '2027-01-09 19:00 UTC',
       '9.1.2027, 20:00 Uhr',
+      '2027/1/9 20:00',
     ];
     for (const drawAt of spellings) {
       await publish({ draws: [drawOf(NEXT, 'upcoming')] });

@@ -29,8 +29,8 @@ export interface Catalogue {
   /** Published and scheduled draws, oldest first. */
   calendar: (game: Game, now: number, span?: AskedSpan) => Promise<Draw[]>;
   drawsById: (ids: readonly string[]) => Promise<KnownDraw[]>;
-  /** Gives a line for each change. A dry run makes none of them. */
-  publish: (publication: Publication) => Promise<string[]>;
+  /** A dry run gives a line for each change that it would make. */
+  publish: (publication: Publication) => Promise<string[] | undefined>;
 }
 
 async function publishedDraws(

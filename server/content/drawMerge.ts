@@ -69,7 +69,7 @@ export function mergeDraw(sent: SentDraw, base: Draw, game: Game): Draw {
     jackpotCents: sent.jackpotCents ?? kept.jackpotCents,
     numbers: sent.numbers ?? kept.numbers,
     extraNumbers: sent.extraNumbers ?? kept.extraNumbers,
-    superNumber: sent.superNumber ?? kept.superNumber,
+    superNumber: sent.superNumber === undefined ? kept.superNumber : sent.superNumber,
     addOnResults: { ...kept.addOnResults, ...sent.addOnResults },
     endings: sent.endings ? { ...kept.endings, ...sent.endings } : kept.endings,
     payouts: sent.payouts ? described(sent.payouts, kept.payouts) : kept.payouts,

@@ -11,14 +11,14 @@ export const contentFaultSchema = z.object({
   field: z.string(),
   message: z.string(),
 });
-type ContentFault = z.infer<typeof contentFaultSchema>;
+export type ContentFault = z.infer<typeof contentFaultSchema>;
 
-export function refusalOf(faults: readonly ContentFault[]): Refusal {
+function refusalOf(faults: readonly ContentFault[]): Refusal {
   const problems = faults.slice(0, MOST_FAULTS);
   const lines = problems.map(({ record, field, message }) =>
     [record, field, message].filter(Boolean).join(': ')
   );
-  if (faults.length > MOST_FAULTS) lines.push(`and ${faults.length - MOST_FAULTS} more`);
+  if (faults.length > MOST_FAULTS) lines.push('and more');
   return new Refusal(422, 'invalidContent', lines.join('\n'), { problems });
 }
 
@@ -28,7 +28,11 @@ function recordName(list: string, position: number, id: unknown): string {
 
 export function readPublication(body: unknown): Publication {
   const result = publicationSchema.safeParse(body);
-  if (result.success) return result.data;
+  if (result.success) {
+    const lists = ['games', 'draws', 'news'] as const;
+    refuseAny(lists.flatMap((list) => namedTwice(list, result.data[list])));
+    return result.data;
+  }
   throw refusalOf(
     result.error.issues.map(({ path: [list = 'body', position, ...field], ...issue }) => {
       const message = shortened(issue.message);
@@ -40,15 +44,30 @@ export function readPublication(body: unknown): Publication {
   );
 }
 
+/** `start` is the position of the first of these records in their list. */
 export function faultsIn<T extends { id: string }>(
   list: string,
   records: readonly T[],
-  check: (record: T) => GameFault[]
+  check: (record: T) => GameFault[],
+  start = 0
 ): ContentFault[] {
+  return records.flatMap((record, position) =>
+    check(record).map((fault) => ({
+      record: recordName(list, start + position, record.id),
+      ...fault,
+    }))
+  );
+}
+
+export function refuseAny(faults: readonly ContentFault[]): void {
+  if (faults.length > 0) throw refusalOf(faults);
+}
+
+function namedTwice(list: string, records: readonly { id: string }[]): ContentFault[] {
   const seen = new Set<string>();
-  return records.flatMap((record, position) => {
-    const faults = seen.has(record.id) ? [{ field: 'id', message: 'Named twice' }] : check(record);
-    seen.add(record.id);
-    return faults.map((fault) => ({ record: recordName(list, position, record.id), ...fault }));
+  return faultsIn(list, records, ({ id }) => {
+    const faults = seen.has(id) ? [{ field: 'id', message: 'Named twice' }] : [];
+    seen.add(id);
+    return faults;
   });
 }

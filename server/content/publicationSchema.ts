@@ -86,17 +86,17 @@ const digits = draw.addOnResults.valueType.max(7);
 const sentDrawSchema = z
   .strictObject({
     id: draw.id.max(91),
-    gameId: idSchema.nullish(),
-    drawAt: timeSchema(true).nullish(),
-    deadlineAt: timeSchema(true).nullish(),
-    numbers: listOf(z.int()).nullish(),
-    extraNumbers: listOf(z.int()).nullish(),
+    gameId: idSchema.optional(),
+    drawAt: timeSchema(true).optional(),
+    deadlineAt: timeSchema(true).optional(),
+    numbers: listOf(z.int()).optional(),
+    extraNumbers: listOf(z.int()).optional(),
     superNumber: draw.superNumber,
-    addOnResults: byId(digits).nullish(),
+    addOnResults: byId(digits).optional(),
     endings: byId(listOf(digits)).nullish(),
-    jackpotCents: draw.jackpotCents.nullish(),
-    status: draw.status.nullish(),
-    payouts: tableSchema.nullish(),
+    jackpotCents: draw.jackpotCents.optional(),
+    status: draw.status.optional(),
+    payouts: tableSchema.optional(),
     addOnPayouts: byId(tableSchema).nullish(),
   })
   .describe('The id and what is new. The rest comes from the stored draw or the schedule.');

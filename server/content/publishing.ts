@@ -1,19 +1,21 @@
 // One publication, inside its transaction: check it against what is stored, then write what changes.
+import { setImmediate } from 'node:timers/promises';
+
 import { sql, type InsertObject } from 'kysely';
 
 import { drawDate } from '../../domain/draw';
 import type { NewsItem } from '../../domain/feed';
-import { findGame, type Game } from '../../domain/game';
+import { findGame, type Game, type GameFault } from '../../domain/game';
 import type { Database, DrawRow, Tables } from '../database/tables';
 import { differences, shown, type Difference } from './differences';
-import { reviewDraw, type DrawChange } from './drawReview';
+import { reviewDraw, type DrawChange, type DrawContext } from './drawReview';
 import { gameFaults } from './gameChecks';
 import { currentGames, readHistory, standingDraw, withVersions } from './history';
 import { newsFaults, newsItemOf } from './newsReview';
-import { faultsIn, refusalOf } from './publication';
-import type { Publication } from './publicationSchema';
+import { faultsIn, refuseAny, type ContentFault } from './publication';
+import { MOST_FAULTS, type Publication, type SentDraw } from './publicationSchema';
 
-const ROWS_PER_INSERT = 500;
+const BATCH = 200;
 
 interface Change<T> {
   record: T;
@@ -40,6 +42,33 @@ function changesAmong<T extends { id: string }>(sent: T[], stored: readonly T[])
     .filter((change) => change.differences?.length !== 0);
 }
 
+/** In batches: a long silence would hold up every other request, and PostgreSQL would end the transaction. */
+async function reviewDraws(
+  db: Database,
+  sent: readonly SentDraw[],
+  context: Omit<DrawContext, 'stored'>
+): Promise<Pick<Changes, 'draws' | 'storedDraws'> & { faults: ContentFault[] }> {
+  const draws: DrawChange[] = [];
+  const storedDraws = new Map<string, DrawRow>();
+  const faults: ContentFault[] = [];
+  for (let start = 0; start < sent.length && faults.length <= MOST_FAULTS; start += BATCH) {
+    await setImmediate();
+    const batch = sent.slice(start, start + BATCH);
+    const ids = batch.map(({ id }) => id);
+    const rows = await db.selectFrom('draws').selectAll().where('id', 'in', ids).execute();
+    for (const row of rows) storedDraws.set(row.id, row);
+    const standing = rows.flatMap((row) => standingDraw(context.history, row) ?? []);
+    const stored = new Map(standing.map((draw) => [draw.id, draw]));
+    const check = (draw: SentDraw): GameFault[] => {
+      const reviewed = reviewDraw(draw, { ...context, stored });
+      if (reviewed.change) draws.push(reviewed.change);
+      return reviewed.faults;
+    };
+    faults.push(...faultsIn('draws', batch, check, start));
+  }
+  return { draws, storedDraws, faults };
+}
+
 async function review(db: Database, publication: Publication, now: number): Promise<Changes> {
   const before = await readHistory(db);
   const changedGames = changesAmong(publication.games, currentGames(before));
@@ -49,38 +78,28 @@ async function review(db: Database, publication: Publication, now: number): Prom
   );
   const games = currentGames(history);
   const untouched = games.filter((game) => !findGame(publication.games, game.id));
-  const offerFaults = [
+  refuseAny([
     ...faultsIn('games', publication.games, (game) => gameFaults(game, games)),
     ...faultsIn('published games', untouched, (game) => gameFaults(game, games)),
-  ];
-  if (offerFaults.length > 0) throw refusalOf(offerFaults);
+  ]);
 
-  const ids = publication.draws.map(({ id }) => id);
-  const rows =
-    ids.length > 0 ? await db.selectFrom('draws').selectAll().where('id', 'in', ids).execute() : [];
-  const standing = rows.flatMap((row) => standingDraw(history, row) ?? []);
-  const stored = new Map(standing.map((draw) => [draw.id, draw]));
-  const context = { history, games, stored, corrections: new Set(publication.corrections), now };
-  const draws: DrawChange[] = [];
+  const corrections = new Set(publication.corrections);
+  const { faults, ...draws } = await reviewDraws(db, publication.draws, {
+    history,
+    games,
+    corrections,
+    now,
+  });
   const news = publication.news.map((item) => newsItemOf(item, games));
-  const faults = [
-    ...faultsIn('draws', publication.draws, (sent) => {
-      const reviewed = reviewDraw(sent, context);
-      if (reviewed.change) draws.push(reviewed.change);
-      return reviewed.faults;
-    }),
-    ...faultsIn('news', news, (item) => newsFaults(item, games)),
-  ];
-  if (faults.length > 0) throw refusalOf(faults);
+  refuseAny([...faults, ...faultsIn('news', news, (item) => newsFaults(item, games))]);
 
   const newsRows = await db.selectFrom('news').select('record').execute();
   const storedNews = newsRows.map(({ record }) => JSON.parse(record) as NewsItem);
   return {
     games: changedGames,
-    draws,
+    ...draws,
     news: changesAmong(news, storedNews),
     order: [...history.keys()],
-    storedDraws: new Map(rows.map((row) => [row.id, row])),
   };
 }
 
@@ -106,10 +125,10 @@ async function insert<T extends keyof Tables>(
   { replace = false } = {}
 ): Promise<void> {
   const columns = Object.keys(rows[0] ?? {}).map((name) => [name, sql.ref(`excluded.${name}`)]);
-  for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
+  for (let start = 0; start < rows.length; start += BATCH) {
     await db
       .insertInto(table)
-      .values(rows.slice(start, start + ROWS_PER_INSERT))
+      .values(rows.slice(start, start + BATCH))
       .$if(replace, (query) =>
         query.onConflict((c) => c.expression(sql`id`).doUpdateSet(Object.fromEntries(columns)))
       )
@@ -153,12 +172,12 @@ async function write(db: Database, changes: Changes, revision: number, now: numb
   await insert(db, 'news', news, { replace: true });
 }
 
-/** Gives a line for each change. */
+/** A dry run writes nothing, and gives a line for each change. */
 export async function writePublication(
   db: Database,
   publication: Publication,
   now: number
-): Promise<string[]> {
+): Promise<string[] | undefined> {
   // First, so that publications queue on this row and each is checked against the one before.
   const last = await db
     .updateTable('content_revision')
@@ -166,9 +185,10 @@ export async function writePublication(
     .returningAll()
     .executeTakeFirstOrThrow();
   const changes = await review(db, publication, now);
-  const lines = describe(changes);
+  if (publication.dryRun) return describe(changes);
+  const isNew = [changes.games, changes.draws, changes.news].some(({ length }) => length > 0);
   // It follows the clock, so that a restored backup never gives a lost revision a second meaning.
   const revision = Math.max(last.revision + 1, Math.floor(now));
-  if (lines.length > 0 && !publication.dryRun) await write(db, changes, revision, now);
-  return lines;
+  if (isNew) await write(db, changes, revision, now);
+  return undefined;
 }

@@ -167,9 +167,8 @@ export function backOfficeRoutes(router: Router, catalogue: Catalogue, secret: s
     async (request) => {
       const publication = readPublication(request.body);
       const changes = await catalogue.publish(publication);
-      const { games, draws, news, dryRun } = publication;
-      const sent = { games: games.length, draws: draws.length, news: news.length };
-      return dryRun ? { ...sent, changes } : sent;
+      const { games, draws, news } = publication;
+      return { games: games.length, draws: draws.length, news: news.length, changes };
     }
   );
 }

@@ -9,6 +9,7 @@ const EARLIEST = Date.parse('1950-01-01T12:00:00Z');
 const LATEST = Date.parse('9999-01-01T12:00:00Z');
 
 const GERMAN_DATE = /^(\d\d?)\.(\d\d?)\.(\d{4})/;
+const YEAR_FIRST = /^(\d{4})[-/](\d\d?)[-/](\d\d?)/;
 const CLOCK = /^([01]?\d|2[0-3]):([0-5]\d)(?::([0-5]\d)(?:[.,]\d+)?)?(?:\s*Uhr)?/i;
 const OFFSET = /^(?:Z|UTC|GMT)?(?:([+-](?:0\d|1[0-4]))(?::?([0-5]\d))?)?$/i;
 
@@ -32,11 +33,12 @@ export function readClock(text: string): { clock: string; rest: string } | undef
   return { clock: `${hour.padStart(2, '0')}:${minute}:${second}`, rest: text.slice(whole.length) };
 }
 
-/** Takes ISO and German dates. Undefined for anything that could be read in two ways. */
+/** Takes German dates, and those with the year first. Undefined for anything that could be read in two ways. */
 export function readTime(written: string): WrittenTime | undefined {
   const text = written
     .trim()
-    .replace(GERMAN_DATE, (_, d, m, y) => `${y}-${m.padStart(2, '0')}-${d.padStart(2, '0')}`);
+    .replace(GERMAN_DATE, '$3-$2-$1')
+    .replace(YEAR_FIRST, (_, y, m, d) => `${y}-${m.padStart(2, '0')}-${d.padStart(2, '0')}`);
   const date = text.slice(0, 10);
   if (!dateSchema.safeParse(date).success) return undefined;
   if (text === date) return { date };
