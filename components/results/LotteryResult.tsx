@@ -28,7 +28,7 @@ export interface LotteryResultProps {
   game: Game;
   lottery: Lottery;
   draw: Draw;
-  /** Stands between the numbers and the classes. */
+  /** Follows the numbers. Endings stand beside their classes, so there it comes last. */
   children?: ReactNode;
 }
 
@@ -96,8 +96,12 @@ export function LotteryResult({ game, lottery, draw, children }: LotteryResultPr
   return (
     <Tile testID={`result-${lottery.id}`}>
       <Heading>{lottery.name}</Heading>
-      {!playsEndings(rule) && <DrawnNumbers rule={rule} result={drawnResult(lottery, draw)} />}
-      {children}
+      {!playsEndings(rule) && (
+        <>
+          <DrawnNumbers rule={rule} result={drawnResult(lottery, draw)} />
+          {children}
+        </>
+      )}
       <Rule />
       {(draw.status !== 'payoutsFinal' || table.length === 0) && (
         <Note>{t('results.payoutsPending')}</Note>
@@ -129,6 +133,7 @@ export function LotteryResult({ game, lottery, draw, children }: LotteryResultPr
             row={table.find((row) => row.class === winClass)}
           />
         ))}
+      {playsEndings(rule) && children}
     </Tile>
   );
 }

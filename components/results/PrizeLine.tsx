@@ -43,17 +43,17 @@ export function PrizeLine({
           </Txt>
         )}
         {amountCents > 0 && (
-          <Txt weight="bold" tone={tone} mostScale={1.7}>
+          <Txt weight="bold" tone={tone} mostScale={1.7} style={{ marginLeft: 'auto' }}>
             {cash}
           </Txt>
         )}
       </Row>
-      {children}
       {annuity && (
         <Txt size="note" weight="medium" tone={tone} align="right">
           {annuityPhrase(wording, annuity)}
         </Txt>
       )}
+      {children}
       {note ? (
         <Txt size="small" tone="quiet">
           {note}
