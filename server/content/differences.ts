@@ -19,7 +19,7 @@ export function shown(value: unknown): string {
   return value === undefined ? 'none' : shortened(JSON.stringify(value));
 }
 
-function isRecord(value: unknown): value is object {
+function hasFields(value: unknown): value is object {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
 
@@ -29,7 +29,7 @@ function present(value: unknown): unknown {
 }
 
 export function differences(was: unknown, is: unknown, path: string[] = []): Difference[] {
-  if (isRecord(was) && isRecord(is)) {
+  if (hasFields(was) && hasFields(is)) {
     const [old, next] = [new Map(Object.entries(was)), new Map(Object.entries(is))];
     return [...new Set([...old.keys(), ...next.keys()])].flatMap((key) =>
       differences(old.get(key), next.get(key), [...path, key])
