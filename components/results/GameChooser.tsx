@@ -38,7 +38,12 @@ export function GameChooser({ games, chosenId, onChoose }: GameChooserProps): Re
 }
 
 const styles = StyleSheet.create({
-  group: { alignItems: 'stretch', borderRadius: CORNER.control, backgroundColor: INK.input },
+  group: {
+    alignItems: 'stretch',
+    paddingHorizontal: 2,
+    borderRadius: CORNER.control,
+    backgroundColor: INK.input,
+  },
   game: {
     flexGrow: 1,
     minWidth: TARGET.least,
@@ -47,7 +52,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: CORNER.control,
     borderWidth: 2,
-    borderColor: INK.input,
+    borderColor: 'transparent',
+    // Neighbours share a border's width, so that four games fit a 320 px screen.
+    marginHorizontal: -2,
   },
   chosen: { borderColor: INK.link, backgroundColor: INK.page },
 });
