@@ -8,7 +8,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { AppFrame } from './components/frame/AppFrame';
 import { SecondTapGuard } from './components/frame/SecondTapGuard';
 import { useAppStart } from './hooks/useAppStart';
-import { WordingProvider } from './hooks/useWording';
+import { I18nProvider } from './hooks/useI18n';
 import { Screens } from './navigation/Screens';
 import { AgeGateScreen } from './screens/gate/AgeGateScreen';
 import { OtherWindowScreen } from './screens/gate/OtherWindowScreen';
@@ -26,11 +26,11 @@ export function LotteryApp(): ReactElement {
       <StatusBar style="light" />
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         {phase !== 'starting' && (
-          <WordingProvider>
+          <I18nProvider>
             <SecondTapGuard>
               <AppFrame>{phase === 'ready' ? admitted : <OtherWindowScreen />}</AppFrame>
             </SecondTapGuard>
-          </WordingProvider>
+          </I18nProvider>
         )}
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -1,6 +1,6 @@
 // Lint, with the import rules that keep the layers apart and the APIs that Hermes lacks.
-const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
 
 /** Imports run down this list, never up. */
@@ -51,7 +51,18 @@ module.exports = defineConfig([
   { ignores: ['dist', 'android', 'ios', '.expo'] },
   expo,
   { files: ['*.js', '**/*.mjs'], languageOptions: { globals: globals.node } },
-  { rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] } },
+  {
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'parent', 'sibling'],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+    },
+  },
   {
     files: ['**/*.{ts,tsx}'],
     ignores: TESTS,
@@ -79,7 +90,7 @@ module.exports = defineConfig([
       'no-restricted-properties': ['error', ...NOT_IN_HERMES, ...IMPURE],
       'no-restricted-imports': [
         'error',
-        { patterns: [{ regex: '^(?!zod$|\\./)', message: 'Only zod.' }] },
+        { patterns: [{ regex: '^(?!zod$|\\.)', message: 'Only zod.' }] },
       ],
     },
   },

@@ -1,11 +1,11 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
 
-import * as tappable from '../components/common/Tappable';
+import * as tappable from '../components/common/AppPressable';
 import * as gameCard from '../components/games/GameCard';
 import winCases from '../domain/__tests__/cases/wins.json';
-import { evaluateOrder, planOrder } from '../domain/wins';
-import * as wording from '../hooks/useWording';
+import { evaluateOrder, planOrder } from '../domain/orders/wins';
+import * as i18n from '../hooks/useI18n';
 import { deviceKeyValue } from '../services/storage/device';
 import { app, setUpPhoneApp } from '../testing/phoneApp';
 import { phone } from '../testing/phoneState';
@@ -96,22 +96,22 @@ describe('reminders', () => {
 test('with 12 panels, a number tap renders only that cell, the counters and the cost', async () => {
   await app.start();
   await app.tap('jackpot-lotto', 'quick-tips-12', 'clear-panel', 'number-1');
-  const controls = jest.spyOn(tappable, 'Tappable');
-  const wordings = jest.spyOn(wording, 'useWording');
+  const controls = jest.spyOn(tappable, 'AppPressable');
+  const byLanguage = jest.spyOn(i18n, 'useI18n');
   // Every control is a Tappable, and every part with words asks for them each time it renders.
   const renderedBy = async (testId) => {
-    [controls, wordings].forEach((spy) => spy.mockClear());
+    [controls, byLanguage].forEach((spy) => spy.mockClear());
     await app.tap(testId);
     return controls.mock.calls.map(([{ testID }]) => testID).sort();
   };
   expect(await renderedBy('number-2')).toEqual(['number-2']);
-  expect(wordings).toHaveBeenCalledTimes(1);
+  expect(byLanguage).toHaveBeenCalledTimes(1);
   shows('2 of 6 picked');
   await app.tap('number-3', 'number-4', 'number-5');
   expect(await renderedBy('number-6')).toEqual(['cost-details', 'number-6', 'panel-1']);
-  expect(wordings).toHaveBeenCalledTimes(3);
+  expect(byLanguage).toHaveBeenCalledTimes(3);
   expect(app.spoken).toEqual(expect.arrayContaining(['6 of 6 picked', '€14.40']));
-  [controls, wordings].forEach((spy) => spy.mockRestore());
+  [controls, byLanguage].forEach((spy) => spy.mockRestore());
 });
 
 test('a smaller system or Keno type keeps every pick and says how many to remove', async () => {

@@ -9,7 +9,7 @@ import { test } from './support/player';
 const SEEDS = [3, 11];
 const STEPS = 18;
 /** More would not all be rendered at once. */
-const MOST_LISTED = 4;
+const MAX_LISTED = 4;
 
 const first = (text, pattern) => pattern.exec(text)?.[1];
 const PRICE = /(€[\d,.]+)/;
@@ -69,14 +69,14 @@ function walker(player, roll) {
 
   const moves = {
     async addSlip() {
-      if (count.slips >= MOST_LISTED) return moves.handOver();
+      if (count.slips >= MAX_LISTED) return moves.handOver();
       await editor.fill(roll(3) ? 'lotto' : 'jackpot');
       await editor.setWeeks();
       await tap('add-to-basket');
       count.slips += 1;
     },
     async saveFavourite() {
-      if (count.favourites >= MOST_LISTED) return;
+      if (count.favourites >= MAX_LISTED) return;
       await editor.fill('lotto');
       await tap('save-favourite');
       await player.id('favourite-name').fill(`Tip ${roll(100)}`);
@@ -89,10 +89,10 @@ function walker(player, roll) {
       if (count.favourites === 0) return moves.saveFavourite();
       await tap('tab-favourites');
       const choice = roll(3);
-      if (choice === 0 && count.slips < MOST_LISTED) {
+      if (choice === 0 && count.slips < MAX_LISTED) {
         await tap('favourite-add');
         count.slips += 1;
-      } else if (choice === 1 && count.favourites < MOST_LISTED) {
+      } else if (choice === 1 && count.favourites < MAX_LISTED) {
         await tap('favourite-more', 'favourite-duplicate');
         count.favourites += 1;
       } else {

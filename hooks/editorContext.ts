@@ -2,11 +2,11 @@
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 
-import { priceSlip, type SlipCost } from '../domain/cost';
-import { filledPanels } from '../domain/draft';
-import type { Game } from '../domain/game';
-import type { Play } from '../domain/slip';
-import type { SlipProblem } from '../domain/validation';
+import type { Game } from '../domain/games/game';
+import { priceSlip, type SlipCost } from '../domain/slips/cost';
+import { filledPanels } from '../domain/slips/draft';
+import type { Play } from '../domain/slips/slip';
+import type { SlipProblem } from '../domain/slips/validation';
 import { draftFaults, type EditorState, type EditorStore } from '../stores/editorStore';
 
 export const EditorContext = createContext<EditorStore | null>(null);

@@ -2,10 +2,10 @@
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
 
-import type { BasketItem } from '../domain/basket';
-import type { Favourite } from '../domain/favourite';
-import type { CheckSource } from '../domain/receipt';
-import type { Play } from '../domain/slip';
+import type { BasketItem } from '../domain/basket/basket';
+import type { CheckSource } from '../domain/orders/receipt';
+import type { Favourite } from '../domain/slips/favourite';
+import type { Play } from '../domain/slips/slip';
 
 export type TabRoutes = Record<'Home' | 'Games' | 'Favourites' | 'Basket' | 'WinCheck', undefined>;
 

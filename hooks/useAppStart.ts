@@ -2,10 +2,10 @@
 import { useDeferredValue, useEffect, useState } from 'react';
 import { AppState, Platform } from 'react-native';
 
-import { MINUTE_MS } from '../domain/dates';
-import type { Language } from '../domain/handover';
-import type { RefreshScope } from '../domain/orderWatch';
-import { translator } from '../i18n/wording';
+import { MINUTE_MS } from '../domain/common/dates';
+import type { Language } from '../domain/common/language';
+import type { RefreshScope } from '../domain/orders/orderWatch';
+import { translator } from '../i18n/i18n';
 import { onConnection, onForeground } from '../services/deviceEvents';
 import { claimStorage } from '../services/soleWindow';
 import { stores } from '../stores/appStores';

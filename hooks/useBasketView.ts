@@ -1,7 +1,7 @@
 // The basket's view as it stands now.
 import { useMemo } from 'react';
 
-import type { BasketView } from '../domain/basketView';
+import type { BasketView } from '../domain/basket/basketView';
 import { useBasket, useContent, useDevice, useHandover } from '../stores/appStores';
 import { basketViewOf } from '../stores/basketFacts';
 import { useNow } from './useNow';

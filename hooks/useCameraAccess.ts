@@ -5,7 +5,7 @@ import { Linking, Platform } from 'react-native';
 
 import { onForeground } from '../services/deviceEvents';
 import { showToast } from '../stores/toastStore';
-import { useWording } from './useWording';
+import { useI18n } from './useI18n';
 
 export interface CameraAccess {
   /** Undefined until the system has answered. `canAskAgain` is unreliable, so only this counts. */
@@ -15,7 +15,7 @@ export interface CameraAccess {
 }
 
 export function useCameraAccess(): CameraAccess {
-  const { t } = useWording();
+  const { t } = useI18n();
   const [permission, request, look] = useCameraPermissions();
   // A browser whose prompt was refused can go on reporting "undetermined".
   const [refused, setRefused] = useState(false);

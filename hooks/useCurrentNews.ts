@@ -1,8 +1,8 @@
 // The news that is valid now. An item also leaves at the moment it expires on screen.
 import { useEffect, useMemo, useState } from 'react';
 
-import { DAY_MS } from '../domain/dates';
-import { currentNews, type NewsItem } from '../domain/feed';
+import { DAY_MS } from '../domain/common/dates';
+import { currentNews, type NewsItem } from '../domain/content/feed';
 import { FEEDS } from '../stores/contentStore';
 import { currentTime, useNow } from './useNow';
 import { useFeed } from './useOffer';

@@ -2,22 +2,22 @@
 import type { NavigationAction } from '@react-navigation/native';
 import { useEffect, useMemo, useRef, useState } from 'react';
 
-import { priceSlip } from '../domain/cost';
-import { finishedPlay, newDraft } from '../domain/draft';
-import { cleanName } from '../domain/favourite';
-import type { Game } from '../domain/game';
-import type { Slip } from '../domain/slip';
-import { firstDrawDateOf, startDates } from '../domain/term';
-import type { SlipProblem } from '../domain/validation';
+import type { Game } from '../domain/games/game';
+import { priceSlip } from '../domain/slips/cost';
+import { finishedPlay, newDraft } from '../domain/slips/draft';
+import { cleanName } from '../domain/slips/favourite';
+import type { Slip } from '../domain/slips/slip';
+import { firstDrawDateOf, startDates } from '../domain/slips/term';
+import type { SlipProblem } from '../domain/slips/validation';
 import { newId, secureBytes } from '../services/randomness';
 import { stores, useBasket, useFavourites } from '../stores/appStores';
 import { editBasketItem } from '../stores/basketEdits';
 import { createEditorStore, draftFaults, isEdited, type EditorStore } from '../stores/editorStore';
 import { showToast } from '../stores/toastStore';
 import { useOpenTab, useStack, type EditorParams } from './routes';
+import { useI18n } from './useI18n';
 import { currentTime, useNow } from './useNow';
 import { useDraws } from './useOffer';
-import { useWording } from './useWording';
 
 export interface EditorSession {
   store: EditorStore;
@@ -35,7 +35,7 @@ export function useEditorSession(
   { item, favourite, preset }: EditorParams,
   reveal: (problem: SlipProblem) => void
 ): EditorSession {
-  const { t } = useWording();
+  const { t } = useI18n();
   const stack = useStack();
   const openTab = useOpenTab();
   const draws = useDraws(game);

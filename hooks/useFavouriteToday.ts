@@ -1,9 +1,9 @@
 // A favourite against today's offer, and its way into the basket.
-import { priceSlip } from '../domain/cost';
-import type { Favourite } from '../domain/favourite';
-import type { Game } from '../domain/game';
-import { firstDrawDateOf } from '../domain/term';
-import { slipFaults, type SlipProblem } from '../domain/validation';
+import type { Game } from '../domain/games/game';
+import { priceSlip } from '../domain/slips/cost';
+import type { Favourite } from '../domain/slips/favourite';
+import { firstDrawDateOf } from '../domain/slips/term';
+import { slipFaults, type SlipProblem } from '../domain/slips/validation';
 import { newId } from '../services/randomness';
 import { useBasket, useContent } from '../stores/appStores';
 import { drawsOf, gamesOf } from '../stores/contentStore';

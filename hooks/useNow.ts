@@ -2,7 +2,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
-import { MINUTE_MS } from '../domain/dates';
+import { MINUTE_MS } from '../domain/common/dates';
 import { onForeground } from '../services/deviceEvents';
 import { useClock } from '../stores/appStores';
 

@@ -1,12 +1,12 @@
 // The numbers that already play a game's draws: in the basket, or on a known ticket.
 import { useMemo } from 'react';
 
-import type { NumberInPlay } from '../domain/annualTicket';
-import { drawGameId, type Game } from '../domain/game';
-import { openDatesIn } from '../domain/orderWatch';
-import type { Play } from '../domain/slip';
-import { firstDrawDateOf } from '../domain/term';
-import { planOrder } from '../domain/wins';
+import { drawGameId, type Game } from '../domain/games/game';
+import { openDatesIn } from '../domain/orders/orderWatch';
+import { planOrder } from '../domain/orders/wins';
+import type { NumberInPlay } from '../domain/slips/annualTicket';
+import type { Play } from '../domain/slips/slip';
+import { firstDrawDateOf } from '../domain/slips/term';
 import { useBasket } from '../stores/appStores';
 import { useDraws, useGames } from './useOffer';
 import { useRunningOrders } from './useRunningOrders';

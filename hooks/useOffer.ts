@@ -1,6 +1,6 @@
 // The cached offer, for screens.
-import type { Draw } from '../domain/draw';
-import { findGame, type Game } from '../domain/game';
+import type { Draw } from '../domain/content/draw';
+import { findGame, type Game } from '../domain/games/game';
 import { useContent } from '../stores/appStores';
 import { drawsOf, entryOf, gamesOf, type Feed } from '../stores/contentStore';
 

@@ -3,8 +3,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
-import { shiftDate } from '../domain/dates';
-import { drawDate, type Draw } from '../domain/draw';
+import { shiftDate } from '../domain/common/dates';
+import { drawDate, type Draw } from '../domain/content/draw';
 import {
   archivePages,
   drawWithin,
@@ -12,13 +12,13 @@ import {
   recentStart,
   type ArchivePage,
   type DateSpan,
-} from '../domain/pastDraws';
+} from '../domain/content/pastDraws';
 import { useContent } from '../stores/appStores';
 import { entryOf, FEEDS, type Feed } from '../stores/contentStore';
 import { currentTime } from './useNow';
 
 /** After so many pages in a row without an older draw, the results are taken to end. */
-const MOST_EMPTY_PAGES = 5;
+const MAX_EMPTY_PAGES = 5;
 
 export interface PastDraws {
   draws: Draw[];
@@ -60,7 +60,7 @@ export function usePastDraws(gameId: string, wanted: DateSpan | undefined): Past
     const { refresh, reachBack } = useContent.getState();
     const oldestId = draws.at(-1)?.id;
     let start = (reach && archivePages(reach, now).at(-1)?.from) ?? recentStart(now);
-    for (let empty = 0; empty < MOST_EMPTY_PAGES; empty += 1) {
+    for (let empty = 0; empty < MAX_EMPTY_PAGES; empty += 1) {
       const date = shiftDate(start, -1);
       const [page] = archivePages(date, now).slice(-1);
       await refresh(feedOf(page));

@@ -1,9 +1,9 @@
 // One order's check: what is known of it, kept current while its screen is open.
 import { useEffect, useState } from 'react';
 
-import { isOutdatedBy, nextCheckAt } from '../domain/orderWatch';
-import type { CheckSource } from '../domain/receipt';
-import type { ReceiptCheck } from '../domain/receiptCheck';
+import { isOutdatedBy, nextCheckAt } from '../domain/orders/orderWatch';
+import type { CheckSource } from '../domain/orders/receipt';
+import type { ReceiptCheck } from '../domain/orders/receiptCheck';
 import { useChecks, useDevice } from '../stores/appStores';
 import { latestCheck, type LookUp } from '../stores/checksStore';
 import { useNow } from './useNow';

@@ -1,7 +1,7 @@
 // The orders that still have open draws, saved or only looked up. It does not read the history.
 import { useEffect, useMemo } from 'react';
 
-import { watchedOrderOf, type RunningOrder } from '../domain/orderWatch';
+import { watchedOrderOf, type RunningOrder } from '../domain/orders/orderWatch';
 import { useChecks } from '../stores/appStores';
 
 export function useRunningOrders(): RunningOrder[] {

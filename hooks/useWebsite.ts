@@ -3,11 +3,11 @@ import { inAppBrowser } from '../services/inAppBrowser';
 import { useContent, useHandover } from '../stores/appStores';
 import { entryOf, FEEDS } from '../stores/contentStore';
 import { showToast } from '../stores/toastStore';
-import { useWording } from './useWording';
+import { useI18n } from './useI18n';
 
 export function useWebsite(): (page: 'accountUrl' | 'registerUrl') => void {
-  const { t } = useWording();
-  const complain = (): void => showToast({ tone: 'wrong', text: t('account.cannotOpen') });
+  const { t } = useI18n();
+  const complain = (): void => showToast({ tone: 'error', text: t('account.cannotOpen') });
   return (page) => {
     const site = entryOf(useContent.getState(), FEEDS.site).data;
     if (site)

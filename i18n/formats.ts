@@ -4,9 +4,9 @@ import { de } from 'date-fns/locale/de';
 import { enGB } from 'date-fns/locale/en-GB';
 import type { TFunction } from 'i18next';
 
-import { MINUTE_MS, offsetOf } from '../domain/dates';
-import type { Language } from '../domain/handover';
-import { remembered } from '../utils/remembered';
+import { MINUTE_MS, offsetOf } from '../domain/common/dates';
+import type { Language } from '../domain/common/language';
+import { memoize } from '../utils/memoize';
 
 const FORMS = {
   de: {
@@ -78,8 +78,8 @@ export function formatsFor(language: Language, t: TFunction): Formats {
       const value = count(millions < 10 ? Math.round(millions * 10) / 10 : Math.round(millions));
       return t('format.odds', { value: t('format.million', { value }) });
     },
-    day: remembered(calendar(patterns.day)),
-    date: remembered(calendar(patterns.date)),
+    day: memoize(calendar(patterns.day)),
+    date: memoize(calendar(patterns.date)),
     clock(instant) {
       const phoneOffset = -new Date(instant).getTimezoneOffset() * MINUTE_MS;
       const form = phoneOffset === offsetOf(instant) ? 'format.clock' : 'format.operatorClock';

@@ -6,7 +6,7 @@ import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
 import type { StackRoutes } from '../hooks/routes';
-import { useCalm } from '../hooks/useCalm';
+import { useReducedMotion } from '../hooks/useReducedMotion';
 import { EditorScreen } from '../screens/editor/EditorScreen';
 import { AccountScreen } from '../screens/home/AccountScreen';
 import { NewsScreen } from '../screens/home/NewsScreen';
@@ -18,7 +18,7 @@ import { HistoryScreen } from '../screens/winCheck/HistoryScreen';
 import { ReceiptScreen } from '../screens/winCheck/ReceiptScreen';
 import { holdSecondTap } from '../services/secondTap';
 import { endToasts } from '../stores/toastStore';
-import { INK } from '../theme/tokens';
+import { PALETTE } from '../theme/tokens';
 import { guardScreen, rootNavigation } from './guardScreen';
 import { followLinks } from './links';
 import { Tabs } from './Tabs';
@@ -29,11 +29,11 @@ if (Platform.OS === 'web') enableScreens();
 const { Navigator, Screen } = createStackNavigator<StackRoutes>();
 const THEME: Theme = {
   ...DarkTheme,
-  colors: { ...DarkTheme.colors, background: INK.page, card: INK.card },
+  colors: { ...DarkTheme.colors, background: PALETTE.page, card: PALETTE.card },
 };
 
 export function Screens(): ReactElement {
-  const calm = useCalm();
+  const reducedMotion = useReducedMotion();
   const [ready, setReady] = useState(false);
   useEffect(() => (ready ? followLinks() : undefined), [ready]);
   // The screens close when the data is deleted or another window takes it. Undo must end with them.
@@ -51,7 +51,7 @@ export function Screens(): ReactElement {
         screenOptions={{
           headerShown: false,
           cardStyle: { flex: 1 },
-          ...(calm && { animation: 'none' }),
+          ...(reducedMotion && { animation: 'none' }),
         }}
       >
         <Screen name="Tabs" component={Tabs} />

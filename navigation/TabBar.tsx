@@ -3,13 +3,13 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Glyph } from '../components/common/Glyph';
-import { Tappable } from '../components/common/Tappable';
-import { Txt } from '../components/common/Txt';
+import { AppIcon } from '../components/common/AppIcon';
+import { AppPressable } from '../components/common/AppPressable';
+import { AppText } from '../components/common/AppText';
 import type { TabRoutes } from '../hooks/routes';
-import { useWording } from '../hooks/useWording';
+import { useI18n } from '../hooks/useI18n';
 import { useBasket } from '../stores/appStores';
-import { CORNER, GAP, INK, TARGET } from '../theme/tokens';
+import { RADIUS, SPACING, PALETTE, TOUCH_TARGET } from '../theme/tokens';
 
 const TABS = {
   Home: { icon: 'home', testID: 'tab-home' },
@@ -20,7 +20,7 @@ const TABS = {
 } as const;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   const count = useBasket(({ records }) => records.length);
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
@@ -31,7 +31,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         const counted = name === 'Basket' && count > 0;
         const tone = selected ? 'link' : 'quiet';
         return (
-          <Tappable
+          <AppPressable
             key={name}
             role="tab"
             aria-selected={selected}
@@ -40,23 +40,23 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             style={styles.tab}
             testID={testID}
           >
-            <Glyph name={selected ? icon : `${icon}-outline`} tone={tone} />
-            <Txt size="small" tone={tone} mostScale={1.1} numberOfLines={1}>
+            <AppIcon name={selected ? icon : `${icon}-outline`} tone={tone} />
+            <AppText size="small" tone={tone} maxFontScale={1.1} numberOfLines={1}>
               {t(`tabs.${name}`)}
-            </Txt>
+            </AppText>
             {counted && (
-              <Txt
+              <AppText
                 size="small"
                 weight="bold"
                 tone="onAction"
                 align="center"
-                mostScale={1.1}
+                maxFontScale={1.1}
                 style={styles.count}
               >
                 {count > 99 ? '99+' : count}
-              </Txt>
+              </AppText>
             )}
-          </Tappable>
+          </AppPressable>
         );
       })}
     </View>
@@ -64,23 +64,23 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', backgroundColor: INK.card, paddingHorizontal: GAP.xs },
+  bar: { flexDirection: 'row', backgroundColor: PALETTE.card, paddingHorizontal: SPACING.xs },
   // Each takes what its label needs, and they share the rest.
   tab: {
     flexGrow: 1,
-    minWidth: TARGET.button,
+    minWidth: TOUCH_TARGET.button,
     alignItems: 'center',
     gap: 2,
-    paddingVertical: GAP.s,
+    paddingVertical: SPACING.s,
   },
   count: {
     position: 'absolute',
-    top: GAP.xs,
+    top: SPACING.xs,
     left: '56%',
     minWidth: 18,
-    paddingHorizontal: GAP.xs,
-    borderRadius: CORNER.round,
-    backgroundColor: INK.action,
+    paddingHorizontal: SPACING.xs,
+    borderRadius: RADIUS.round,
+    backgroundColor: PALETTE.action,
     overflow: 'hidden',
   },
 });

@@ -3,20 +3,20 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
-import { MINUTE_MS } from '../domain/dates';
-import type { Game } from '../domain/game';
-import type { HandoverCreated } from '../domain/handover';
+import type { HandoverCreated } from '../domain/basket/handover';
+import { MINUTE_MS } from '../domain/common/dates';
+import type { Game } from '../domain/games/game';
 import { buildBackend } from '../server/backend';
 import { scheduledDraw } from '../server/content/schedule';
 import { connectDatabase } from '../server/database/connect';
 import { SAMPLE_GAMES } from '../server/demo/sampleDraws';
-import { unguessable } from '../server/handover/appSteps';
+import { randomToken } from '../server/handover/appSteps';
 import type { Router } from '../server/http/routing';
 import { readSettings, settingsSchema } from '../server/settings';
 
 const AT = '2027-01-06T09:00:00.000Z';
 const DATE = '2027-01-09';
-const SECRETS = { OPERATOR_SECRET: unguessable(), BACKOFFICE_SECRET: unguessable() };
+const SECRETS = { OPERATOR_SECRET: randomToken(), BACKOFFICE_SECRET: randomToken() };
 const GAME: Game = { ...SAMPLE_GAMES[0], addOns: [], addOnTerms: {}, systems: [] };
 const TERM = { drawDays: ['sat'], weeks: 1, addOns: [], slipNumber: '0418273' };
 const NUMBERS = [3, 11, 19, 27, 35, 43];

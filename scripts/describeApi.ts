@@ -6,7 +6,7 @@ import swagger from '@fastify/swagger';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 
-import { ORDER_NUMBER_DIGITS } from '../domain/orderNumber';
+import { ORDER_NUMBER_DIGITS } from '../domain/orders/orderNumber';
 import { version } from '../package.json';
 import { orderAnswerSchema } from '../server/receipts/orderAnswer';
 import { EXAMPLE_ORDER_NUMBER, EXAMPLE_ORDERS, recordExamples, type Example } from './apiExamples';

@@ -7,7 +7,7 @@ import {
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
 
-import { MINUTE_MS } from '../domain/dates';
+import { MINUTE_MS } from '../domain/common/dates';
 import { openCatalogue } from './content/catalogue';
 import { backOfficeRoutes, feedRoutes } from './content/routes';
 import type { Database } from './database/tables';
@@ -16,7 +16,7 @@ import { basketReview } from './handover/review';
 import { appHandoverRoutes, websiteHandoverRoutes } from './handover/routes';
 import { healthRoute } from './health';
 import { clientOf } from './http/client';
-import { answerError, loggable, Refusal } from './http/refusal';
+import { answerError, loggable, HttpError } from './http/httpError';
 import type { Clock, Router } from './http/routing';
 import { SECURITY_HEADERS } from './http/securityHeaders';
 import { receiptRoutes } from './receipts/routes';
@@ -78,7 +78,7 @@ export async function buildBackend(options: BackendOptions): Promise<Router> {
   }).withTypeProvider<ZodTypeProvider>();
   router.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler);
   router.setErrorHandler(answerError).setNotFoundHandler((request, reply) => {
-    if (!options.fallback?.(request, reply)) throw new Refusal(404, 'notFound', 'No such call');
+    if (!options.fallback?.(request, reply)) throw new HttpError(404, 'notFound', 'No such call');
   });
   router.addHook('onRequest', (_, reply, done) => {
     reply.headers(SECURITY_HEADERS);
@@ -90,7 +90,7 @@ export async function buildBackend(options: BackendOptions): Promise<Router> {
     max: settings.RATE_LIMIT_PER_MIN,
     timeWindow: MINUTE_MS,
     errorResponseBuilder: (_, { after }) =>
-      new Refusal(429, 'rateLimited', `Too many requests. Try again in ${after}.`),
+      new HttpError(429, 'rateLimited', `Too many requests. Try again in ${after}.`),
   });
   await options.before?.(router);
 

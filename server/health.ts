@@ -4,10 +4,10 @@ import { randomBytes } from 'node:crypto';
 import { LRUCache } from 'lru-cache';
 import * as z from 'zod';
 
-import { errorBodySchema } from '../domain/handover';
+import { errorBodySchema } from '../domain/common/errorBody';
 import type { Database } from './database/tables';
-import { unguessable } from './handover/appSteps';
-import { loggable, Refusal } from './http/refusal';
+import { randomToken } from './handover/appSteps';
+import { loggable, HttpError } from './http/httpError';
 import type { Clock, Router } from './http/routing';
 
 /** Anyone may ask, so the answer is kept for a moment. */
@@ -17,7 +17,7 @@ const TRIAL_BYTES = 16 * 1024;
 
 /** Stores a handover and removes it. Should that stop halfway, the clean-up takes it in time. */
 async function tryWriting(db: Database, now: number): Promise<void> {
-  const id = unguessable();
+  const id = randomToken();
   await db
     .insertInto('handovers')
     .values({
@@ -56,6 +56,6 @@ export function healthRoute(router: Router, db: Database, clock: Clock): void {
   };
   router.get('/health', { schema }, async () => {
     if (await verdict.fetch('writes')) return { status: 'ok' as const };
-    throw new Refusal(503, 'databaseDown', 'The database does not answer, or takes no writes');
+    throw new HttpError(503, 'databaseDown', 'The database does not answer, or takes no writes');
   });
 }

@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 
-import { errorBodySchema } from '../domain/handover';
+import { errorBodySchema } from '../domain/common/errorBody';
 import { LARGE_BODY_BYTES } from './http/routing';
 
 const TIMEOUT_MS = 60_000;

@@ -1,5 +1,5 @@
 // The time for the app. It is a call of its own, since a feed's answer may come from a cache.
-import { backendTimeSchema } from '../domain/backendTime';
+import { backendTimeSchema } from '../domain/common/backendTime';
 import type { Clock, Router } from './http/routing';
 
 export function timeRoute(router: Router, clock: Clock): void {

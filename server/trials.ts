@@ -2,20 +2,16 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { priceSlip } from '../domain/cost';
-import { newDraft, withQuickTips } from '../domain/draft';
-import type { Game } from '../domain/game';
-import { hasGrid } from '../domain/grids';
-import {
-  errorBodySchema,
-  type HandoverCreated,
-  type HandoverItem,
-  type HandoverState,
-} from '../domain/handover';
-import { orderNumberSchema } from '../domain/orderNumber';
-import { fieldAtFault } from '../domain/wins';
+import type { HandoverCreated, HandoverItem, HandoverState } from '../domain/basket/handover';
+import { errorBodySchema } from '../domain/common/errorBody';
+import type { Game } from '../domain/games/game';
+import { hasGrid } from '../domain/games/grids';
+import { orderNumberSchema } from '../domain/orders/orderNumber';
+import { fieldAtFault } from '../domain/orders/wins';
+import { priceSlip } from '../domain/slips/cost';
+import { newDraft, withQuickTips } from '../domain/slips/draft';
 import { FINAL } from './handover/ledger';
-import { Refusal } from './http/refusal';
+import { HttpError } from './http/httpError';
 import { lookUpOrder, operatorFailure } from './receipts/operator';
 import { orderTrialSettingsSchema, readSettings, trialSettingsSchema } from './settings';
 
@@ -96,7 +92,7 @@ export async function tryOrder(env: Env, typed: string): Promise<void> {
       `The order can be evaluated. The backend reads it as\n${JSON.stringify(order, null, 2)}`
     );
   } catch (failure) {
-    if (!(failure instanceof Refusal)) throw failure;
+    if (!(failure instanceof HttpError)) throw failure;
     const details = Object.entries(failure.logged ?? {}).filter(([, value]) => value);
     const lines = details.map(([name, value]) => `${name}: ${value}`);
     throw new Error([failure.message, ...lines].join('\n'), { cause: failure });

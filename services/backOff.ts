@@ -1,6 +1,6 @@
 // The pause that a busy backend asks for. Jitter keeps phones from all coming back at once.
 const LEAST_WAIT_MS = 1000;
-const MOST_WAIT_MS = 30 * 60_000;
+const MAX_WAIT_MS = 30 * 60_000;
 
 export interface BackOff {
   isPausing: () => boolean;
@@ -19,7 +19,7 @@ export function backOff(): BackOff {
     over: async () => pause,
     refused(retryAfterMs) {
       if (pause) return;
-      const wait = Math.min(Math.max(retryAfterMs, LEAST_WAIT_MS * 2 ** refusals), MOST_WAIT_MS);
+      const wait = Math.min(Math.max(retryAfterMs, LEAST_WAIT_MS * 2 ** refusals), MAX_WAIT_MS);
       refusals += 1;
       pause = new Promise((resolve) =>
         setTimeout(

@@ -7,19 +7,23 @@ import {
 } from 'axios';
 import type * as z from 'zod';
 
-import { isConsistent } from '../domain/answerConsistency';
-import { backendTimeSchema } from '../domain/backendTime';
 import {
-  errorBodySchema,
   handoverCreatedSchema,
   handoverRefusalSchema,
   handoverStateSchema,
   type HandoverCreated,
   type HandoverRequest,
   type ItemProblem,
-} from '../domain/handover';
-import { receiptAnswerSchema, type CheckSource, type ReceiptAnswer } from '../domain/receipt';
-import type { BackendAnswer } from '../domain/settlement';
+} from '../domain/basket/handover';
+import type { BackendAnswer } from '../domain/basket/settlement';
+import { backendTimeSchema } from '../domain/common/backendTime';
+import { errorBodySchema } from '../domain/common/errorBody';
+import { isConsistent } from '../domain/orders/answerConsistency';
+import {
+  receiptAnswerSchema,
+  type CheckSource,
+  type ReceiptAnswer,
+} from '../domain/orders/receipt';
 
 const DEADLINE_MS = 10_000;
 /** A full round of slips is over a megabyte, which a slow uplink needs longer for. */

@@ -1,8 +1,8 @@
 // The player's edits of a basket slip, which must mind the handovers that hold it.
-import type { BasketItem } from '../domain/basket';
+import type { BasketItem } from '../domain/basket/basket';
 import type { ShownSlip } from './basketStore';
 import type { Stores } from './createStores';
-import type { Undo } from './shelfState';
+import type { Undo } from './listState';
 
 type Parts = Pick<Stores, 'basket' | 'handover'>;
 

@@ -1,6 +1,6 @@
 // Gathers what the basket's view rests on. The screen and the handover both take it from here.
-import { basketView, type BasketFacts, type BasketView } from '../domain/basketView';
-import { drawGameId } from '../domain/game';
+import { basketView, type BasketFacts, type BasketView } from '../domain/basket/basketView';
+import { drawGameId } from '../domain/games/game';
 import { drawsOf, entryOf, FEEDS, gamesOf, type ContentState } from './contentStore';
 
 export interface BasketSources extends Pick<

@@ -8,19 +8,19 @@ import {
   withEnteredVersions,
   withoutEntered,
   type BasketItem,
-} from '../domain/basket';
-import type { ItemProblem } from '../domain/handover';
-import type { Slip } from '../domain/slip';
-import type { ShelfOptions } from '../services/storage/shelf';
-import type { Platform } from './platform';
-import { removeWithUndo, shelfState, type Bound, type ShelfState, type Undo } from './shelfState';
+} from '../domain/basket/basket';
+import type { ItemProblem } from '../domain/basket/handover';
+import type { Slip } from '../domain/slips/slip';
+import type { ListOptions } from '../services/storage/pagedList';
+import { removeWithUndo, listState, type BoundStore, type ListState, type Undo } from './listState';
+import type { StoreDeps } from './storeDeps';
 
 export interface ShownSlip {
   slip: Slip;
   firstDrawDate?: string;
 }
 
-export interface BasketState extends ShelfState<BasketItem> {
+export interface BasketState extends ListState<BasketItem> {
   add: (shown: ShownSlip) => Promise<boolean>;
   replace: (original: BasketItem, shown: ShownSlip, wasEntered?: boolean) => Promise<boolean>;
   remove: (id: string) => Promise<Undo | undefined>;
@@ -29,7 +29,7 @@ export interface BasketState extends ShelfState<BasketItem> {
   accept: (problems: readonly ItemProblem[]) => Promise<boolean>;
 }
 
-export const BASKET_LIST: ShelfOptions<BasketItem> = {
+export const BASKET_LIST: ListOptions<BasketItem> = {
   name: 'basket',
   schema: () => basketItemSchema,
   migrations: [
@@ -41,10 +41,10 @@ export const BASKET_LIST: ShelfOptions<BasketItem> = {
   ],
 };
 
-export function createBasketStore({ data, newId, clock }: Platform): Bound<BasketState> {
-  const shelf = data.shelf(BASKET_LIST);
+export function createBasketStore({ data, newId, clock }: StoreDeps): BoundStore<BasketState> {
+  const list = data.list(BASKET_LIST);
   return create<BasketState>((set, get) => ({
-    ...shelfState(shelf, set, get),
+    ...listState(list, set, get),
 
     add(shown) {
       const item = { ...shown, id: newId(), addedAt: new Date(clock()).toISOString() };

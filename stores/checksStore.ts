@@ -1,26 +1,26 @@
 // Check history, the look-ups behind the result screen, and the refresh that keeps both current.
 import { create } from 'zustand';
 
-import { drawChangesSchema, type DrawChanges } from '../domain/drawChanges';
+import type { EnteredSlip } from '../domain/basket/settlement';
+import { drawChangesSchema, type DrawChanges } from '../domain/content/drawChanges';
 import {
   concernsSettledOrders,
   isBehind,
   ordersToAsk,
   type RefreshScope,
-} from '../domain/orderWatch';
-import type { CheckSource } from '../domain/receipt';
-import { receiptCheckSchema, withAnswer, type ReceiptCheck } from '../domain/receiptCheck';
-import type { EnteredSlip } from '../domain/settlement';
+} from '../domain/orders/orderWatch';
+import type { CheckSource } from '../domain/orders/receipt';
+import { receiptCheckSchema, withAnswer, type ReceiptCheck } from '../domain/orders/receiptCheck';
 import type { CheckResult } from '../services/backendClient';
 import { backOff } from '../services/backOff';
-import { serial } from '../utils/serial';
-import type { Platform } from './platform';
-import { removeWithUndo, shelfState, type Bound, type ShelfState, type Undo } from './shelfState';
+import { taskQueue } from '../utils/taskQueue';
+import { removeWithUndo, listState, type BoundStore, type ListState, type Undo } from './listState';
+import type { StoreDeps } from './storeDeps';
 import { openWatchList, type WatchState } from './watchList';
 
-const MOST_BUSY_TRIES = 4;
+const MAX_BUSY_TRIES = 4;
 /** After so many failures in a row, the fault is taken not to lie with the orders. */
-const MOST_FAILURES_IN_A_ROW = 10;
+const MAX_FAILURES_IN_A_ROW = 10;
 
 export interface LookUp {
   /** `waiting`: the backend is busy, and is asked again after a pause. */
@@ -29,7 +29,7 @@ export interface LookUp {
   check?: ReceiptCheck;
 }
 
-export interface ChecksState extends ShelfState<ReceiptCheck>, WatchState {
+export interface ChecksState extends ListState<ReceiptCheck>, WatchState {
   lookUps: Record<string, LookUp | undefined>;
   /** What the feed of draw changes last said in this run of the app. */
   news?: DrawChanges;
@@ -63,15 +63,20 @@ export function latestCheck<Saved extends ReceiptCheck | undefined>(
   return lookUp?.check && (!saved || lookUp.check.detail) ? lookUp.check : saved;
 }
 
-export function createChecksStore({ data, backend, newId, clock }: Platform): Bound<ChecksState> {
-  const shelf = data.shelf({
+export function createChecksStore({
+  data,
+  backend,
+  newId,
+  clock,
+}: StoreDeps): BoundStore<ChecksState> {
+  const list = data.list({
     name: 'checks',
     schema: () => receiptCheckSchema,
     idOf: (check) => check.orderNumber,
   });
   const pause = backOff();
-  const refreshes = serial();
-  const edits = serial();
+  const refreshes = taskQueue();
+  const edits = taskQueue();
   const blank = { lookUps: {}, watched: [], cursor: {}, news: undefined, newsFailed: false };
 
   /** Replaced by `resetAround`. Work that began under another one stores and shows nothing. */
@@ -108,7 +113,7 @@ export function createChecksStore({ data, backend, newId, clock }: Platform): Bo
         const result = await backend.checkReceipt(orderNumber, source);
         if (result.kind === 'busy') pause.refused(result.retryAfterMs);
         else pause.served();
-        if (result.kind !== 'busy' || tries === MOST_BUSY_TRIES) return result;
+        if (result.kind !== 'busy' || tries === MAX_BUSY_TRIES) return result;
       }
       return { kind: 'failed' };
     }
@@ -154,7 +159,7 @@ export function createChecksStore({ data, backend, newId, clock }: Platform): Bo
       for (const order of ordersToAsk(get().watched, scope, clock())) {
         const { orderNumber } = order;
         const check = await get().find(orderNumber);
-        if (own !== session || failures === MOST_FAILURES_IN_A_ROW) return;
+        if (own !== session || failures === MAX_FAILURES_IN_A_ROW) return;
         // Its own screen may have asked in the meantime.
         if (!get().watched.includes(order)) continue;
         if (!check) {
@@ -175,7 +180,7 @@ export function createChecksStore({ data, backend, newId, clock }: Platform): Bo
     }
 
     return {
-      ...shelfState(shelf, set, get),
+      ...listState(list, set, get),
       ...blank,
       refreshing: false,
 

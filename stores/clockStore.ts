@@ -2,8 +2,8 @@
 import * as z from 'zod';
 import { create } from 'zustand';
 
-import type { Platform } from './platform';
-import type { Bound } from './shelfState';
+import type { BoundStore } from './listState';
+import type { StoreDeps } from './storeDeps';
 
 /** Smaller differences come from the network, and are not worth a write or a new render. */
 const NOTICEABLE_MS = 5000;
@@ -20,9 +20,9 @@ export interface ClockState {
 
 /** `phoneClock` is the phone's own time, which may be minutes or days off. */
 export function createClockStore(
-  { data, backend }: Pick<Platform, 'data' | 'backend'>,
+  { data, backend }: Pick<StoreDeps, 'data' | 'backend'>,
   phoneClock: () => number
-): Bound<ClockState> {
+): BoundStore<ClockState> {
   const stored = data.value('clock', z.object({ offsetMs: z.number() }));
   let exactOffsetMs = 0;
 

@@ -2,8 +2,8 @@
 import * as z from 'zod';
 import { create } from 'zustand';
 
-import { MINUTE_MS } from '../domain/dates';
-import type { Draw } from '../domain/draw';
+import { MINUTE_MS } from '../domain/common/dates';
+import type { Draw } from '../domain/content/draw';
 import {
   drawsFeedSchema,
   newsFeedSchema,
@@ -11,14 +11,14 @@ import {
   siteSchema,
   type NewsItem,
   type Site,
-} from '../domain/feed';
-import { drawGameId, type Game } from '../domain/game';
-import { recentStart, type ArchivePage } from '../domain/pastDraws';
+} from '../domain/content/feed';
+import { recentStart, type ArchivePage } from '../domain/content/pastDraws';
+import { drawGameId, type Game } from '../domain/games/game';
 import type { BackendClient } from '../services/backendClient';
 import type { StoredValue } from '../services/storage/localData';
-import { remembered } from '../utils/remembered';
-import type { Platform } from './platform';
-import type { Bound } from './shelfState';
+import { memoize } from '../utils/memoize';
+import type { BoundStore } from './listState';
+import type { StoreDeps } from './storeDeps';
 
 /** A screen that is opened with a copy older than this asks again. */
 const FRESH_MS = MINUTE_MS;
@@ -60,8 +60,8 @@ export const FEEDS = {
   games: feedAt<Game[]>('games', '/games', offerSchema),
   news: feedAt<NewsItem[]>('news', '/news', newsFeedSchema),
   site: feedAt<Site>('site', '/site', siteSchema),
-  draws: remembered(recentDraws),
-  archive: remembered(archivePage),
+  draws: memoize(recentDraws),
+  archive: memoize(archivePage),
 };
 
 export interface FeedEntry<T> {
@@ -108,9 +108,9 @@ export function drawFeedsOf(games: readonly Game[]): Feed<Draw[]>[] {
 }
 
 /** Older results can outgrow what Android holds in one value. They are then shown but not kept. */
-const MOST_CACHED_CHARACTERS = 1_000_000;
+const MAX_CACHED_CHARACTERS = 1_000_000;
 
-export function createContentStore({ data, backend, clock }: Platform): Bound<ContentState> {
+export function createContentStore({ data, backend, clock }: StoreDeps): BoundStore<ContentState> {
   const caches = new Map<string, StoredValue<{ data: unknown; fetchedAt: number }>>();
   const inFlight = new Map<string, Promise<void>>();
   let refreshedAt: number | undefined;
@@ -152,7 +152,7 @@ export function createContentStore({ data, backend, clock }: Platform): Bound<Co
         fetchedAt: clock(),
       };
       show(feed, entry);
-      if (text.length > MOST_CACHED_CHARACTERS || wipes !== wipesBefore) return;
+      if (text.length > MAX_CACHED_CHARACTERS || wipes !== wipesBefore) return;
       // The storage layer reports a failed write, and the screen has its content either way.
       await cacheOf(feed)
         .write(entry)

@@ -1,4 +1,4 @@
-// Builds every store on one platform. The app does so once; tests do it for each start they play.
+// Builds every store on one set of dependencies. The app does so once; tests do it for each start they play.
 import { create } from 'zustand';
 
 import type { KeyValue } from '../services/storage/keyValue';
@@ -8,11 +8,11 @@ import { createChecksStore, type ChecksState } from './checksStore';
 import { createClockStore, type ClockState } from './clockStore';
 import { createContentStore, type ContentState } from './contentStore';
 import { createFavouritesStore, type FavouritesState } from './favouritesStore';
-import { createHandoverStore, type HandoverDriverState } from './handoverStore';
-import type { Platform } from './platform';
-import { createRemindersStore, type RemindersState } from './remindersStore';
+import { createHandoverStore, type HandoverStoreState } from './handoverStore';
+import type { BoundStore } from './listState';
 import { createPreferencesStore, type PreferencesState } from './preferencesStore';
-import type { Bound } from './shelfState';
+import { createRemindersStore, type RemindersState } from './remindersStore';
+import type { StoreDeps } from './storeDeps';
 
 export interface DeviceState {
   online: boolean;
@@ -21,21 +21,21 @@ export interface DeviceState {
 }
 
 export interface Stores {
-  device: Bound<DeviceState>;
-  clock: Bound<ClockState>;
-  preferences: Bound<PreferencesState>;
-  content: Bound<ContentState>;
-  basket: Bound<BasketState>;
-  favourites: Bound<FavouritesState>;
-  checks: Bound<ChecksState>;
-  handover: Bound<HandoverDriverState>;
-  reminders: Bound<RemindersState>;
+  device: BoundStore<DeviceState>;
+  clock: BoundStore<ClockState>;
+  preferences: BoundStore<PreferencesState>;
+  content: BoundStore<ContentState>;
+  basket: BoundStore<BasketState>;
+  favourites: BoundStore<FavouritesState>;
+  checks: BoundStore<ChecksState>;
+  handover: BoundStore<HandoverStoreState>;
+  reminders: BoundStore<RemindersState>;
   /** Reads what the first screen needs. Favourites and checks wait for their own screens. */
   start: () => Promise<void>;
   deleteLocalData: () => Promise<boolean>;
 }
 
-export function createStores(keyValue: KeyValue, outside: Omit<Platform, 'data'>): Stores {
+export function createStores(keyValue: KeyValue, outside: Omit<StoreDeps, 'data'>): Stores {
   const device = create<DeviceState>(() => ({ online: true, faults: [] }));
   const report = (fault: StorageFault): void =>
     device.setState(({ faults }) => ({
@@ -45,18 +45,18 @@ export function createStores(keyValue: KeyValue, outside: Omit<Platform, 'data'>
     }));
   const data = openLocalData(keyValue, report);
   const clock = createClockStore({ ...outside, data }, outside.clock);
-  const platform = { ...outside, data, clock: clock.getState().now };
-  const preferences = createPreferencesStore(platform);
-  const content = createContentStore(platform);
-  const basket = createBasketStore(platform);
-  const favourites = createFavouritesStore(platform);
-  const checks = createChecksStore(platform);
-  const handover = createHandoverStore(platform, { basket, checks, content, time: clock });
-  const reminders = createRemindersStore(platform, { preferences, content, clock });
+  const deps = { ...outside, data, clock: clock.getState().now };
+  const preferences = createPreferencesStore(deps);
+  const content = createContentStore(deps);
+  const basket = createBasketStore(deps);
+  const favourites = createFavouritesStore(deps);
+  const checks = createChecksStore(deps);
+  const handover = createHandoverStore(deps, { basket, checks, content, time: clock });
+  const reminders = createRemindersStore(deps, { preferences, content, clock });
 
   async function wipe(): Promise<void> {
     content.getState().stopCaching();
-    await checks.getState().resetAround(platform.data.wipe);
+    await checks.getState().resetAround(deps.data.wipe);
     device.setState({ faults: [] });
     handover.setState({ waits: {}, refusal: undefined, failure: undefined });
     await Promise.all(
@@ -64,7 +64,7 @@ export function createStores(keyValue: KeyValue, outside: Omit<Platform, 'data'>
     );
     // A sync in flight could schedule again after the cancel.
     await reminders.getState().sync();
-    await platform.reminders.cancel();
+    await deps.reminders.cancel();
   }
 
   return {

@@ -1,7 +1,7 @@
 // Wires the stores to the device's browser, notifications, clock and language.
 import { getLocales } from 'expo-localization';
 
-import { wordingFor } from '../i18n/wording';
+import { i18nFor } from '../i18n/i18n';
 import type { BackendClient } from '../services/backendClient';
 import { inAppBrowser } from '../services/inAppBrowser';
 import { newId } from '../services/randomness';
@@ -19,9 +19,9 @@ export function deviceStores(keyValue: KeyValue, backend: BackendClient): Stores
     newId,
     phoneLanguage: getLocales()[0]?.languageCode === 'en' ? 'en' : 'de',
     onEntered(entered, sent) {
-      const { t } = wordingFor(stores.preferences.getState().language);
+      const { t } = i18nFor(stores.preferences.getState().language);
       if (entered === sent) showToast({ tone: 'good', text: t('handover.toast', { count: sent }) });
-      else showToast({ tone: 'wrong', text: t('handover.enteredSome', { entered, sent }) });
+      else showToast({ tone: 'error', text: t('handover.enteredSome', { entered, sent }) });
     },
   });
 

@@ -1,11 +1,11 @@
 // One open editor's draft. Each editor has its own store, since one can open above another.
 import { createStore, type StoreApi } from 'zustand';
 
-import { blankPanel, finishedPlay } from '../domain/draft';
-import type { Game } from '../domain/game';
-import { hasGrid, isBlank, type GridName } from '../domain/grids';
-import { isSamePlay, type Play } from '../domain/slip';
-import { slipFaults, type SlipFault } from '../domain/validation';
+import type { Game } from '../domain/games/game';
+import { hasGrid, isBlank, type GridName } from '../domain/games/grids';
+import { blankPanel, finishedPlay } from '../domain/slips/draft';
+import { isSamePlay, type Play } from '../domain/slips/slip';
+import { slipFaults, type SlipFault } from '../domain/slips/validation';
 
 export interface EditorState {
   game: Game;

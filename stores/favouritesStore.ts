@@ -8,22 +8,22 @@ import {
   nameWithSuffix,
   undated,
   type Favourite,
-} from '../domain/favourite';
-import type { Slip } from '../domain/slip';
-import type { Platform } from './platform';
+} from '../domain/slips/favourite';
+import type { Slip } from '../domain/slips/slip';
 import {
   removeWithUndo,
-  shelfState,
+  listState,
   withInserted,
-  type Bound,
-  type ShelfState,
+  type BoundStore,
+  type ListState,
   type Undo,
-} from './shelfState';
+} from './listState';
+import type { StoreDeps } from './storeDeps';
 
 /** An edit concerns a favourite on screen, or the top of the list, so nothing more need be read. */
 const ALREADY_READ = 1;
 
-export interface FavouritesState extends ShelfState<Favourite> {
+export interface FavouritesState extends ListState<Favourite> {
   save: (name: string, slip: Slip) => Promise<boolean>;
   rename: (id: string, name: string) => Promise<boolean>;
   replaceSlip: (id: string, slip: Slip) => Promise<boolean>;
@@ -32,8 +32,8 @@ export interface FavouritesState extends ShelfState<Favourite> {
   remove: (id: string) => Promise<Undo | undefined>;
 }
 
-export function createFavouritesStore({ data, newId }: Platform): Bound<FavouritesState> {
-  const shelf = data.shelf({
+export function createFavouritesStore({ data, newId }: StoreDeps): BoundStore<FavouritesState> {
+  const list = data.list({
     name: 'favourites',
     schema: () => favouriteSchema,
     compare: (a, b) => a.sortOrder - b.sortOrder,
@@ -42,7 +42,7 @@ export function createFavouritesStore({ data, newId }: Platform): Bound<Favourit
     const edit = (id: string, change: Partial<Favourite>): Promise<boolean> =>
       get().change((all) => all.map((f) => (f.id === id ? { ...f, ...change } : f)), ALREADY_READ);
     return {
-      ...shelfState(shelf, set, get),
+      ...listState(list, set, get),
 
       save: (name, slip) =>
         get().change((all) => {

@@ -6,22 +6,22 @@ import {
   type HandoverRecord,
   type SettleStep,
   type Wait,
-} from '../domain/settlement';
+} from '../domain/basket/settlement';
 import type { BasketState } from './basketStore';
 import type { ChecksState } from './checksStore';
-import type { Platform } from './platform';
-import type { Bound, ShelfState } from './shelfState';
+import type { BoundStore, ListState } from './listState';
+import type { StoreDeps } from './storeDeps';
 
 export type Waits = Record<string, Wait | undefined>;
 
-export interface SettlingParts extends Pick<Platform, 'backend' | 'clock' | 'onEntered'> {
-  basket: Bound<BasketState>;
-  checks: Bound<ChecksState>;
-  handovers: () => ShelfState<HandoverRecord> & { waits: Waits };
+export interface SettlingParts extends Pick<StoreDeps, 'backend' | 'clock' | 'onEntered'> {
+  basket: BoundStore<BasketState>;
+  checks: BoundStore<ChecksState>;
+  handovers: () => ListState<HandoverRecord> & { waits: Waits };
 }
 
 export function updateRecord(
-  handovers: ShelfState<HandoverRecord>,
+  handovers: ListState<HandoverRecord>,
   key: string,
   change: Partial<HandoverRecord>
 ): Promise<boolean> {

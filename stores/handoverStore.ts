@@ -2,9 +2,9 @@
 // Its steps run one at a time.
 import { create } from 'zustand';
 
-import type { BasketItem } from '../domain/basket';
-import { wouldSend, type BasketRefusal } from '../domain/basketView';
-import type { HandoverItem, Language } from '../domain/handover';
+import type { BasketItem } from '../domain/basket/basket';
+import { wouldSend, type BasketRefusal } from '../domain/basket/basketView';
+import type { HandoverItem } from '../domain/basket/handover';
 import {
   handoverRecordSchema,
   hasUnreadOutcome,
@@ -12,16 +12,17 @@ import {
   isUnsettled,
   pauseAfter,
   type HandoverRecord,
-} from '../domain/settlement';
-import { serial } from '../utils/serial';
+} from '../domain/basket/settlement';
+import type { Language } from '../domain/common/language';
+import { taskQueue } from '../utils/taskQueue';
 import { basketViewOf, isOfferCurrent } from './basketFacts';
 import type { BasketState } from './basketStore';
 import type { ChecksState } from './checksStore';
 import type { ClockState } from './clockStore';
 import type { ContentState } from './contentStore';
 import { settleAll, updateRecord, type Waits } from './handoverSettling';
-import type { Platform } from './platform';
-import { shelfState, type Bound, type ShelfState } from './shelfState';
+import { listState, type BoundStore, type ListState } from './listState';
+import type { StoreDeps } from './storeDeps';
 
 /** A key serves only an immediate retry of the same basket. */
 const KEY_REUSE_MS = 60_000;
@@ -38,7 +39,7 @@ export type HandoverFailure =
   | { reason: 'noAnswer' | 'busy' | 'rejected' | 'storage' | 'changed' | 'settled' }
   | ({ reason: 'browser' } & Checkout);
 
-export interface HandoverDriverState extends ShelfState<HandoverRecord> {
+export interface HandoverStoreState extends ListState<HandoverRecord> {
   /** By record key. Missing until the backend has been asked. */
   waits: Waits;
   progress?: 'checking' | 'sending' | 'opening' | 'cancelling';
@@ -62,29 +63,29 @@ export interface HandoverDriverState extends ShelfState<HandoverRecord> {
   runExclusive: (task: () => Promise<void>) => Promise<void>;
 }
 
-interface Neighbours {
-  basket: Bound<BasketState>;
-  checks: Bound<ChecksState>;
-  content: Bound<ContentState>;
-  time: Bound<ClockState>;
+interface OtherStores {
+  basket: BoundStore<BasketState>;
+  checks: BoundStore<ChecksState>;
+  content: BoundStore<ContentState>;
+  time: BoundStore<ClockState>;
 }
 
 export function createHandoverStore(
-  platform: Platform,
-  { basket, checks, content, time }: Neighbours
-): Bound<HandoverDriverState> {
-  const { backend, browser, clock } = platform;
-  const shelf = platform.data.shelf({
+  deps: StoreDeps,
+  { basket, checks, content, time }: OtherStores
+): BoundStore<HandoverStoreState> {
+  const { backend, browser, clock } = deps;
+  const list = deps.data.list({
     name: 'handovers',
     schema: () => handoverRecordSchema,
     migrations: [({ ending, ...record }) => ({ ...record, outcome: ending })],
   });
-  const queue = serial();
+  const queue = taskQueue();
   let waitingSettle: Promise<void> | undefined;
   let askAgain: ReturnType<typeof setTimeout> | undefined;
   let stopped = false;
 
-  return create<HandoverDriverState>((set, get) => {
+  return create<HandoverStoreState>((set, get) => {
     const fail = (reason: Exclude<HandoverFailure['reason'], 'browser'>): void =>
       set({ failure: { reason } });
 
@@ -94,7 +95,7 @@ export function createHandoverStore(
 
     async function askAll(cancel: (record: HandoverRecord) => boolean): Promise<void> {
       const before = get().records.filter(isUnsettled);
-      const waits = await settleAll({ ...platform, basket, checks, handovers: get }, cancel);
+      const waits = await settleAll({ ...deps, basket, checks, handovers: get }, cancel);
       const someEnded = before.some(({ key }) => !waits[key]);
       set({ waits, ...(someEnded && { failure: undefined }) });
       const pause = Math.min(...Object.values(waits).map((wait) => pauseAfter(wait) ?? Infinity));
@@ -117,7 +118,7 @@ export function createHandoverStore(
           clock() - record.startedAt < KEY_REUSE_MS &&
           JSON.stringify(record.items) === JSON.stringify(items)
       );
-      return unanswered ?? { key: platform.newId(), startedAt: clock(), items: [...items] };
+      return unanswered ?? { key: deps.newId(), startedAt: clock(), items: [...items] };
     }
 
     /** Gives the one-time URL, once a record that leads back to it is stored. */
@@ -162,7 +163,7 @@ export function createHandoverStore(
     }
 
     return {
-      ...shelfState(shelf, set, get),
+      ...listState(list, set, get),
       waits: {},
 
       async handOver(items, language) {

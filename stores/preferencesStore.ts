@@ -2,10 +2,10 @@
 import * as z from 'zod';
 import { create } from 'zustand';
 
-import { languageSchema } from '../domain/handover';
-import { reminderSettingSchema } from '../domain/reminders';
-import type { Platform } from './platform';
-import type { Bound } from './shelfState';
+import { languageSchema } from '../domain/common/language';
+import { reminderSettingSchema } from '../domain/content/reminders';
+import type { BoundStore } from './listState';
+import type { StoreDeps } from './storeDeps';
 
 const preferencesSchema = z.object({
   ageConfirmed: z.boolean(),
@@ -20,7 +20,10 @@ export interface PreferencesState extends Preferences {
   choose: (change: Partial<Preferences>) => Promise<void>;
 }
 
-export function createPreferencesStore({ data, phoneLanguage }: Platform): Bound<PreferencesState> {
+export function createPreferencesStore({
+  data,
+  phoneLanguage,
+}: StoreDeps): BoundStore<PreferencesState> {
   const stored = data.value('settings', preferencesSchema);
   const defaults: Preferences = { ageConfirmed: false, language: phoneLanguage, reminders: [] };
   return create<PreferencesState>((set, get) => ({

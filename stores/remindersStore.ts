@@ -1,16 +1,16 @@
 // Keeps the phone's scheduled reminders equal to what the settings and the feed call for.
 import { create } from 'zustand';
 
-import { findGame } from '../domain/game';
-import { planReminders, reminderFor, type ReminderSetting } from '../domain/reminders';
-import { wordingFor } from '../i18n/wording';
+import { planReminders, reminderFor, type ReminderSetting } from '../domain/content/reminders';
+import { findGame } from '../domain/games/game';
+import { i18nFor } from '../i18n/i18n';
 import type { ReminderPermission } from '../services/reminders/reminderService';
-import { serial } from '../utils/serial';
+import { taskQueue } from '../utils/taskQueue';
 import type { ClockState } from './clockStore';
 import { drawsOf, gamesOf, type ContentState } from './contentStore';
-import type { Platform } from './platform';
+import type { BoundStore } from './listState';
 import type { PreferencesState } from './preferencesStore';
-import type { Bound } from './shelfState';
+import type { StoreDeps } from './storeDeps';
 
 export interface RemindersState {
   permission: ReminderPermission;
@@ -21,22 +21,22 @@ export interface RemindersState {
   choose: (gameId: string, change: Partial<ReminderSetting>) => Promise<void>;
 }
 
-interface Neighbours {
-  preferences: Bound<PreferencesState>;
-  content: Bound<ContentState>;
-  clock: Bound<ClockState>;
+interface OtherStores {
+  preferences: BoundStore<PreferencesState>;
+  content: BoundStore<ContentState>;
+  clock: BoundStore<ClockState>;
 }
 
 export function createRemindersStore(
-  { reminders }: Platform,
-  { preferences, content, clock }: Neighbours
-): Bound<RemindersState> {
-  const queue = serial();
+  { reminders }: StoreDeps,
+  { preferences, content, clock }: OtherStores
+): BoundStore<RemindersState> {
+  const queue = taskQueue();
   const scheduled = new Map<string, string>();
 
   async function reschedule(always: boolean): Promise<void> {
     const { reminders: settings, language } = preferences.getState();
-    const { t, format } = wordingFor(language);
+    const { t, format } = i18nFor(language);
     const feed = content.getState();
     const gameOf = (id: string): ReturnType<typeof findGame> => findGame(gamesOf(feed), id);
     const { now, offsetMs } = clock.getState();
@@ -80,7 +80,7 @@ export function createRemindersStore(
 
     async choose(gameId, change) {
       if (change.enabled && get().permission !== 'granted') {
-        const { t } = wordingFor(preferences.getState().language);
+        const { t } = i18nFor(preferences.getState().language);
         const permission = await reminders.requestPermission(t('reminders.title'));
         set({ permission });
         if (permission !== 'granted') return;

@@ -6,7 +6,7 @@ const TOAST_MS = 4000;
 const UNDO_MS = 10_000;
 
 export interface ToastMessage {
-  tone: 'good' | 'quiet' | 'wrong';
+  tone: 'good' | 'quiet' | 'error';
   text: string;
   /** If it gives false, it has failed and stays on offer. */
   undo?: () => unknown;

@@ -2,7 +2,7 @@
 // is small and derived from the history, so a start finds what is due without reading that.
 import * as z from 'zod';
 
-import { revisionSchema, type DrawChanges } from '../domain/drawChanges';
+import { revisionSchema, type DrawChanges } from '../domain/content/drawChanges';
 import {
   hasNewsFor,
   isBehind,
@@ -11,8 +11,8 @@ import {
   watchedOrderOf,
   watchedOrderSchema,
   type WatchedOrder,
-} from '../domain/orderWatch';
-import type { ReceiptCheck } from '../domain/receiptCheck';
+} from '../domain/orders/orderWatch';
+import type { ReceiptCheck } from '../domain/orders/receiptCheck';
 import type { LocalData } from '../services/storage/localData';
 
 const cursorSchema = z.object({
@@ -46,7 +46,7 @@ export function openWatchList(
   set: (state: Partial<WatchState>) => void,
   get: () => WatchState
 ): WatchList {
-  const shelf = data.shelf({
+  const list = data.list({
     name: 'checks.watched',
     schema: () => watchedOrderSchema,
     idOf: (order) => order.orderNumber,
@@ -55,7 +55,7 @@ export function openWatchList(
 
   async function edit(change: (orders: Map<string, WatchedOrder>) => unknown): Promise<boolean> {
     try {
-      const { records } = await shelf.update((view) => {
+      const { records } = await list.update((view) => {
         const orders = new Map(view.records.map((order) => [order.orderNumber, order]));
         change(orders);
         return [...orders.values()].filter(needsWatching);
@@ -76,7 +76,7 @@ export function openWatchList(
 
   return {
     async load() {
-      const [{ records }, cursor] = await Promise.all([shelf.read(), storedCursor.read()]);
+      const [{ records }, cursor] = await Promise.all([list.read(), storedCursor.read()]);
       set({ watched: records, cursor: cursor ?? {} });
       return cursor !== undefined;
     },

@@ -1,7 +1,7 @@
 // Slips and games for tests.
 import { randomUUID } from 'node:crypto';
 
-import { priceSlip } from '../domain/cost';
+import { priceSlip } from '../domain/slips/cost';
 import { SAMPLE_GAMES } from '../server/demo/sampleDraws';
 
 /** A Wednesday morning. Lotto closes at 18:00. */

@@ -1,7 +1,7 @@
 // Every colour, size and typeface. LOOK.md explains them.
-import type { GameKind } from '../domain/game';
+import type { GameKind } from '../domain/games/game';
 
-export const INK = {
+export const PALETTE = {
   page: '#111015',
   card: '#1D1C21',
   input: '#28272C',
@@ -13,18 +13,18 @@ export const INK = {
   link: '#7FA6FF',
   good: '#63B896',
   waiting: '#F5A623',
-  wrong: '#F0788F',
+  error: '#F0788F',
   demo: '#B9A2F9',
   news: '#162E6E',
   scrim: '#000000B3',
 } as const;
 
 export type Tone =
-  'text' | 'quiet' | 'link' | 'good' | 'waiting' | 'wrong' | 'onAction' | 'page' | 'demo';
+  'text' | 'quiet' | 'link' | 'good' | 'waiting' | 'error' | 'onAction' | 'page' | 'demo';
 
 /** A tone as a faint background for text of the same tone. */
-export function wash(tone: Tone): string {
-  return `${INK[tone]}1F`;
+export function tint(tone: Tone): string {
+  return `${PALETTE[tone]}1F`;
 }
 
 export const GAME_LOOK: Record<GameKind, { color: string; mark: string }> = {
@@ -35,10 +35,10 @@ export const GAME_LOOK: Record<GameKind, { color: string; mark: string }> = {
   keno: { color: '#D98BE0', mark: '70' },
 };
 
-export const GAP = { xs: 4, s: 8, m: 16, l: 24, xl: 32 } as const;
-export const CORNER = { control: 8, card: 12, sheet: 20, round: 999 } as const;
-export const TARGET = { least: 44, button: 48 } as const;
-export const WIDEST_PAGE = 560;
+export const SPACING = { xs: 4, s: 8, sm: 12, m: 16, l: 24, xl: 32 } as const;
+export const RADIUS = { control: 8, card: 12, sheet: 20, round: 999 } as const;
+export const TOUCH_TARGET = { least: 44, button: 48 } as const;
+export const MAX_PAGE_WIDTH = 560;
 
 export const TEXT_SIZE = {
   small: 12,

@@ -1,24 +1,24 @@
 // The first draw to choose, and the year that follows from it.
 import { useState, type ReactElement } from 'react';
 
-import { sharedDates } from '../../domain/annualTicket';
-import { playedDates, spanOf } from '../../domain/term';
+import { sharedDates } from '../../domain/slips/annualTicket';
+import { playedDates, spanOf } from '../../domain/slips/term';
 import { useDraftEdit, useEditor } from '../../hooks/editorContext';
+import { useI18n } from '../../hooks/useI18n';
 import { useNow } from '../../hooks/useNow';
 import { useNumbersInPlay } from '../../hooks/useNumbersInPlay';
-import { useWording } from '../../hooks/useWording';
-import { Action } from '../common/buttons';
+import { Note } from '../common/AppText';
+import { AppButton } from '../common/buttons';
 import { Chip } from '../common/Chip';
-import { Column, Tile } from '../common/layout';
+import { Column, AppCard } from '../common/layout';
 import { Notice } from '../common/messages';
 import { FactRow, LinkRow } from '../common/rows';
 import { Sheet } from '../common/Sheet';
-import { Note } from '../common/Txt';
 import { ProblemLine } from '../editor/ProblemLine';
 
 /** `itemId` is the basket item being edited, which cannot overlap itself. */
 export function AnnualTerm({ itemId }: { itemId: string | undefined }): ReactElement {
-  const { t, format } = useWording();
+  const { t, format } = useI18n();
   const edit = useDraftEdit();
   const { game, draft, starts } = useEditor((state) => state);
   const inPlay = useNumbersInPlay(game, useNow(), itemId);
@@ -37,7 +37,7 @@ export function AnnualTerm({ itemId }: { itemId: string | undefined }): ReactEle
   }
 
   return (
-    <Tile style={{ paddingVertical: 8 }}>
+    <AppCard style={{ paddingVertical: 8 }}>
       <LinkRow
         label={t('annual.firstDraw')}
         value={first ? format.date(first) : t('annual.nextOpen')}
@@ -57,7 +57,7 @@ export function AnnualTerm({ itemId }: { itemId: string | undefined }): ReactEle
         />
       )}
       {last && (
-        <Action
+        <AppButton
           kind="link"
           label={t('annual.allDates', { count })}
           onPress={() => setSheet('dates')}
@@ -96,6 +96,6 @@ export function AnnualTerm({ itemId }: { itemId: string | undefined }): ReactEle
           ))}
         </Sheet>
       )}
-    </Tile>
+    </AppCard>
   );
 }

@@ -1,25 +1,25 @@
 // The prizes of the chosen share, with their odds and the average return.
 import type { ReactElement } from 'react';
 
-import { drawGameId } from '../../domain/game';
-import { averageReturn, chanceWithin, classChance } from '../../domain/odds';
-import { shareOfPrize } from '../../domain/prizes';
-import { shareOf } from '../../domain/slip';
-import { spanOf } from '../../domain/term';
+import { drawGameId } from '../../domain/games/game';
+import { averageReturn, chanceWithin, classChance } from '../../domain/games/odds';
+import { shareOfPrize } from '../../domain/games/prizes';
+import { shareOf } from '../../domain/slips/slip';
+import { spanOf } from '../../domain/slips/term';
 import { useEditor } from '../../hooks/editorContext';
+import { useI18n } from '../../hooks/useI18n';
 import { useGame } from '../../hooks/useOffer';
-import { useWording } from '../../hooks/useWording';
-import { joined, shareName } from '../../i18n/phrases';
-import { Tile } from '../common/layout';
-import { Heading, Txt } from '../common/Txt';
+import { joinParts, shareName } from '../../i18n/phrases';
+import { Heading, AppText } from '../common/AppText';
+import { AppCard } from '../common/layout';
 import { PrizeLine } from '../results/PrizeLine';
 
 /** Above this, "1 in 1" or "1 in 2" would say less than a percentage. */
 const LIKELY = 0.2;
 
 export function PrizePlan(): ReactElement | null {
-  const wording = useWording();
-  const { t, format } = wording;
+  const i18n = useI18n();
+  const { t, format } = i18n;
   const game = useEditor((state) => state.game);
   const share = useEditor(({ draft }) => shareOf(draft));
   const count = useEditor(({ draft }) => spanOf(draft, game).draws);
@@ -34,8 +34,8 @@ export function PrizePlan(): ReactElement | null {
   }
 
   return (
-    <Tile testID="prize-plan">
-      <Heading>{t('annual.prizes', { share: shareName(wording, share) })}</Heading>
+    <AppCard testID="prize-plan">
+      <Heading>{t('annual.prizes', { share: shareName(i18n, share) })}</Heading>
       {[...plan]
         .sort((a, b) => b.class - a.class)
         .map((prize) => {
@@ -46,18 +46,18 @@ export function PrizePlan(): ReactElement | null {
               whole
               label={t('annual.digits', { count: prize.class })}
               prize={shareOfPrize(prize, share)}
-              note={joined([
+              note={joinParts([
                 t('annual.oddsPerDraw', { odds: format.odds(chance) }),
                 count > 1 && oddsInTerm(chance),
               ])}
             />
           );
         })}
-      <Txt size="note">
+      <AppText size="note">
         {t('annual.averageReturn', {
           percent: Math.round(averageReturn(plan, game.panelPrice) * 100),
         })}
-      </Txt>
-    </Tile>
+      </AppText>
+    </AppCard>
   );
 }

@@ -1,17 +1,17 @@
 // The shares on offer, each with its price for the year.
 import type { ReactElement } from 'react';
 
-import { priceSlip } from '../../domain/cost';
+import { priceSlip } from '../../domain/slips/cost';
 import { useDraftEdit, useEditor } from '../../hooks/editorContext';
-import { useWording } from '../../hooks/useWording';
+import { useI18n } from '../../hooks/useI18n';
 import { shareName } from '../../i18n/phrases';
 import { Chip, ChipGroup } from '../common/Chip';
 import { Column } from '../common/layout';
 import { ProblemLine } from '../editor/ProblemLine';
 
 export function ShareChoice(): ReactElement {
-  const wording = useWording();
-  const { t, format } = wording;
+  const i18n = useI18n();
+  const { t, format } = i18n;
   const edit = useDraftEdit();
   const { game, draft } = useEditor((state) => state);
   return (
@@ -24,7 +24,7 @@ export function ShareChoice(): ReactElement {
             <Chip
               key={share}
               grow
-              label={shareName(wording, share)}
+              label={shareName(i18n, share)}
               note={t('annual.aYear', { price })}
               chosen={share === draft.annual?.share}
               onPress={() => edit(() => withShare)}

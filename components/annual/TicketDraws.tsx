@@ -1,37 +1,37 @@
 // A ticket's wins, or on request every one of its draws.
 import { useState, type ReactElement } from 'react';
 
-import type { PlayedDraw, ReceiptDetail } from '../../domain/receipt';
-import { ownDraws, prizesIn } from '../../domain/receiptCheck';
-import { useWording } from '../../hooks/useWording';
-import { joined } from '../../i18n/phrases';
-import { Action } from '../common/buttons';
-import { Column, Row, Rule } from '../common/layout';
-import { Heading, Note } from '../common/Txt';
+import type { PlayedDraw, ReceiptDetail } from '../../domain/orders/receipt';
+import { ownDraws, prizesIn } from '../../domain/orders/receiptCheck';
+import { useI18n } from '../../hooks/useI18n';
+import { joinParts } from '../../i18n/phrases';
+import { Heading, Note } from '../common/AppText';
+import { AppButton } from '../common/buttons';
+import { Column, Row, Divider } from '../common/layout';
 import { Digits } from '../numbers/Digits';
 import { DrawOutcome } from '../receipt/DrawOutcome';
 
 function TicketDraw({ detail, draw }: { detail: ReceiptDetail; draw: PlayedDraw }): ReactElement {
-  const { t, format } = useWording();
+  const { t, format } = useI18n();
   const addOn = detail.lotteries.slice(1).find(({ id }) => id === draw.lottery);
   const { result } = draw;
   return (
     <Column gap="xs" testID="ticket-draw">
       <Row spread>
         <Note>
-          {joined([format.date(draw.date), addOn?.name, draw.corrected && t('check.corrected')])}
+          {joinParts([format.date(draw.date), addOn?.name, draw.corrected && t('check.corrected')])}
         </Note>
         {result && <Digits digits={detail.slip.slipNumber} matched={result.matchedDigits} />}
       </Row>
       <DrawOutcome detail={detail} draw={draw} />
-      {result && <Note size="small">{`${t('check.drawn')}: ${joined(result.digits)}`}</Note>}
-      <Rule />
+      {result && <Note size="small">{`${t('check.drawn')}: ${joinParts(result.digits)}`}</Note>}
+      <Divider />
     </Column>
   );
 }
 
 export function TicketDraws({ detail }: { detail: ReceiptDetail }): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   const [showsAll, setShowsAll] = useState(false);
   const byDate = [...detail.draws].sort((a, b) => Date.parse(a.date) - Date.parse(b.date));
   // A draw without final payouts may yet be a win, so it is never hidden among the lost ones.
@@ -43,7 +43,7 @@ export function TicketDraws({ detail }: { detail: ReceiptDetail }): ReactElement
     <Column>
       <Row spread>
         <Heading>{t(showsAll ? 'annual.allDraws' : 'annual.wins')}</Heading>
-        <Action
+        <AppButton
           kind="link"
           label={
             showsAll

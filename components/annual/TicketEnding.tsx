@@ -1,13 +1,13 @@
 // Says when a ticket ends, and offers the same number and share right after it. The player decides.
 import type { ReactElement } from 'react';
 
-import { followOn, type TicketProgress } from '../../domain/annualTicket';
-import type { Play } from '../../domain/slip';
-import { startDates } from '../../domain/term';
+import { followOn, type TicketProgress } from '../../domain/slips/annualTicket';
+import type { Play } from '../../domain/slips/slip';
+import { startDates } from '../../domain/slips/term';
 import { useStack } from '../../hooks/routes';
+import { useI18n } from '../../hooks/useI18n';
 import { useDraws, useGame } from '../../hooks/useOffer';
-import { useWording } from '../../hooks/useWording';
-import { Action } from '../common/buttons';
+import { AppButton } from '../common/buttons';
 import { Notice } from '../common/messages';
 
 export interface TicketEndingProps {
@@ -21,7 +21,7 @@ export function TicketEnding({
   progress: { lastDate, next },
   now,
 }: TicketEndingProps): ReactElement {
-  const { t, format } = useWording();
+  const { t, format } = useI18n();
   const stack = useStack();
   const game = useGame(slip.gameId);
   const draws = useDraws(game);
@@ -49,7 +49,7 @@ export function TicketEnding({
       testID="ticket-ending"
     >
       {offer && offer.kind !== 'notYet' && (
-        <Action
+        <AppButton
           kind="link"
           label={t('annual.prepare')}
           onPress={() => prepare(offer.firstDrawDate)}

@@ -2,17 +2,17 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { ticketProgress } from '../../domain/annualTicket';
-import type { ReceiptDetail } from '../../domain/receipt';
-import { hasWon, ownDraws, type ReceiptCheck } from '../../domain/receiptCheck';
-import { shareOf } from '../../domain/slip';
+import type { ReceiptDetail } from '../../domain/orders/receipt';
+import { hasWon, ownDraws, type ReceiptCheck } from '../../domain/orders/receiptCheck';
+import { ticketProgress } from '../../domain/slips/annualTicket';
+import { shareOf } from '../../domain/slips/slip';
+import { useI18n } from '../../hooks/useI18n';
 import { useNow } from '../../hooks/useNow';
-import { useWording } from '../../hooks/useWording';
-import { joined, shareName } from '../../i18n/phrases';
-import { GAP } from '../../theme/tokens';
+import { joinParts, shareName } from '../../i18n/phrases';
+import { SPACING } from '../../theme/tokens';
+import { Note } from '../common/AppText';
 import { Pill } from '../common/messages';
-import { Note } from '../common/Txt';
-import { AmountTile } from '../receipt/AmountTile';
+import { AmountCard } from '../receipt/AmountCard';
 import { SpecialPrizes } from '../receipt/SpecialPrizes';
 import { TicketDraws } from './TicketDraws';
 import { TicketEnding } from './TicketEnding';
@@ -24,20 +24,20 @@ export interface TicketReportProps {
 }
 
 export function TicketPill({ detail }: { detail: ReceiptDetail }): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   const { drawn, next } = ticketProgress(ownDraws(detail), useNow());
   const running = drawn > 0 ? 'running' : 'notStarted';
   const standing = next ? running : 'ended';
   return (
-    <View style={{ marginRight: GAP.s }}>
+    <View style={{ marginRight: SPACING.s }}>
       <Pill tone={standing === 'ended' ? 'quiet' : 'link'} label={t(`annual.${standing}`)} />
     </View>
   );
 }
 
 export function TicketReport({ check, detail }: TicketReportProps): ReactElement {
-  const wording = useWording();
-  const { t, format } = wording;
+  const i18n = useI18n();
+  const { t, format } = i18n;
   const now = useNow();
   const { slip, prizes } = detail;
   const draws = ownDraws(detail);
@@ -46,7 +46,7 @@ export function TicketReport({ check, detail }: TicketReportProps): ReactElement
   const isAmount = winCents > 0 || (status === 'pending' && !hasWon(check));
   return (
     <>
-      <AmountTile
+      <AmountCard
         label={t(status === 'pending' ? 'annual.wonSoFar' : 'annual.wonInAll')}
         headline={
           isAmount
@@ -57,13 +57,13 @@ export function TicketReport({ check, detail }: TicketReportProps): ReactElement
         prizes={prizes}
       >
         <Note align="center">
-          {joined([
-            shareName(wording, shareOf(slip)),
+          {joinParts([
+            shareName(i18n, shareOf(slip)),
             slip.costCents != null && t('annual.stake', { price: format.money(slip.costCents) }),
           ])}
         </Note>
         <Note align="center">{`${t('slip.number')} ${slip.slipNumber}`}</Note>
-      </AmountTile>
+      </AmountCard>
       {progress.isEnding && <TicketEnding slip={slip} progress={progress} now={now} />}
       <TicketYear draws={draws} prizes={prizes} progress={progress} />
       <SpecialPrizes detail={detail} />

@@ -2,12 +2,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { TicketProgress } from '../../domain/annualTicket';
-import type { PlayedDraw, Prize } from '../../domain/receipt';
-import { useWording } from '../../hooks/useWording';
-import { CORNER, GAP, INK } from '../../theme/tokens';
-import { Row, Tile } from '../common/layout';
-import { Heading, Note } from '../common/Txt';
+import type { PlayedDraw, Prize } from '../../domain/orders/receipt';
+import type { TicketProgress } from '../../domain/slips/annualTicket';
+import { useI18n } from '../../hooks/useI18n';
+import { RADIUS, SPACING, PALETTE } from '../../theme/tokens';
+import { Heading, Note } from '../common/AppText';
+import { Row, AppCard } from '../common/layout';
 
 export interface TicketYearProps {
   draws: readonly PlayedDraw[];
@@ -16,7 +16,7 @@ export interface TicketYearProps {
 }
 
 export function TicketYear({ draws, prizes, progress }: TicketYearProps): ReactElement {
-  const { t, format } = useWording();
+  const { t, format } = useI18n();
   const { drawn, total, next, lastDate } = progress;
   const won = new Set(prizes.map(({ date }) => date));
 
@@ -28,7 +28,7 @@ export function TicketYear({ draws, prizes, progress }: TicketYearProps): ReactE
   }
 
   return (
-    <Tile testID="ticket-year">
+    <AppCard testID="ticket-year">
       <Row spread>
         <Heading>{t('annual.progress', { drawn, total })}</Heading>
         {next && <Note>{t('annual.next', { date: format.day(next.date) })}</Note>}
@@ -41,7 +41,7 @@ export function TicketYear({ draws, prizes, progress }: TicketYearProps): ReactE
         ))}
       </View>
       <Note>{t(next ? 'annual.ends' : 'annual.endedOn', { date: format.date(lastDate) })}</Note>
-    </Tile>
+    </AppCard>
   );
 }
 
@@ -49,10 +49,10 @@ const styles = StyleSheet.create({
   marks: { flexDirection: 'row', flexWrap: 'wrap', margin: -2 },
   // Thirteen to a row: a quarter of a year.
   cell: { width: '7.69%', padding: 2 },
-  mark: { aspectRatio: 1, borderRadius: GAP.xs },
-  won: { backgroundColor: INK.good, borderRadius: CORNER.round },
-  final: { backgroundColor: INK.outline },
-  pending: { borderWidth: 2, borderStyle: 'dashed', borderColor: INK.waiting },
-  next: { borderWidth: 2, borderColor: INK.link },
-  coming: { borderWidth: 1, borderColor: INK.outline },
+  mark: { aspectRatio: 1, borderRadius: SPACING.xs },
+  won: { backgroundColor: PALETTE.good, borderRadius: RADIUS.round },
+  final: { backgroundColor: PALETTE.outline },
+  pending: { borderWidth: 2, borderStyle: 'dashed', borderColor: PALETTE.waiting },
+  next: { borderWidth: 2, borderColor: PALETTE.link },
+  coming: { borderWidth: 1, borderColor: PALETTE.outline },
 });

@@ -4,13 +4,13 @@ import { StyleSheet } from 'react-native';
 
 import { useStack } from '../../hooks/routes';
 import { useBasketActions } from '../../hooks/useBasketActions';
-import { useWording } from '../../hooks/useWording';
-import { joined, slipOutline, termPhrase } from '../../i18n/phrases';
-import { GAP } from '../../theme/tokens';
-import { Action, GlyphAction } from '../common/buttons';
-import { Row, Tile } from '../common/layout';
+import { useI18n } from '../../hooks/useI18n';
+import { joinParts, slipOutline, termPhrase } from '../../i18n/phrases';
+import { SPACING } from '../../theme/tokens';
+import { AppText } from '../common/AppText';
+import { AppButton, IconButton } from '../common/buttons';
+import { Row, AppCard } from '../common/layout';
 import { Notice, Pill } from '../common/messages';
-import { Txt } from '../common/Txt';
 import { GameLine } from '../numbers/GameLine';
 import { PlayedNumbers } from '../numbers/PlayedNumbers';
 import { SlipChanges, type BasketLineProps } from './SlipChanges';
@@ -18,32 +18,32 @@ import { SlipChanges, type BasketLineProps } from './SlipChanges';
 const PANELS_SHOWN = 2;
 
 export function BasketCard({ line, locked }: BasketLineProps): ReactElement {
-  const wording = useWording();
-  const { t, format } = wording;
+  const i18n = useI18n();
+  const { t, format } = i18n;
   const stack = useStack();
   const { remove } = useBasketActions();
   const { item, game, costCents, firstDrawDate, inFlight, earlierEntered, overlap } = line;
   const { slip } = item;
   const name = game?.name ?? slip.gameId;
-  const notes = [slipOutline(wording, slip, game), termPhrase(wording, slip, game, firstDrawDate)];
+  const notes = [slipOutline(i18n, slip, game), termPhrase(i18n, slip, game, firstDrawDate)];
   return (
-    <Tile testID="basket-item">
+    <AppCard testID="basket-item">
       <GameLine
         kind={game?.kind}
         title={name}
-        notes={slip.annual ? notes : [joined(notes)]}
-        end={<Txt weight="bold">{format.money(costCents)}</Txt>}
+        notes={slip.annual ? notes : [joinParts(notes)]}
+        end={<AppText weight="bold">{format.money(costCents)}</AppText>}
       />
-      <PlayedNumbers play={slip} kind={game?.kind} mostPanels={PANELS_SHOWN}>
+      <PlayedNumbers play={slip} kind={game?.kind} maxPanels={PANELS_SHOWN}>
         <Row gap="none" style={styles.actions}>
-          <GlyphAction
+          <IconButton
             icon="create-outline"
             tone="quiet"
             label={t('common.named', { action: t('common.edit'), name })}
             onPress={() => stack.navigate('Editor', { gameId: slip.gameId, item })}
             testID="basket-edit"
           />
-          <GlyphAction
+          <IconButton
             icon="trash-outline"
             tone="quiet"
             label={t('common.named', { action: t('common.remove'), name })}
@@ -75,7 +75,7 @@ export function BasketCard({ line, locked }: BasketLineProps): ReactElement {
           text={t(`basket.overlap.${overlap}`)}
           testID="overlap"
         >
-          <Action
+          <AppButton
             label={t('common.remove')}
             disabled={locked}
             onPress={() => remove(item)}
@@ -84,8 +84,10 @@ export function BasketCard({ line, locked }: BasketLineProps): ReactElement {
         </Notice>
       )}
       <SlipChanges line={line} locked={locked} />
-    </Tile>
+    </AppCard>
   );
 }
 
-const styles = StyleSheet.create({ actions: { marginRight: -GAP.s, marginVertical: -GAP.xs } });
+const styles = StyleSheet.create({
+  actions: { marginRight: -SPACING.s, marginVertical: -SPACING.xs },
+});

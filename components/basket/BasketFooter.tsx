@@ -1,13 +1,13 @@
 // The total of what the button sends, and beside it why the button cannot act.
 import type { ReactElement } from 'react';
 
-import type { BasketView } from '../../domain/basketView';
-import { useSpoken } from '../../hooks/useSpoken';
-import { useWording } from '../../hooks/useWording';
+import type { BasketView } from '../../domain/basket/basketView';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useI18n } from '../../hooks/useI18n';
 import { useHandover } from '../../stores/appStores';
-import { Action } from '../common/buttons';
+import { Note, AppText } from '../common/AppText';
+import { AppButton } from '../common/buttons';
 import { Row } from '../common/layout';
-import { Note, Txt } from '../common/Txt';
 
 const ICONS = {
   send: 'open-outline',
@@ -23,12 +23,12 @@ export interface BasketFooterProps {
 }
 
 export function BasketFooter({ view, onPress }: BasketFooterProps): ReactElement {
-  const { t, format } = useWording();
+  const { t, format } = useI18n();
   const { action, items, lines, totalCents } = view;
   const progress = useHandover((state) => state.progress);
   const reason = action !== 'send' && action !== 'busy' && t(`basket.reason.${action}`);
   const status = progress && t(`handover.progress.${progress}`);
-  const spoken = useSpoken(status);
+  const spoken = useAnnouncement(status);
   const [some, all] = [items.length, lines.length].map(format.count);
   const counted = t(some === all ? 'slip.slips' : 'basket.someOf', {
     some,
@@ -38,19 +38,19 @@ export function BasketFooter({ view, onPress }: BasketFooterProps): ReactElement
   return (
     <>
       {reason && (
-        <Note tone="waiting" mostScale={1.3} testID="basket-status">
+        <Note tone="waiting" maxFontScale={1.3} testID="basket-status">
           {reason}
         </Note>
       )}
       <Row spread>
-        <Note mostScale={1.5} {...spoken}>
+        <Note maxFontScale={1.5} {...spoken}>
           {status ?? counted}
         </Note>
-        <Txt size="title" weight="bold" testID="basket-total">
+        <AppText size="title" weight="bold" testID="basket-total">
           {format.money(totalCents)}
-        </Txt>
+        </AppText>
       </Row>
-      <Action
+      <AppButton
         kind="main"
         icon={ICONS[action]}
         label={t(action === 'review' ? 'basket.reviewChanges' : 'basket.handOver')}

@@ -1,16 +1,16 @@
 // Above the slips: how many are held back or need a look, and whether the basket goes in rounds.
 import type { ReactElement } from 'react';
 
-import { isAcceptable } from '../../domain/basket';
-import { needsLook, type BasketView } from '../../domain/basketView';
-import { MAX_HANDOVER_SLIPS } from '../../domain/handover';
+import { isAcceptable } from '../../domain/basket/basket';
+import { needsLook, type BasketView } from '../../domain/basket/basketView';
+import { MAX_HANDOVER_SLIPS } from '../../domain/basket/handover';
 import { useBasketActions } from '../../hooks/useBasketActions';
-import { useWording } from '../../hooks/useWording';
-import { Action } from '../common/buttons';
+import { useI18n } from '../../hooks/useI18n';
+import { AppButton } from '../common/buttons';
 import { Notice } from '../common/messages';
 
 export function BasketReview({ view }: { view: BasketView }): ReactElement {
-  const { t, format } = useWording();
+  const { t, format } = useI18n();
   const { accept } = useBasketActions();
   const { lines, heldCount, rounds, totalCents, action } = view;
   const flagged = lines.filter(needsLook);
@@ -38,7 +38,7 @@ export function BasketReview({ view }: { view: BasketView }): ReactElement {
           testID="basket-review"
         >
           {acceptable.length > 1 && (
-            <Action
+            <AppButton
               label={t('basket.acceptAll')}
               disabled={action === 'busy'}
               onPress={() => accept(acceptable.flatMap(({ problems }) => problems))}

@@ -1,12 +1,12 @@
 // What has changed for a basket slip since it was added, and the way to accept it.
 import type { ReactElement } from 'react';
 
-import { isAcceptable } from '../../domain/basket';
-import type { BasketLine } from '../../domain/basketView';
-import type { ItemProblem } from '../../domain/handover';
+import { isAcceptable } from '../../domain/basket/basket';
+import type { BasketLine } from '../../domain/basket/basketView';
+import type { ItemProblem } from '../../domain/basket/handover';
 import { useBasketActions } from '../../hooks/useBasketActions';
-import { useWording } from '../../hooks/useWording';
-import { Action } from '../common/buttons';
+import { useI18n } from '../../hooks/useI18n';
+import { AppButton } from '../common/buttons';
 import { Notice } from '../common/messages';
 
 export interface BasketLineProps {
@@ -16,7 +16,7 @@ export interface BasketLineProps {
 }
 
 export function SlipChanges({ line, locked }: BasketLineProps): ReactElement | null {
-  const { t, format } = useWording();
+  const { t, format } = useI18n();
   const { accept, remove } = useBasketActions();
   const { item, problems, missedDeadline } = line;
 
@@ -42,12 +42,12 @@ export function SlipChanges({ line, locked }: BasketLineProps): ReactElement | n
   return (
     <Notice
       silent={problems.length > 0}
-      tone={acceptable ? 'waiting' : 'wrong'}
+      tone={acceptable ? 'waiting' : 'error'}
       text={lines.join('\n')}
       testID="slip-changes"
     >
       {problems.length > 0 && acceptable && (
-        <Action
+        <AppButton
           label={t('basket.accept')}
           disabled={locked}
           onPress={() => accept(problems)}
@@ -55,7 +55,7 @@ export function SlipChanges({ line, locked }: BasketLineProps): ReactElement | n
         />
       )}
       {problems.some(({ problem }) => problem === 'alreadySent') && (
-        <Action
+        <AppButton
           label={t('common.remove')}
           disabled={locked}
           onPress={() => remove(item)}

@@ -2,19 +2,19 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { CORNER, GAP, INK, TARGET, type Tone } from '../../theme/tokens';
-import { Glyph, type GlyphName } from './Glyph';
+import { RADIUS, SPACING, PALETTE, TOUCH_TARGET, type Tone } from '../../theme/tokens';
+import { AppIcon, type IconName } from './AppIcon';
+import { AppPressable, type AppPressableProps } from './AppPressable';
+import { AppText } from './AppText';
 import { Row } from './layout';
-import { Tappable, type TappableProps } from './Tappable';
-import { Txt } from './Txt';
 
-export interface ChipProps extends TappableProps {
+export interface ChipProps extends AppPressableProps {
   label: string;
   note?: string;
   /** Left out for a chip that is a plain button. */
   chosen?: boolean;
   grow?: boolean;
-  icon?: GlyphName;
+  icon?: IconName;
   tone?: Tone;
 }
 
@@ -30,24 +30,24 @@ export function Chip({
 }: ChipProps): ReactElement {
   const state = role === 'tab' ? { 'aria-selected': chosen } : { 'aria-checked': chosen };
   return (
-    <Tappable
+    <AppPressable
       role={role ?? (chosen === undefined ? 'button' : 'radio')}
       style={[styles.chip, chosen && styles.chosen, grow && styles.grow]}
       {...state}
       {...props}
     >
       <Row gap="none" style={styles.content}>
-        <Txt size="note" weight="medium" tone={tone} align="center">
+        <AppText size="note" weight="medium" tone={tone} align="center">
           {label}
-        </Txt>
-        {icon && <Glyph name={icon} tone={tone} size={12} />}
+        </AppText>
+        {icon && <AppIcon name={icon} tone={tone} size={12} />}
       </Row>
       {note && (
-        <Txt size="small" tone="quiet" align="center" style={styles.content}>
+        <AppText size="small" tone="quiet" align="center" style={styles.content}>
           {note}
-        </Txt>
+        </AppText>
       )}
-    </Tappable>
+    </AppPressable>
   );
 }
 
@@ -67,18 +67,18 @@ export function ChipGroup({ label, role = 'radiogroup', children }: ChipGroupPro
 
 const styles = StyleSheet.create({
   chip: {
-    minWidth: TARGET.least,
-    minHeight: TARGET.least,
+    minWidth: TOUCH_TARGET.least,
+    minHeight: TOUCH_TARGET.least,
     maxWidth: '100%',
-    padding: GAP.xs,
+    padding: SPACING.xs,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: CORNER.control,
+    borderRadius: RADIUS.control,
     borderWidth: 2,
-    borderColor: INK.input,
-    backgroundColor: INK.input,
+    borderColor: PALETTE.input,
+    backgroundColor: PALETTE.input,
   },
-  chosen: { borderColor: INK.link, backgroundColor: INK.page },
+  chosen: { borderColor: PALETTE.link, backgroundColor: PALETTE.page },
   grow: { flexGrow: 1 },
   content: { maxWidth: '100%' },
   group: { alignItems: 'stretch', gap: 6 },

@@ -4,10 +4,10 @@ import { useController, type Control } from 'react-hook-form';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { scaledText } from '../../theme/textSize';
-import { CORNER, GAP, INK, TARGET, TEXT_SIZE, TYPEFACE } from '../../theme/tokens';
+import { RADIUS, SPACING, PALETTE, TOUCH_TARGET, TEXT_SIZE, TYPEFACE } from '../../theme/tokens';
+import { Note } from './AppText';
 import { Column } from './layout';
 import { ErrorLine } from './messages';
-import { Note } from './Txt';
 
 export interface OneField {
   text: string;
@@ -41,8 +41,8 @@ export function LabelledInput({
         aria-label={label}
         aria-invalid={error !== undefined}
         keyboardAppearance="dark"
-        selectionColor={INK.link}
-        style={[styles.input, error && styles.wrong]}
+        selectionColor={PALETTE.link}
+        style={[styles.input, error && styles.error]}
         {...props}
       />
       <ErrorLine text={error?.message} />
@@ -54,14 +54,14 @@ const styles = StyleSheet.create({
   input: {
     fontSize: scaledText(TEXT_SIZE.body).fontSize,
     fontFamily: TYPEFACE.regular,
-    color: INK.text,
-    minHeight: TARGET.button,
-    paddingHorizontal: GAP.m,
-    paddingVertical: GAP.s,
-    borderRadius: CORNER.control,
+    color: PALETTE.text,
+    minHeight: TOUCH_TARGET.button,
+    paddingHorizontal: SPACING.m,
+    paddingVertical: SPACING.s,
+    borderRadius: RADIUS.control,
     borderWidth: 1,
-    borderColor: INK.outline,
-    backgroundColor: INK.input,
+    borderColor: PALETTE.outline,
+    backgroundColor: PALETTE.input,
   },
-  wrong: { borderColor: INK.wrong },
+  error: { borderColor: PALETTE.error },
 });

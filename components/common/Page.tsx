@@ -5,14 +5,14 @@ import { useContext, type ReactElement, type ReactNode, type Ref } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useI18n } from '../../hooks/useI18n';
 import type { Refresh } from '../../hooks/useRefresh';
-import { useWording } from '../../hooks/useWording';
-import { GAP, INK } from '../../theme/tokens';
-import { GlyphAction } from './buttons';
+import { SPACING, PALETTE } from '../../theme/tokens';
+import { Heading } from './AppText';
+import { IconButton } from './buttons';
 import { Column, Row } from './layout';
 import { pullControl, RefreshButton } from './pullToRefresh';
 import { Toasts } from './Toasts';
-import { Heading } from './Txt';
 
 export interface PageProps {
   title: string;
@@ -35,7 +35,7 @@ export function Page({
   scrollRef,
   children,
 }: PageProps): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   const navigation = useContext(NavigationContext);
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const { bottom } = useSafeAreaInsets();
@@ -43,7 +43,7 @@ export function Page({
     <View style={[styles.page, !isTab && { paddingBottom: bottom }]}>
       <Row gap="xs" style={styles.header}>
         {navigation && !isTab && (
-          <GlyphAction
+          <IconButton
             icon="arrow-back"
             label={t('common.back')}
             onPress={() => navigation.goBack()}
@@ -51,7 +51,7 @@ export function Page({
             testID="back"
           />
         )}
-        <Heading aria-level={1} size="title" weight="bold" mostScale={1.1} style={styles.title}>
+        <Heading aria-level={1} size="title" weight="bold" maxFontScale={1.1} style={styles.title}>
           {title}
         </Heading>
         {refresh && <RefreshButton {...refresh} />}
@@ -75,17 +75,22 @@ export function Page({
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1, backgroundColor: INK.page },
-  header: { minHeight: 60, paddingLeft: GAP.m, paddingRight: GAP.s, paddingVertical: GAP.xs },
+  page: { flex: 1, backgroundColor: PALETTE.page },
+  header: {
+    minHeight: 60,
+    paddingLeft: SPACING.m,
+    paddingRight: SPACING.s,
+    paddingVertical: SPACING.xs,
+  },
   back: { marginLeft: -10 },
   title: { flex: 1 },
-  content: { paddingHorizontal: GAP.m, paddingBottom: GAP.l, gap: 12 },
+  content: { paddingHorizontal: SPACING.m, paddingBottom: SPACING.l, gap: SPACING.sm },
   footer: {
-    paddingHorizontal: GAP.m,
-    paddingTop: GAP.s,
-    paddingBottom: 12,
+    paddingHorizontal: SPACING.m,
+    paddingTop: SPACING.s,
+    paddingBottom: SPACING.sm,
     borderTopWidth: 1,
-    borderTopColor: INK.input,
+    borderTopColor: PALETTE.input,
   },
 });
 

@@ -3,12 +3,12 @@ import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useWording } from '../../hooks/useWording';
+import { useI18n } from '../../hooks/useI18n';
 import { holdSecondTap } from '../../services/secondTap';
-import { CORNER, GAP, INK, WIDEST_PAGE } from '../../theme/tokens';
-import { GlyphAction } from './buttons';
+import { RADIUS, SPACING, PALETTE, MAX_PAGE_WIDTH } from '../../theme/tokens';
+import { Heading } from './AppText';
+import { IconButton } from './buttons';
 import { Row } from './layout';
-import { Heading } from './Txt';
 
 export interface SheetProps {
   title: string;
@@ -21,7 +21,7 @@ export interface SheetProps {
 }
 
 export function Sheet({ title, onClose, holdsInput, list, children }: SheetProps): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   const { top, bottom } = useSafeAreaInsets();
   const isWeb = Platform.OS === 'web';
   useLayoutEffect(() => {
@@ -39,16 +39,16 @@ export function Sheet({ title, onClose, holdsInput, list, children }: SheetProps
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View
-          style={[styles.beside, { minHeight: top + GAP.l }]}
+          style={[styles.beside, { minHeight: top + SPACING.l }]}
           onStartShouldSetResponder={() => !holdsInput}
           onResponderRelease={onClose}
         />
         <View style={[styles.sheet, { paddingBottom: bottom }]} onAccessibilityEscape={onClose}>
           <Row style={styles.header}>
-            <Heading size="lead" mostScale={1.5} style={styles.beside}>
+            <Heading size="lead" maxFontScale={1.5} style={styles.beside}>
               {title}
             </Heading>
-            <GlyphAction
+            <IconButton
               icon="close"
               label={t('common.close')}
               onPress={onClose}
@@ -73,19 +73,19 @@ export function Sheet({ title, onClose, holdsInput, list, children }: SheetProps
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, backgroundColor: INK.scrim },
+  scrim: { flex: 1, backgroundColor: PALETTE.scrim },
   beside: { flex: 1 },
   sheet: {
     flexShrink: 1,
     width: '100%',
-    maxWidth: WIDEST_PAGE,
+    maxWidth: MAX_PAGE_WIDTH,
     alignSelf: 'center',
-    borderTopLeftRadius: CORNER.sheet,
-    borderTopRightRadius: CORNER.sheet,
-    backgroundColor: INK.card,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: PALETTE.card,
   },
-  header: { paddingLeft: GAP.m, paddingRight: GAP.s, paddingTop: GAP.s },
-  content: { padding: GAP.m, paddingTop: GAP.s, gap: GAP.s },
+  header: { paddingLeft: SPACING.m, paddingRight: SPACING.s, paddingTop: SPACING.s },
+  content: { padding: SPACING.m, paddingTop: SPACING.s, gap: SPACING.s },
 });
 
 export const SHEET_CONTENT = styles.content;

@@ -4,16 +4,18 @@ import { useContext, useEffect, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import ToastManager, { Toast } from 'toastify-react-native';
 
-import { useWording } from '../../hooks/useWording';
+import { useI18n } from '../../hooks/useI18n';
 import { endUndo, undoLatest, useLatestToast, type ToastMessage } from '../../stores/toastStore';
-import { CORNER, GAP, INK, TARGET } from '../../theme/tokens';
-import { Action, GlyphAction } from './buttons';
-import { Glyph } from './Glyph';
+import { RADIUS, SPACING, PALETTE, TOUCH_TARGET } from '../../theme/tokens';
+import { AppIcon } from './AppIcon';
+import { AppText } from './AppText';
+import { AppButton, IconButton } from './buttons';
 import { Column, Row, type RowProps } from './layout';
-import { TONE_GLYPHS } from './messages';
-import { Txt } from './Txt';
+import { TONE_ICONS } from './messages';
 
-const LEAST_HEIGHT = TARGET.button + GAP.s;
+const LEAST_HEIGHT = TOUCH_TARGET.button + SPACING.s;
+
+const TEST_IDS = { good: 'toast-good', quiet: 'toast-quiet', error: 'toast-wrong' };
 
 function ToastBox({
   tone,
@@ -21,8 +23,8 @@ function ToastBox({
   ...props
 }: RowProps & Pick<ToastMessage, 'tone'>): ReactElement {
   return (
-    <Row testID={`toast-${tone}`} style={[styles.box, { borderColor: INK[tone] }]} {...props}>
-      <Glyph name={TONE_GLYPHS[tone]} tone={tone} />
+    <Row testID={TEST_IDS[tone]} style={[styles.box, { borderColor: PALETTE[tone] }]} {...props}>
+      <AppIcon name={TONE_ICONS[tone]} tone={tone} />
       {children}
     </Row>
   );
@@ -39,38 +41,43 @@ function TimedToast({ tone, text, endsAt }: ToastMessage & { endsAt: number }): 
       onHide: () => useLatestToast.setState({ toast: undefined }),
       props: (
         <ToastBox tone={tone} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
-          <Txt size="note" weight="medium" mostScale={1.5} style={styles.text}>
+          <AppText size="note" weight="medium" maxFontScale={1.5} style={styles.text}>
             {text}
-          </Txt>
+          </AppText>
         </ToastBox>
       ),
     });
   }, [tone, text, endsAt]);
   return (
-    <View style={{ height: height + 2 * GAP.xs }}>
-      <ToastManager useModal={false} showProgressBar={false} config={CONFIG} topOffset={GAP.xs} />
+    <View style={{ height: height + 2 * SPACING.xs }}>
+      <ToastManager
+        useModal={false}
+        showProgressBar={false}
+        config={CONFIG}
+        topOffset={SPACING.xs}
+      />
     </View>
   );
 }
 
 /** Not shown by toastify, whose one touchable around a toast hides its buttons from VoiceOver. */
 function UndoOffer({ removals: [latest, ...earlier] }: { removals: ToastMessage[] }): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   return (
     <View style={styles.offer}>
       <ToastBox tone={latest.tone}>
         <Row spread grow>
           <Column gap="none" style={styles.removal}>
-            <Txt size="note" weight="medium" mostScale={1.5}>
+            <AppText size="note" weight="medium" maxFontScale={1.5}>
               {latest.text}
-            </Txt>
+            </AppText>
             {earlier.length > 0 && (
-              <Txt size="small" tone="quiet" mostScale={1.5}>
+              <AppText size="small" tone="quiet" maxFontScale={1.5}>
                 {t('common.moreToUndo', { more: earlier.length })}
-              </Txt>
+              </AppText>
             )}
           </Column>
-          <Action
+          <AppButton
             kind="link"
             label={t('common.undo')}
             aria-label={t('common.named', { action: t('common.undo'), name: latest.text })}
@@ -79,7 +86,7 @@ function UndoOffer({ removals: [latest, ...earlier] }: { removals: ToastMessage[
             testID="undo"
           />
         </Row>
-        <GlyphAction icon="close" tone="quiet" label={t('common.close')} onPress={endUndo} />
+        <IconButton icon="close" tone="quiet" label={t('common.close')} onPress={endUndo} />
       </ToastBox>
     </View>
   );
@@ -105,15 +112,15 @@ const styles = StyleSheet.create({
   box: {
     alignSelf: 'stretch',
     minHeight: LEAST_HEIGHT,
-    marginHorizontal: GAP.s,
-    paddingLeft: 12,
-    paddingVertical: GAP.xs,
-    borderRadius: CORNER.card,
+    marginHorizontal: SPACING.s,
+    paddingLeft: SPACING.sm,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.card,
     borderWidth: 1,
-    backgroundColor: INK.input,
+    backgroundColor: PALETTE.input,
   },
-  text: { flex: 1, paddingRight: GAP.s },
-  offer: { paddingVertical: GAP.xs },
+  text: { flex: 1, paddingRight: SPACING.s },
+  offer: { paddingVertical: SPACING.xs },
   // With large text, Undo moves to a line of its own.
   removal: { flexGrow: 1, flexBasis: 120 },
   undo: { alignSelf: 'center' },

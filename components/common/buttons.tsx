@@ -2,94 +2,107 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { CORNER, GAP, INK, TARGET, type Tone } from '../../theme/tokens';
-import { Glyph, type GlyphName } from './Glyph';
-import { Tappable, type TappableProps } from './Tappable';
-import { Txt } from './Txt';
+import { RADIUS, SPACING, PALETTE, TOUCH_TARGET, type Tone } from '../../theme/tokens';
+import { AppIcon, type IconName } from './AppIcon';
+import { AppPressable, type AppPressableProps } from './AppPressable';
+import { AppText } from './AppText';
 
-const TONES = { main: 'onAction', plain: 'text', danger: 'wrong', link: 'link' } as const;
+const TONES = { main: 'onAction', plain: 'text', danger: 'error', link: 'link' } as const;
 
-export interface ActionProps extends TappableProps {
+export interface AppButtonProps extends AppPressableProps {
   label: string;
-  icon?: GlyphName;
+  icon?: IconName;
   kind?: keyof typeof TONES;
   /** Shares a row's width with its neighbours. */
   grow?: boolean;
 }
 
-export function Action({
+export function AppButton({
   label,
   icon,
   kind = 'plain',
   grow,
   style,
   ...props
-}: ActionProps): ReactElement {
+}: AppButtonProps): ReactElement {
   const isLink = kind === 'link';
   return (
-    <Tappable style={[styles.action, styles[kind], grow && styles.grow, style]} {...props}>
-      {icon && <Glyph name={icon} tone={TONES[kind]} size={isLink ? 18 : 20} />}
-      <Txt
+    <AppPressable style={[styles.action, styles[kind], grow && styles.grow, style]} {...props}>
+      {icon && <AppIcon name={icon} tone={TONES[kind]} size={isLink ? 18 : 20} />}
+      <AppText
         weight="medium"
         size={isLink ? 'note' : 'body'}
         tone={TONES[kind]}
-        mostScale={isLink ? undefined : 1.6}
+        maxFontScale={isLink ? undefined : 1.6}
         align={isLink ? undefined : 'center'}
       >
         {label}
-      </Txt>
-    </Tappable>
+      </AppText>
+    </AppPressable>
   );
 }
 
-export interface GlyphActionProps extends TappableProps {
+export interface IconButtonProps extends AppPressableProps {
   label: string;
-  icon: GlyphName;
+  icon: IconName;
   tone?: Tone;
   filled?: boolean;
 }
 
-export function GlyphAction({
+export function IconButton({
   label,
   icon,
   tone,
   filled,
   style,
   ...props
-}: GlyphActionProps): ReactElement {
+}: IconButtonProps): ReactElement {
   return (
-    <Tappable aria-label={label} style={[styles.glyph, filled && styles.filled, style]} {...props}>
-      <Glyph name={icon} tone={tone} />
-    </Tappable>
+    <AppPressable
+      aria-label={label}
+      style={[styles.icon, filled && styles.filled, style]}
+      {...props}
+    >
+      <AppIcon name={icon} tone={tone} />
+    </AppPressable>
   );
 }
 
-const box = { minHeight: TARGET.button, paddingHorizontal: 12, paddingVertical: GAP.s } as const;
+const box = {
+  minHeight: TOUCH_TARGET.button,
+  paddingHorizontal: SPACING.sm,
+  paddingVertical: SPACING.s,
+} as const;
 
 const styles = StyleSheet.create({
   action: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: GAP.s,
-    borderRadius: CORNER.control,
+    gap: SPACING.s,
+    borderRadius: RADIUS.control,
     maxWidth: '100%',
   },
-  main: { ...box, backgroundColor: INK.action },
-  plain: { ...box, backgroundColor: INK.input },
-  danger: { ...box, backgroundColor: INK.input },
-  link: { minHeight: TARGET.least, minWidth: TARGET.least, gap: GAP.xs, alignSelf: 'flex-start' },
+  main: { ...box, backgroundColor: PALETTE.action },
+  plain: { ...box, backgroundColor: PALETTE.input },
+  danger: { ...box, backgroundColor: PALETTE.input },
+  link: {
+    minHeight: TOUCH_TARGET.least,
+    minWidth: TOUCH_TARGET.least,
+    gap: SPACING.xs,
+    alignSelf: 'flex-start',
+  },
   grow: { flexGrow: 1, flexShrink: 1 },
-  glyph: {
-    width: TARGET.least,
-    height: TARGET.least,
+  icon: {
+    width: TOUCH_TARGET.least,
+    height: TOUCH_TARGET.least,
     alignItems: 'center',
     justifyContent: 'center',
   },
   filled: {
-    width: TARGET.button,
-    height: TARGET.button,
-    borderRadius: CORNER.control,
-    backgroundColor: INK.input,
+    width: TOUCH_TARGET.button,
+    height: TOUCH_TARGET.button,
+    borderRadius: RADIUS.control,
+    backgroundColor: PALETTE.input,
   },
 });

@@ -2,7 +2,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { CORNER, GAP, INK } from '../../theme/tokens';
+import { RADIUS, SPACING, PALETTE } from '../../theme/tokens';
 
 export interface BoxProps extends ViewProps {
   gap?: keyof typeof gaps;
@@ -27,19 +27,20 @@ export function Row({ wrap, spread, style, ...props }: RowProps): ReactElement {
   );
 }
 
-export function Tile({ style, ...props }: BoxProps): ReactElement {
-  return <Column style={[TILE, style]} {...props} />;
+export function AppCard({ style, ...props }: BoxProps): ReactElement {
+  return <Column style={[CARD_STYLE, style]} {...props} />;
 }
 
-export function Rule(): ReactElement {
+export function Divider(): ReactElement {
   return <View style={styles.rule} />;
 }
 
 const gaps = StyleSheet.create({
   none: {},
-  xs: { gap: GAP.xs },
-  s: { gap: GAP.s },
-  m: { gap: GAP.m },
+  xs: { gap: SPACING.xs },
+  s: { gap: SPACING.s },
+  sm: { gap: SPACING.sm },
+  m: { gap: SPACING.m },
 });
 
 const styles = StyleSheet.create({
@@ -47,9 +48,9 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
   spread: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 0 },
-  tile: { backgroundColor: INK.card, borderRadius: CORNER.card, padding: GAP.m },
-  rule: { height: 1, backgroundColor: INK.input },
+  card: { backgroundColor: PALETTE.card, borderRadius: RADIUS.card, padding: SPACING.m },
+  rule: { height: 1, backgroundColor: PALETTE.input },
 });
 
 /** For a card that is pressed as a whole. */
-export const TILE = styles.tile;
+export const CARD_STYLE = styles.card;

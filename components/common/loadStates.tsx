@@ -1,27 +1,29 @@
 // What a screen shows when its content is stale, missing or still on its way.
 import type { ReactElement, ReactNode } from 'react';
 
+import { useI18n } from '../../hooks/useI18n';
 import { useRefresh } from '../../hooks/useRefresh';
-import { useWording } from '../../hooks/useWording';
 import { useContent, useDevice } from '../../stores/appStores';
 import { entryOf, type Feed } from '../../stores/contentStore';
-import { Action, type ActionProps } from './buttons';
-import { BlankState, Busy, Notice } from './messages';
+import { AppButton, type AppButtonProps } from './buttons';
+import { EmptyState, Spinner, Notice } from './messages';
 
 const refreshAll = (): Promise<void> => useContent.getState().refreshAll();
 
-type RetryActionProps = Pick<ActionProps, 'kind' | 'testID'> & { onRetry: () => unknown };
+type RetryActionProps = Pick<AppButtonProps, 'kind' | 'testID'> & { onRetry: () => unknown };
 
 /** Says so while the new try is running. */
 function RetryAction({ onRetry, ...props }: RetryActionProps): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   const { running, run } = useRefresh(onRetry);
-  return <Action label={t(running ? 'common.loading' : 'common.retry')} onPress={run} {...props} />;
+  return (
+    <AppButton label={t(running ? 'common.loading' : 'common.retry')} onPress={run} {...props} />
+  );
 }
 
 /** `text` says what cannot be done without a connection. */
 export function OfflineNotice({ text }: { text?: string }): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   return (
     <Notice
       tone="waiting"
@@ -40,7 +42,7 @@ export interface StaleNoticeProps {
 }
 
 export function StaleNotice({ offline, asOf, onRetry }: StaleNoticeProps): ReactElement {
-  const { t, format } = useWording();
+  const { t, format } = useI18n();
   return (
     <Notice
       tone="waiting"
@@ -63,7 +65,7 @@ export interface FeedStateProps {
 
 /** Its children show once the feed has content, under the timestamp if that is a cached copy. */
 export function FeedState({ feed, also = [], children }: FeedStateProps): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   const online = useDevice((state) => state.online);
   const missing = useContent((state) => {
     const { data, failed } = entryOf(state, feed);
@@ -78,24 +80,24 @@ export function FeedState({ feed, also = [], children }: FeedStateProps): ReactE
   const partMissing = useContent((state) =>
     also.map((each) => entryOf(state, each)).some(({ data, failed }) => failed && !data)
   );
-  if (missing === 'loading') return <Busy />;
+  if (missing === 'loading') return <Spinner />;
   if (missing === 'failed') {
     return (
-      <BlankState
+      <EmptyState
         icon="cloud-offline-outline"
         title={t(online ? 'feed.failed' : 'common.offline')}
         text={t('feed.failedText')}
         testID="feed-failed"
       >
         <RetryAction kind="main" onRetry={refreshAll} testID="retry" />
-      </BlankState>
+      </EmptyState>
     );
   }
   return (
     <>
       {partMissing && (
         <Notice
-          tone="wrong"
+          tone="error"
           icon="cloud-offline-outline"
           title={t('home.partFailed')}
           text={t('feed.failedText')}
@@ -112,7 +114,7 @@ export function FeedState({ feed, also = [], children }: FeedStateProps): ReactE
   );
 }
 
-export interface EmptyShelfProps {
+export interface EmptyListProps {
   loaded: boolean;
   intact: boolean;
   onRetry: () => unknown;
@@ -121,17 +123,17 @@ export interface EmptyShelfProps {
 }
 
 /** A list that could not be read is never called empty. */
-export function EmptyShelf({ loaded, intact, onRetry, children }: EmptyShelfProps): ReactElement {
-  const { t } = useWording();
-  if (!loaded) return <Busy />;
+export function EmptyList({ loaded, intact, onRetry, children }: EmptyListProps): ReactElement {
+  const { t } = useI18n();
+  if (!loaded) return <Spinner />;
   if (intact) return children;
   return (
-    <BlankState
+    <EmptyState
       icon="alert-circle-outline"
       title={t('storage.listFailed')}
       text={t('storage.listFailedText')}
     >
-      <Action kind="main" label={t('common.retry')} onPress={onRetry} />
-    </BlankState>
+      <AppButton kind="main" label={t('common.retry')} onPress={onRetry} />
+    </EmptyState>
   );
 }

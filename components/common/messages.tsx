@@ -2,48 +2,48 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { useSpoken } from '../../hooks/useSpoken';
-import { useWording } from '../../hooks/useWording';
-import { CORNER, GAP, INK, wash, type Tone } from '../../theme/tokens';
-import { Glyph, type GlyphName } from './Glyph';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useI18n } from '../../hooks/useI18n';
+import { RADIUS, SPACING, PALETTE, tint, type Tone } from '../../theme/tokens';
+import { AppIcon, type IconName } from './AppIcon';
+import { Heading, Note, AppText } from './AppText';
 import { Column, Row } from './layout';
-import { Heading, Note, Txt } from './Txt';
 
 export function Pill({ label, tone }: { label: string; tone: Tone }): ReactElement {
   return (
-    <View style={[styles.pill, { backgroundColor: wash(tone) }]}>
-      <Txt size="small" weight="medium" tone={tone} mostScale={1.4}>
+    <View style={[styles.pill, { backgroundColor: tint(tone) }]}>
+      <AppText size="small" weight="medium" tone={tone} maxFontScale={1.4}>
         {label}
-      </Txt>
+      </AppText>
     </View>
   );
 }
 
 export function ErrorLine({ text }: { text: string | undefined }): ReactElement | null {
-  const spoken = useSpoken(text, 'alert');
+  const spoken = useAnnouncement(text, 'alert');
   if (!text) return null;
   return (
     <Row gap="xs" style={styles.shrink} {...spoken}>
-      <Glyph name="alert-circle-outline" tone="wrong" size={16} />
-      <Txt size="note" tone="wrong">
+      <AppIcon name="alert-circle-outline" tone="error" size={16} />
+      <AppText size="note" tone="error">
         {text}
-      </Txt>
+      </AppText>
     </Row>
   );
 }
 
-export const TONE_GLYPHS = {
+export const TONE_ICONS = {
   quiet: 'information-circle-outline',
   good: 'checkmark-circle-outline',
   waiting: 'time-outline',
-  wrong: 'alert-circle-outline',
+  error: 'alert-circle-outline',
 } as const;
 
 export interface NoticeProps {
-  tone: keyof typeof TONE_GLYPHS;
+  tone: keyof typeof TONE_ICONS;
   title?: string;
   text?: string;
-  icon?: GlyphName;
+  icon?: IconName;
   /** For a notice that repeats down a list, which a screen reader should not call out. */
   silent?: boolean;
   testID?: string;
@@ -59,18 +59,18 @@ export function Notice({
   testID,
   children,
 }: NoticeProps): ReactElement {
-  const spoken = useSpoken(!silent && [title, text].filter(Boolean).join('. '), 'alert');
+  const spoken = useAnnouncement(!silent && [title, text].filter(Boolean).join('. '), 'alert');
   return (
-    <Column testID={testID} style={[styles.notice, { backgroundColor: wash(tone) }]}>
+    <Column testID={testID} style={[styles.notice, { backgroundColor: tint(tone) }]}>
       <Row style={styles.top} {...(!silent && spoken)}>
-        <Glyph name={icon ?? TONE_GLYPHS[tone]} tone={tone} size={20} />
+        <AppIcon name={icon ?? TONE_ICONS[tone]} tone={tone} size={20} />
         <Column gap="none" grow>
           {title ? (
-            <Txt size="note" weight="medium">
+            <AppText size="note" weight="medium">
               {title}
-            </Txt>
+            </AppText>
           ) : null}
-          {text ? <Txt size="note">{text}</Txt> : null}
+          {text ? <AppText size="note">{text}</AppText> : null}
         </Column>
       </Row>
       {children}
@@ -78,8 +78,8 @@ export function Notice({
   );
 }
 
-export interface BlankStateProps {
-  icon: GlyphName;
+export interface EmptyStateProps {
+  icon: IconName;
   title: string;
   text?: string;
   testID?: string;
@@ -87,13 +87,13 @@ export interface BlankStateProps {
 }
 
 /** An empty or failed state. Its children say what to do next. */
-export function BlankState({ icon, title, text, testID, children }: BlankStateProps): ReactElement {
-  const spoken = useSpoken(title);
+export function EmptyState({ icon, title, text, testID, children }: EmptyStateProps): ReactElement {
+  const spoken = useAnnouncement(title);
   return (
     <Column gap="m" testID={testID} style={styles.blank}>
       <Column style={styles.centred} {...spoken}>
-        <Glyph name={icon} tone="quiet" size={44} />
-        <Heading size="lead" align="center" mostScale={1.6} style={styles.whole}>
+        <AppIcon name={icon} tone="quiet" size={44} />
+        <Heading size="lead" align="center" maxFontScale={1.6} style={styles.whole}>
           {title}
         </Heading>
         {text && (
@@ -107,25 +107,25 @@ export function BlankState({ icon, title, text, testID, children }: BlankStatePr
   );
 }
 
-export function Busy(): ReactElement {
-  const { t } = useWording();
+export function Spinner(): ReactElement {
+  const { t } = useI18n();
   return (
-    <ActivityIndicator aria-label={t('common.loading')} color={INK.link} style={styles.blank} />
+    <ActivityIndicator aria-label={t('common.loading')} color={PALETTE.link} style={styles.blank} />
   );
 }
 
 const styles = StyleSheet.create({
   pill: {
-    borderRadius: GAP.xs,
-    paddingHorizontal: GAP.s,
+    borderRadius: SPACING.xs,
+    paddingHorizontal: SPACING.s,
     paddingVertical: 2,
     maxWidth: '100%',
     flexShrink: 1,
   },
-  notice: { borderRadius: CORNER.control, padding: 12 },
+  notice: { borderRadius: RADIUS.control, padding: SPACING.sm },
   top: { alignItems: 'flex-start' },
   shrink: { flexShrink: 1 },
-  blank: { paddingVertical: GAP.xl },
+  blank: { paddingVertical: SPACING.xl },
   centred: { alignItems: 'center' },
   whole: { alignSelf: 'stretch' },
 });

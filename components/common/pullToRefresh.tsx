@@ -8,10 +8,10 @@ import {
   type RefreshControlProps,
 } from 'react-native';
 
+import { useI18n } from '../../hooks/useI18n';
 import type { Refresh } from '../../hooks/useRefresh';
-import { useWording } from '../../hooks/useWording';
-import { INK, TARGET } from '../../theme/tokens';
-import { GlyphAction } from './buttons';
+import { PALETTE, TOUCH_TARGET } from '../../theme/tokens';
+import { IconButton } from './buttons';
 
 /** A scroll view's `refreshControl`. */
 export function pullControl({
@@ -23,21 +23,27 @@ export function pullControl({
     <RefreshControl
       refreshing={running}
       onRefresh={run}
-      tintColor={INK.link}
-      colors={[INK.link]}
-      progressBackgroundColor={INK.input}
+      tintColor={PALETTE.link}
+      colors={[PALETTE.link]}
+      progressBackgroundColor={PALETTE.input}
     />
   );
 }
 
 export function RefreshButton({ running, run }: Refresh): ReactElement | null {
-  const { t } = useWording();
+  const { t } = useI18n();
   if (Platform.OS !== 'web') return null;
   if (running)
     return (
-      <ActivityIndicator aria-label={t('common.loading')} color={INK.link} style={styles.busy} />
+      <ActivityIndicator
+        aria-label={t('common.loading')}
+        color={PALETTE.link}
+        style={styles.busy}
+      />
     );
-  return <GlyphAction icon="refresh" label={t('home.refresh')} onPress={run} testID="refresh" />;
+  return <IconButton icon="refresh" label={t('home.refresh')} onPress={run} testID="refresh" />;
 }
 
-const styles = StyleSheet.create({ busy: { width: TARGET.least, height: TARGET.least } });
+const styles = StyleSheet.create({
+  busy: { width: TOUCH_TARGET.least, height: TOUCH_TARGET.least },
+});

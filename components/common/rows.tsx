@@ -2,11 +2,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CORNER, GAP, INK, TARGET } from '../../theme/tokens';
-import { Glyph } from './Glyph';
+import { RADIUS, SPACING, PALETTE, TOUCH_TARGET } from '../../theme/tokens';
+import { AppIcon } from './AppIcon';
+import { AppPressable, type AppPressableProps } from './AppPressable';
+import { Note, AppText } from './AppText';
 import { Column, Row } from './layout';
-import { Tappable, type TappableProps } from './Tappable';
-import { Note, Txt } from './Txt';
 
 export interface FactRowProps {
   label: string;
@@ -17,36 +17,36 @@ export interface FactRowProps {
 export function FactRow({ label, value, strong }: FactRowProps): ReactElement {
   return (
     <Row spread accessible>
-      {strong ? <Txt weight="medium">{label}</Txt> : <Note>{label}</Note>}
-      <Txt size={strong ? 'lead' : 'note'} weight="medium">
+      {strong ? <AppText weight="medium">{label}</AppText> : <Note>{label}</Note>}
+      <AppText size={strong ? 'lead' : 'note'} weight="medium">
         {value}
-      </Txt>
+      </AppText>
     </Row>
   );
 }
 
-export interface LinkRowProps extends TappableProps {
+export interface LinkRowProps extends AppPressableProps {
   label: string;
   value?: string;
 }
 
 export function LinkRow({ label, value, style, ...props }: LinkRowProps): ReactElement {
   return (
-    <Tappable style={[styles.row, style]} {...props}>
+    <AppPressable style={[styles.row, style]} {...props}>
       <Row spread grow>
-        <Txt weight="medium">{label}</Txt>
+        <AppText weight="medium">{label}</AppText>
         {value && (
-          <Txt size="note" weight="medium" tone="link">
+          <AppText size="note" weight="medium" tone="link">
             {value}
-          </Txt>
+          </AppText>
         )}
       </Row>
-      <Glyph name="chevron-forward" tone="quiet" size={18} />
-    </Tappable>
+      <AppIcon name="chevron-forward" tone="quiet" size={18} />
+    </AppPressable>
   );
 }
 
-export interface SwitchRowProps extends TappableProps {
+export interface SwitchRowProps extends AppPressableProps {
   label: string;
   note?: string;
   on: boolean;
@@ -55,27 +55,32 @@ export interface SwitchRowProps extends TappableProps {
 /** The whole row is the switch, since the platforms' own is too small a target. */
 export function SwitchRow({ label, note, on, ...props }: SwitchRowProps): ReactElement {
   return (
-    <Tappable role="switch" aria-checked={on} style={styles.row} {...props}>
+    <AppPressable role="switch" aria-checked={on} style={styles.row} {...props}>
       <Column gap="none" grow>
-        <Txt weight="medium">{label}</Txt>
+        <AppText weight="medium">{label}</AppText>
         {note ? <Note>{note}</Note> : null}
       </Column>
       <View style={[styles.track, on && styles.trackOn]}>
-        <View style={styles.thumb}>{on && <Glyph name="checkmark" tone="page" size={16} />}</View>
+        <View style={styles.thumb}>{on && <AppIcon name="checkmark" tone="page" size={16} />}</View>
       </View>
-    </Tappable>
+    </AppPressable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: GAP.s, minHeight: TARGET.least },
-  track: { width: 50, padding: 3, borderRadius: CORNER.round, backgroundColor: INK.outline },
-  trackOn: { backgroundColor: INK.action, alignItems: 'flex-end' },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.s,
+    minHeight: TOUCH_TARGET.least,
+  },
+  track: { width: 50, padding: 3, borderRadius: RADIUS.round, backgroundColor: PALETTE.outline },
+  trackOn: { backgroundColor: PALETTE.action, alignItems: 'flex-end' },
   thumb: {
     width: 24,
     height: 24,
-    borderRadius: CORNER.round,
-    backgroundColor: INK.onAction,
+    borderRadius: RADIUS.round,
+    backgroundColor: PALETTE.onAction,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -1,17 +1,17 @@
 // The add-ons with their prices.
 import type { ReactElement } from 'react';
 
-import { withAddOnToggled } from '../../domain/draft';
+import { withAddOnToggled } from '../../domain/slips/draft';
 import { useDraftEdit, useEditor } from '../../hooks/editorContext';
-import { useWording } from '../../hooks/useWording';
-import { joined } from '../../i18n/phrases';
-import { Tile } from '../common/layout';
+import { useI18n } from '../../hooks/useI18n';
+import { joinParts } from '../../i18n/phrases';
+import { Heading } from '../common/AppText';
+import { AppCard } from '../common/layout';
 import { SwitchRow } from '../common/rows';
-import { Heading } from '../common/Txt';
 import { ProblemLine } from './ProblemLine';
 
 export function AddOnSection(): ReactElement | null {
-  const { t, format } = useWording();
+  const { t, format } = useI18n();
   const edit = useDraftEdit();
   const game = useEditor((state) => state.game);
   const chosen = useEditor(({ draft }) => draft.addOns);
@@ -21,14 +21,14 @@ export function AddOnSection(): ReactElement | null {
   function noteOn(id: string): string {
     if (!game.addOns.includes(id)) return t('editor.withdrawn');
     const { per, priceCents, requires } = game.addOnTerms[id];
-    return joined([
+    return joinParts([
       t(per === 'week' ? 'editor.perWeek' : 'editor.perDraw', { price: format.money(priceCents) }),
       requires && t('editor.requires', { name: game.addOnTerms[requires]?.name ?? requires }),
     ]);
   }
 
   return (
-    <Tile>
+    <AppCard>
       <Heading>{t('editor.addOns')}</Heading>
       {ids.map((id) => {
         const { name = id, requires } = game.addOnTerms[id] ?? {};
@@ -46,6 +46,6 @@ export function AddOnSection(): ReactElement | null {
         );
       })}
       <ProblemLine problems={['addOn']} />
-    </Tile>
+    </AppCard>
   );
 }

@@ -2,12 +2,12 @@
 import type { ReactElement } from 'react';
 
 import { useDraftCost, useEditor } from '../../hooks/editorContext';
-import { useWording } from '../../hooks/useWording';
-import { Column, Rule } from '../common/layout';
+import { useI18n } from '../../hooks/useI18n';
+import { Column, Divider } from '../common/layout';
 import { FactRow } from '../common/rows';
 
 export function CostBreakdown(): ReactElement {
-  const { t, format } = useWording();
+  const { t, format } = useI18n();
   const game = useEditor((state) => state.game);
   const { panels, rowsPerPanel, draws, perDrawCents, stakeCents, addOns, feeCents, totalCents } =
     useDraftCost();
@@ -24,7 +24,7 @@ export function CostBreakdown(): ReactElement {
         label={byRows ? times(rows.join(' × '), game.panelPrice) : t('cost.perDraw')}
         value={format.money(perDrawCents)}
       />
-      <Rule />
+      <Divider />
       <FactRow
         label={times(t('slip.draws', { count: draws }), perDrawCents)}
         value={format.money(stakeCents)}
@@ -37,7 +37,7 @@ export function CostBreakdown(): ReactElement {
         />
       ))}
       {feeCents > 0 && <FactRow label={t('cost.fee')} value={format.money(feeCents)} />}
-      <Rule />
+      <Divider />
       <FactRow strong label={t('cost.total')} value={format.money(totalCents)} />
     </Column>
   );

@@ -2,24 +2,24 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { hasGrid } from '../../domain/grids';
-import { firstDrawDateOf } from '../../domain/term';
+import { hasGrid } from '../../domain/games/grids';
+import { firstDrawDateOf } from '../../domain/slips/term';
 import { useDraftCost, useEditor } from '../../hooks/editorContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useI18n } from '../../hooks/useI18n';
 import { useNow } from '../../hooks/useNow';
 import { useDraws } from '../../hooks/useOffer';
-import { useSpoken } from '../../hooks/useSpoken';
-import { useWording } from '../../hooks/useWording';
-import { firstDrawPhrase, joined } from '../../i18n/phrases';
-import { GAP, TARGET } from '../../theme/tokens';
+import { firstDrawPhrase, joinParts } from '../../i18n/phrases';
+import { SPACING, TOUCH_TARGET } from '../../theme/tokens';
+import { AppPressable } from '../common/AppPressable';
+import { AppText } from '../common/AppText';
 import { ErrorLine } from '../common/messages';
 import { Sheet } from '../common/Sheet';
-import { Tappable } from '../common/Tappable';
-import { Txt } from '../common/Txt';
 import { CostBreakdown } from './CostBreakdown';
 
 export function CostReadout(): ReactElement {
-  const wording = useWording();
-  const { t, format } = wording;
+  const i18n = useI18n();
+  const { t, format } = i18n;
   const game = useEditor((state) => state.game);
   const drawDays = useEditor(({ draft }) => draft.drawDays);
   const annual = useEditor(({ draft }) => draft.annual);
@@ -28,13 +28,13 @@ export function CostReadout(): ReactElement {
   const [explaining, setExplaining] = useState(false);
   const price = format.money(cost.totalCents);
   const draws = t('slip.draws', { count: cost.draws });
-  const summary = joined([
+  const summary = joinParts([
     hasGrid(game.kind)
       ? `${t('slip.panels', { count: cost.panels })} × ${draws}`
       : t('cost.times', { what: draws, price: format.money(cost.perDrawCents) }),
-    drawDays.length > 0 && firstDrawPhrase(wording, first),
+    drawDays.length > 0 && firstDrawPhrase(i18n, first),
   ]);
-  const spoken = useSpoken(price);
+  const spoken = useAnnouncement(price);
   const limit = game.maxCostCents;
   return (
     <>
@@ -45,19 +45,19 @@ export function CostReadout(): ReactElement {
             : undefined
         }
       />
-      <Tappable
+      <AppPressable
         accessibilityHint={t('cost.title')}
         onPress={() => setExplaining(true)}
         style={styles.readout}
         testID="cost-details"
       >
-        <Txt size="small" tone="quiet" mostScale={1.3} style={styles.summary}>
+        <AppText size="small" tone="quiet" maxFontScale={1.3} style={styles.summary}>
           {summary}
-        </Txt>
-        <Txt size="title" weight="bold" testID="slip-cost" {...spoken}>
+        </AppText>
+        <AppText size="title" weight="bold" testID="slip-cost" {...spoken}>
           {price}
-        </Txt>
-      </Tappable>
+        </AppText>
+      </AppPressable>
       {explaining && (
         <Sheet title={t('cost.title')} onClose={() => setExplaining(false)}>
           <CostBreakdown />
@@ -73,8 +73,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    columnGap: GAP.s,
-    minHeight: TARGET.least,
+    columnGap: SPACING.s,
+    minHeight: TOUCH_TARGET.least,
   },
   summary: { flexGrow: 1, flexBasis: 120 },
 });

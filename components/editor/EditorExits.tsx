@@ -2,11 +2,11 @@
 import { useState, type ReactElement } from 'react';
 
 import type { EditorSession } from '../../hooks/useEditorSession';
-import { useWording } from '../../hooks/useWording';
-import { Action, GlyphAction } from '../common/buttons';
+import { useI18n } from '../../hooks/useI18n';
+import { AppText } from '../common/AppText';
+import { AppButton, IconButton } from '../common/buttons';
 import { Row } from '../common/layout';
 import { Sheet } from '../common/Sheet';
-import { Txt } from '../common/Txt';
 import { FavouriteNameForm } from '../favourites/FavouriteNameForm';
 import { CostReadout } from './CostReadout';
 
@@ -17,21 +17,21 @@ export interface EditorExitsProps {
 }
 
 export function EditorExits({ session, editing }: EditorExitsProps): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   const { check, submit, saveFavourite, leaving } = session;
   const [naming, setNaming] = useState(false);
   return (
     <>
       <CostReadout />
       <Row>
-        <GlyphAction
+        <IconButton
           filled
           icon="star-outline"
           label={t('editor.saveFavourite')}
           onPress={() => setNaming(check())}
           testID="save-favourite"
         />
-        <Action
+        <AppButton
           grow
           kind="main"
           label={t(editing ? 'editor.saveChanges' : 'editor.add')}
@@ -46,14 +46,14 @@ export function EditorExits({ session, editing }: EditorExitsProps): ReactElemen
       )}
       {leaving && (
         <Sheet title={t('editor.leaveTitle')} onClose={leaving.stay}>
-          <Txt>{t('editor.leaveText')}</Txt>
-          <Action
+          <AppText>{t('editor.leaveText')}</AppText>
+          <AppButton
             kind="main"
             label={t('editor.stay')}
             onPress={leaving.stay}
             testID="keep-editing"
           />
-          <Action
+          <AppButton
             kind="danger"
             label={t('editor.leave')}
             onPress={leaving.discard}

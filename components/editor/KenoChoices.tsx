@@ -1,13 +1,13 @@
 // The type and the stake of the Keno panel in view.
 import type { ReactElement } from 'react';
 
-import { withPanel } from '../../domain/draft';
-import { KENO_TYPES } from '../../domain/grids';
+import { KENO_TYPES } from '../../domain/games/grids';
+import { withPanel } from '../../domain/slips/draft';
 import { useDraftEdit, useEditor } from '../../hooks/editorContext';
-import { useWording } from '../../hooks/useWording';
+import { useI18n } from '../../hooks/useI18n';
+import { Note } from '../common/AppText';
 import { Chip, ChipGroup } from '../common/Chip';
 import { Column } from '../common/layout';
-import { Note } from '../common/Txt';
 
 interface PanelChoiceProps {
   field: 'kenoType' | 'stakeCents';
@@ -38,7 +38,7 @@ function PanelChoice({ field, label, values, name }: PanelChoiceProps): ReactEle
 }
 
 export function KenoChoices({ stakes }: { stakes: readonly number[] }): ReactElement {
-  const { t, format } = useWording();
+  const { t, format } = useI18n();
   return (
     <>
       <PanelChoice

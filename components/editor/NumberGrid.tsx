@@ -2,13 +2,13 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { range } from '../../domain/counting';
-import { withNumberToggled } from '../../domain/draft';
-import { GRIDS, type GridName } from '../../domain/grids';
+import { range } from '../../domain/common/counting';
+import { GRIDS, type GridName } from '../../domain/games/grids';
+import { withNumberToggled } from '../../domain/slips/draft';
 import { useEditor, useEditorStore } from '../../hooks/editorContext';
-import { CORNER, GAME_LOOK, INK } from '../../theme/tokens';
-import { Tappable } from '../common/Tappable';
-import { Txt } from '../common/Txt';
+import { RADIUS, GAME_LOOK, PALETTE } from '../../theme/tokens';
+import { AppPressable } from '../common/AppPressable';
+import { AppText } from '../common/AppText';
 
 const TEST_IDS: Record<GridName, string> = { numbers: 'number', extraNumbers: 'extra' };
 
@@ -31,23 +31,23 @@ const NumberCell = memo(function NumberCell({
       return { draft: next, refusedGrid: next === draft ? grid : undefined };
     });
   return (
-    <Tappable
+    <AppPressable
       role="checkbox"
       aria-checked={picked}
       onPress={toggle}
       style={styles.cell}
       testID={`${TEST_IDS[grid]}-${number}`}
     >
-      <Txt
+      <AppText
         weight="medium"
         align="center"
         tone={picked ? 'page' : 'text'}
-        mostScale={1.6}
+        maxFontScale={1.6}
         style={[styles.face, picked && [styles.picked, { backgroundColor: color }]]}
       >
         {number}
-      </Txt>
-    </Tappable>
+      </AppText>
+    </AppPressable>
   );
 });
 
@@ -68,9 +68,9 @@ const styles = StyleSheet.create({
   cell: { width: '14.28%', padding: 2 },
   face: {
     paddingVertical: 10.5,
-    borderRadius: CORNER.control,
-    backgroundColor: INK.card,
+    borderRadius: RADIUS.control,
+    backgroundColor: PALETTE.card,
     overflow: 'hidden',
   },
-  picked: { borderRadius: CORNER.round },
+  picked: { borderRadius: RADIUS.round },
 });

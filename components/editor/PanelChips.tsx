@@ -1,29 +1,29 @@
 // The slip's panels as chips, each showing whether it is complete.
 import { memo, type ReactElement } from 'react';
 
-import { range } from '../../domain/counting';
-import { withNewPanel } from '../../domain/draft';
-import { isFilled, picksNeeded } from '../../domain/grids';
+import { range } from '../../domain/common/counting';
+import { isFilled, picksNeeded } from '../../domain/games/grids';
+import { withNewPanel } from '../../domain/slips/draft';
 import { useEditor, useEditorStore } from '../../hooks/editorContext';
-import { useWording } from '../../hooks/useWording';
+import { useI18n } from '../../hooks/useI18n';
 import { draftFaults } from '../../stores/editorStore';
+import { Note } from '../common/AppText';
 import { Chip, ChipGroup } from '../common/Chip';
-import { Note } from '../common/Txt';
 
 const LOOKS = {
   done: { icon: 'checkmark', tone: 'good' },
-  wrong: { icon: 'alert', tone: 'wrong' },
+  error: { icon: 'alert', tone: 'error' },
   open: {},
 } as const;
 
 const PanelChip = memo(function PanelChip({ position }: { position: number }): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   const store = useEditorStore();
   const chosen = useEditor(({ active }) => active === position);
   const standing = useEditor((state): keyof typeof LOOKS => {
     const { draft, game, tried } = state;
     const panel = draft.panels[position];
-    if (tried && draftFaults(state).some((fault) => fault.panel === position)) return 'wrong';
+    if (tried && draftFaults(state).some((fault) => fault.panel === position)) return 'error';
     return isFilled(panel, picksNeeded(game, draft.system, panel)) ? 'done' : 'open';
   });
   const number = position + 1;
@@ -40,7 +40,7 @@ const PanelChip = memo(function PanelChip({ position }: { position: number }): R
 });
 
 export function PanelChips(): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   const store = useEditorStore();
   const count = useEditor(({ draft }) => draft.panels.length);
   const most = useEditor(({ game }) => game.maxPanels);

@@ -1,16 +1,16 @@
 // Everything about a slip's panels: system, chips, quick tips and the grids.
 import type { ReactElement } from 'react';
 
-import { range } from '../../domain/counting';
-import { withPanel, withQuickTip, withQuickTips } from '../../domain/draft';
-import { GRIDS, type GridName } from '../../domain/grids';
+import { range } from '../../domain/common/counting';
+import { GRIDS, type GridName } from '../../domain/games/grids';
+import { withPanel, withQuickTip, withQuickTips } from '../../domain/slips/draft';
 import { useDraftEdit, useEditor } from '../../hooks/editorContext';
-import { useWording } from '../../hooks/useWording';
+import { useI18n } from '../../hooks/useI18n';
 import { secureBytes } from '../../services/randomness';
-import { Action } from '../common/buttons';
+import { Heading } from '../common/AppText';
+import { AppButton } from '../common/buttons';
 import { Chip, ChipGroup } from '../common/Chip';
-import { Column, Row, Tile } from '../common/layout';
-import { Heading } from '../common/Txt';
+import { Column, Row, AppCard } from '../common/layout';
 import { KenoChoices } from './KenoChoices';
 import { NumberGrid } from './NumberGrid';
 import { PanelChips } from './PanelChips';
@@ -29,10 +29,10 @@ const OTHER_PROBLEMS = [
 ] as const;
 
 function QuickTipCounts({ most }: { most: number }): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   const edit = useDraftEdit();
   return (
-    <Tile>
+    <AppCard>
       <Heading>{t('editor.quickTips')}</Heading>
       <ChipGroup role="group" label={t('editor.quickTips')}>
         {range(2, most).map((count) => (
@@ -45,7 +45,7 @@ function QuickTipCounts({ most }: { most: number }): ReactElement {
           />
         ))}
       </ChipGroup>
-    </Tile>
+    </AppCard>
   );
 }
 
@@ -55,7 +55,7 @@ export interface PanelSectionProps {
 }
 
 export function PanelSection({ mark }: PanelSectionProps): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   const edit = useDraftEdit();
   const { kind, stakes, maxPanels } = useEditor((state) => state.game);
   return (
@@ -65,7 +65,7 @@ export function PanelSection({ mark }: PanelSectionProps): ReactElement {
       {kind === 'keno' && <KenoChoices stakes={stakes ?? []} />}
       <ProblemLine problems={OTHER_PROBLEMS} />
       <Row wrap>
-        <Action
+        <AppButton
           grow
           icon="shuffle"
           label={t('editor.quickTip')}
@@ -74,7 +74,7 @@ export function PanelSection({ mark }: PanelSectionProps): ReactElement {
           }
           testID="quick-tip"
         />
-        <Action
+        <AppButton
           label={t('editor.clear')}
           onPress={() => edit((draft, _, active) => withPanel(draft, active, CLEARED))}
           testID="clear-panel"

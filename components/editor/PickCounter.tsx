@@ -2,14 +2,14 @@
 import type { ReactElement } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
-import { picksNeeded, type GridName } from '../../domain/grids';
+import { picksNeeded, type GridName } from '../../domain/games/grids';
 import { useEditor } from '../../hooks/editorContext';
-import { useSpoken } from '../../hooks/useSpoken';
-import { useWording } from '../../hooks/useWording';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useI18n } from '../../hooks/useI18n';
 import { draftFaults } from '../../stores/editorStore';
+import { Note } from '../common/AppText';
 import { Row } from '../common/layout';
 import { ErrorLine } from '../common/messages';
-import { Note } from '../common/Txt';
 
 const TEXTS = {
   numbers: { problem: 'numberCount', few: 'problem.pick', many: 'problem.tooMany' },
@@ -17,7 +17,7 @@ const TEXTS = {
 } as const;
 
 export function PickCounter({ grid }: { grid: GridName }): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   const { picked, needed, isWrong, isRefused } = useEditor(
     useShallow((state) => {
       const { draft, game, active, tried, refusedGrid } = state;
@@ -33,7 +33,7 @@ export function PickCounter({ grid }: { grid: GridName }): ReactElement {
     })
   );
   const counted = t('editor.picked', { picked, needed });
-  const spoken = useSpoken(counted);
+  const spoken = useAnnouncement(counted);
 
   function error(): string | undefined {
     // A smaller system or Keno type keeps every pick, and the player chooses which to drop.

@@ -2,24 +2,24 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
 
-import { range } from '../../domain/counting';
-import { randomSlipNumber } from '../../domain/quickTip';
-import { SLIP_NUMBER_LENGTH } from '../../domain/slip';
-import { NO_DIGIT, withDigitsTyped, withoutDigit } from '../../domain/slipNumberEntry';
+import { range } from '../../domain/common/counting';
+import { randomSlipNumber } from '../../domain/slips/quickTip';
+import { SLIP_NUMBER_LENGTH } from '../../domain/slips/slip';
+import { NO_DIGIT, withDigitsTyped, withoutDigit } from '../../domain/slips/slipNumberEntry';
 import { useDraftEdit, useEditor, useShownProblem } from '../../hooks/editorContext';
-import { useWording } from '../../hooks/useWording';
+import { useI18n } from '../../hooks/useI18n';
 import { secureBytes } from '../../services/randomness';
-import { CORNER, GAME_LOOK, INK } from '../../theme/tokens';
-import { Action } from '../common/buttons';
+import { RADIUS, GAME_LOOK, PALETTE } from '../../theme/tokens';
+import { Heading, Note, AppText } from '../common/AppText';
+import { AppButton } from '../common/buttons';
 import { Column, Row } from '../common/layout';
 import { ErrorLine } from '../common/messages';
-import { Heading, Note, Txt } from '../common/Txt';
 
 const LAST = SLIP_NUMBER_LENGTH - 1;
 
 /** `reveal` brings the section into view, which the keyboard may have taken away. */
 export function SlipNumberSection({ reveal }: { reveal: () => void }): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   const edit = useDraftEdit();
   const kind = useEditor(({ game }) => game.kind);
   const slipNumber = useEditor(({ draft }) => draft.slipNumber);
@@ -58,7 +58,7 @@ export function SlipNumberSection({ reveal }: { reveal: () => void }): ReactElem
     <Column gap="xs">
       <Row spread>
         <Heading>{t('slip.number')}</Heading>
-        <Action
+        <AppButton
           kind="link"
           icon="shuffle"
           label={t('editor.newNumber')}
@@ -85,14 +85,14 @@ export function SlipNumberSection({ reveal }: { reveal: () => void }): ReactElem
                   focused === position && styles.focused,
                 ]}
               >
-                <Txt
+                <AppText
                   aria-hidden
                   size="title"
                   weight="bold"
-                  style={{ color: isSuper ? INK.page : color }}
+                  style={{ color: isSuper ? PALETTE.page : color }}
                 >
                   {digit}
-                </Txt>
+                </AppText>
               </View>
               {/* It stays empty, so that its text is exactly what was just typed or pasted. */}
               <TextInput
@@ -132,12 +132,12 @@ const styles = StyleSheet.create({
     height: 52,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: CORNER.control,
+    borderRadius: RADIUS.control,
     borderWidth: 2,
-    borderColor: INK.input,
-    backgroundColor: INK.input,
+    borderColor: PALETTE.input,
+    backgroundColor: PALETTE.input,
   },
-  super: { borderRadius: CORNER.round },
-  focused: { borderColor: INK.link },
+  super: { borderRadius: RADIUS.round },
+  focused: { borderColor: PALETTE.link },
   input: { position: 'absolute', inset: 0, width: '100%', color: 'transparent', fontSize: 16 },
 });

@@ -1,16 +1,16 @@
 // Normal or system play, and the sheet of systems with what each costs.
 import { useState, type ReactElement } from 'react';
 
-import { rowCount } from '../../domain/grids';
+import { rowCount } from '../../domain/games/grids';
 import { useDraftEdit, useEditor } from '../../hooks/editorContext';
-import { useWording } from '../../hooks/useWording';
-import { joined } from '../../i18n/phrases';
+import { useI18n } from '../../hooks/useI18n';
+import { joinParts } from '../../i18n/phrases';
 import { Chip, ChipGroup } from '../common/Chip';
 import { Column } from '../common/layout';
 import { Sheet } from '../common/Sheet';
 
 export function SystemChoice(): ReactElement | null {
-  const { t, format } = useWording();
+  const { t, format } = useI18n();
   const edit = useDraftEdit();
   const game = useEditor((state) => state.game);
   const chosen = useEditor(({ draft }) => draft.system);
@@ -46,7 +46,7 @@ export function SystemChoice(): ReactElement | null {
             {game.systems.map((system) => {
               const { id, numbers, extraNumbers: extra } = system;
               const rows = rowCount(game.kind, system);
-              const note = joined([
+              const note = joinParts([
                 t(extra > 0 ? 'editor.systemPicksExtra' : 'editor.systemPicks', { numbers, extra }),
                 t('slip.rows', { count: rows }),
                 t('games.price.lotto', { price: format.money(rows * game.panelPrice) }),

@@ -1,19 +1,19 @@
 // A slip's draw days and weeks.
 import type { ReactElement } from 'react';
 
-import { range } from '../../domain/counting';
-import { WEEKDAYS } from '../../domain/dates';
-import { withDayToggled } from '../../domain/draft';
-import { MAX_WEEKS } from '../../domain/slip';
+import { range } from '../../domain/common/counting';
+import { WEEKDAYS } from '../../domain/common/dates';
+import { withDayToggled } from '../../domain/slips/draft';
+import { MAX_WEEKS } from '../../domain/slips/slip';
 import { useDraftEdit, useEditor } from '../../hooks/editorContext';
-import { useWording } from '../../hooks/useWording';
+import { useI18n } from '../../hooks/useI18n';
+import { Heading } from '../common/AppText';
 import { Chip, ChipGroup } from '../common/Chip';
-import { Tile } from '../common/layout';
-import { Heading } from '../common/Txt';
+import { AppCard } from '../common/layout';
 import { ProblemLine } from './ProblemLine';
 
 export function TermSection(): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   const edit = useDraftEdit();
   const offered = useEditor(({ game }) => game.drawDays);
   const days = useEditor(({ draft }) => draft.drawDays);
@@ -21,7 +21,7 @@ export function TermSection(): ReactElement {
   // A day that is no longer on offer stays in view until the player drops it.
   const shownDays = WEEKDAYS.filter((day) => offered.includes(day) || days.includes(day));
   return (
-    <Tile>
+    <AppCard>
       <Heading>{t('editor.drawDays')}</Heading>
       <ChipGroup role="group" label={t('editor.drawDays')}>
         {shownDays.map((day) => (
@@ -49,6 +49,6 @@ export function TermSection(): ReactElement {
           />
         ))}
       </ChipGroup>
-    </Tile>
+    </AppCard>
   );
 }

@@ -2,16 +2,16 @@
 import { memo, type ReactElement } from 'react';
 import { Platform, Pressable, StyleSheet, type ViewStyle } from 'react-native';
 
-import type { Favourite } from '../../domain/favourite';
+import type { Favourite } from '../../domain/slips/favourite';
 import { useFavouriteToday } from '../../hooks/useFavouriteToday';
-import { useWording } from '../../hooks/useWording';
-import { joined, slipOutline } from '../../i18n/phrases';
-import { GAP, TARGET } from '../../theme/tokens';
-import { Action, GlyphAction } from '../common/buttons';
-import { Glyph } from '../common/Glyph';
-import { Row, Tile } from '../common/layout';
+import { useI18n } from '../../hooks/useI18n';
+import { joinParts, slipOutline } from '../../i18n/phrases';
+import { SPACING, TOUCH_TARGET } from '../../theme/tokens';
+import { AppIcon } from '../common/AppIcon';
+import { AppText } from '../common/AppText';
+import { AppButton, IconButton } from '../common/buttons';
+import { Row, AppCard } from '../common/layout';
 import { Notice } from '../common/messages';
-import { Txt } from '../common/Txt';
 import { GameLine } from '../numbers/GameLine';
 
 export interface FavouriteCardProps {
@@ -25,24 +25,24 @@ export const FavouriteCard = memo(function FavouriteCard({
   drag,
   onMore,
 }: FavouriteCardProps): ReactElement {
-  const wording = useWording();
-  const { t, format } = wording;
+  const i18n = useI18n();
+  const { t, format } = i18n;
   const { id, name, slip } = favourite;
   const { game, costCents, problem, addToBasket } = useFavouriteToday(favourite);
   const named = (action: string): string => t('common.named', { action, name });
   return (
-    <Tile style={styles.card} testID="favourite">
+    <AppCard style={styles.card} testID="favourite">
       <GameLine
         kind={game?.kind}
         title={name}
         notes={[
-          joined([game?.name, slipOutline(wording, slip, game)]),
+          joinParts([game?.name, slipOutline(i18n, slip, game)]),
           costCents !== slip.costCents &&
             t('favourites.wasPrice', { price: format.money(slip.costCents) }),
         ]}
-        end={!problem && <Txt weight="bold">{format.money(costCents)}</Txt>}
+        end={!problem && <AppText weight="bold">{format.money(costCents)}</AppText>}
       />
-      {problem && <Notice silent tone="wrong" text={t(`problem.${problem}`)} />}
+      {problem && <Notice silent tone="error" text={t(`problem.${problem}`)} />}
       <Row gap="xs">
         {/* Screen readers and keyboards reorder with the menu's Move up and Move down. */}
         <Pressable
@@ -52,9 +52,9 @@ export const FavouriteCard = memo(function FavouriteCard({
           style={styles.grip}
           testID="favourite-grip"
         >
-          <Glyph name="reorder-three-outline" tone="quiet" />
+          <AppIcon name="reorder-three-outline" tone="quiet" />
         </Pressable>
-        <Action
+        <AppButton
           grow
           label={t('editor.add')}
           aria-label={named(t('editor.add'))}
@@ -62,7 +62,7 @@ export const FavouriteCard = memo(function FavouriteCard({
           onPress={addToBasket}
           testID="favourite-add"
         />
-        <GlyphAction
+        <IconButton
           icon="ellipsis-horizontal"
           label={named(t('favourites.more'))}
           onPress={() => onMore(id)}
@@ -70,16 +70,16 @@ export const FavouriteCard = memo(function FavouriteCard({
           testID="favourite-more"
         />
       </Row>
-    </Tile>
+    </AppCard>
   );
 });
 
 const styles = StyleSheet.create({
-  card: { marginBottom: 12 },
-  more: { marginRight: -GAP.s },
+  card: { marginBottom: SPACING.sm },
+  more: { marginRight: -SPACING.s },
   grip: {
-    width: TARGET.least,
-    height: TARGET.least,
+    width: TOUCH_TARGET.least,
+    height: TOUCH_TARGET.least,
     marginLeft: -2,
     alignItems: 'center',
     justifyContent: 'center',

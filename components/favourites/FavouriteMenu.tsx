@@ -2,10 +2,10 @@
 import { useState, type ReactElement } from 'react';
 
 import { useStack } from '../../hooks/routes';
-import { useWording } from '../../hooks/useWording';
+import { useI18n } from '../../hooks/useI18n';
 import { useFavourites } from '../../stores/appStores';
 import { showToast } from '../../stores/toastStore';
-import { Action } from '../common/buttons';
+import { AppButton } from '../common/buttons';
 import { Row } from '../common/layout';
 import { Sheet } from '../common/Sheet';
 import { FavouriteNameForm } from './FavouriteNameForm';
@@ -17,7 +17,7 @@ export function FavouriteMenu({
   id: string;
   onClose: () => void;
 }): ReactElement | null {
-  const { t } = useWording();
+  const { t } = useI18n();
   const stack = useStack();
   const { records, more, rename, duplicate, move, remove } = useFavourites();
   const [renaming, setRenaming] = useState(false);
@@ -42,26 +42,26 @@ export function FavouriteMenu({
         <FavouriteNameForm name={name} onSave={(typed) => rename(id, typed)} onSaved={onClose} />
       ) : (
         <>
-          <Action
+          <AppButton
             icon="create-outline"
             label={t('common.edit')}
             onPress={closing(() => stack.navigate('Editor', { gameId: slip.gameId, favourite }))}
             testID="favourite-edit"
           />
-          <Action
+          <AppButton
             icon="text-outline"
             label={t('favourites.rename')}
             onPress={() => setRenaming(true)}
             testID="favourite-rename"
           />
-          <Action
+          <AppButton
             icon="copy-outline"
             label={t('favourites.duplicate')}
             onPress={closing(() => duplicate(id, t('favourites.copySuffix')))}
             testID="favourite-duplicate"
           />
           <Row wrap>
-            <Action
+            <AppButton
               grow
               icon="arrow-up"
               label={t('favourites.moveUp')}
@@ -69,7 +69,7 @@ export function FavouriteMenu({
               onPress={closing(() => move(id, place - 1))}
               testID="favourite-up"
             />
-            <Action
+            <AppButton
               grow
               icon="arrow-down"
               label={t('favourites.moveDown')}
@@ -78,7 +78,7 @@ export function FavouriteMenu({
               testID="favourite-down"
             />
           </Row>
-          <Action
+          <AppButton
             kind="danger"
             icon="trash-outline"
             label={t('common.delete')}

@@ -2,9 +2,9 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { nameProblem } from '../../domain/favourite';
-import { useWording } from '../../hooks/useWording';
-import { Action } from '../common/buttons';
+import { nameProblem } from '../../domain/slips/favourite';
+import { useI18n } from '../../hooks/useI18n';
+import { AppButton } from '../common/buttons';
 import { LabelledInput, type OneField } from '../common/LabelledInput';
 
 export interface FavouriteNameFormProps {
@@ -19,7 +19,7 @@ export function FavouriteNameForm({
   onSave,
   onSaved,
 }: FavouriteNameFormProps): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   const {
     control,
     handleSubmit,
@@ -47,7 +47,7 @@ export function FavouriteNameForm({
         onSubmitEditing={() => isSubmitting || submit()}
         testID="favourite-name"
       />
-      <Action kind="main" label={t('common.save')} onPress={submit} testID="favourite-save" />
+      <AppButton kind="main" label={t('common.save')} onPress={submit} testID="favourite-save" />
     </>
   );
 }

@@ -3,30 +3,30 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useI18n } from '../../hooks/useI18n';
 import { useFeed } from '../../hooks/useOffer';
-import { useSpoken } from '../../hooks/useSpoken';
-import { useWording } from '../../hooks/useWording';
 import type { en } from '../../i18n/texts';
 import { useDevice } from '../../stores/appStores';
 import { FEEDS } from '../../stores/contentStore';
 import { useLatestToast } from '../../stores/toastStore';
-import { GAP, INK, WIDEST_PAGE } from '../../theme/tokens';
-import { Action } from '../common/buttons';
+import { SPACING, PALETTE, MAX_PAGE_WIDTH } from '../../theme/tokens';
+import { AppText } from '../common/AppText';
+import { AppButton } from '../common/buttons';
 import { Notice } from '../common/messages';
-import { Txt } from '../common/Txt';
 
 function DemoStrip(): ReactElement | null {
-  const { t } = useWording();
+  const { t } = useI18n();
   if (!useFeed(FEEDS.site)?.demo) return null;
   return (
-    <Txt size="small" tone="demo" align="center" mostScale={1.5} style={styles.strip}>
+    <AppText size="small" tone="demo" align="center" maxFontScale={1.5} style={styles.strip}>
       {t('common.demo')}
-    </Txt>
+    </AppText>
   );
 }
 
 function StorageFaults(): ReactElement | null {
-  const { t } = useWording();
+  const { t } = useI18n();
   const faults = useDevice((state) => state.faults);
   if (faults.length === 0) return null;
   const lines = faults.map(({ name, kind }) => {
@@ -35,8 +35,8 @@ function StorageFaults(): ReactElement | null {
   });
   return (
     <ScrollView style={styles.faults}>
-      <Notice tone="wrong" text={[...new Set(lines)].join('\n')} testID="storage-fault">
-        <Action
+      <Notice tone="error" text={[...new Set(lines)].join('\n')} testID="storage-fault">
+        <AppButton
           kind="link"
           label={t('common.dismiss')}
           onPress={() => useDevice.setState({ faults: [] })}
@@ -48,8 +48,8 @@ function StorageFaults(): ReactElement | null {
 
 /** Here and not in each page, so that a phone says a toast once. */
 function SpokenToasts(): null {
-  useSpoken(useLatestToast(({ toast }) => toast));
-  useSpoken(useLatestToast(({ removals }) => removals.at(0)));
+  useAnnouncement(useLatestToast(({ toast }) => toast));
+  useAnnouncement(useLatestToast(({ removals }) => removals.at(0)));
   return null;
 }
 
@@ -71,8 +71,8 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  window: { flex: 1, backgroundColor: INK.page },
-  frame: { flex: 1, width: '100%', maxWidth: WIDEST_PAGE, alignSelf: 'center' },
-  strip: { flexShrink: 0, paddingVertical: GAP.xs, backgroundColor: INK.card },
-  faults: { flexGrow: 0, flexShrink: 0, maxHeight: '35%', margin: GAP.s },
+  window: { flex: 1, backgroundColor: PALETTE.page },
+  frame: { flex: 1, width: '100%', maxWidth: MAX_PAGE_WIDTH, alignSelf: 'center' },
+  strip: { flexShrink: 0, paddingVertical: SPACING.xs, backgroundColor: PALETTE.card },
+  faults: { flexGrow: 0, flexShrink: 0, maxHeight: '35%', margin: SPACING.s },
 });

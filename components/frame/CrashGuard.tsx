@@ -2,10 +2,10 @@
 import { Component, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useWording } from '../../hooks/useWording';
-import { GAP } from '../../theme/tokens';
-import { Action } from '../common/buttons';
-import { BlankState } from '../common/messages';
+import { useI18n } from '../../hooks/useI18n';
+import { SPACING } from '../../theme/tokens';
+import { AppButton } from '../common/buttons';
+import { EmptyState } from '../common/messages';
 
 export interface CrashGuardProps {
   /** Leaves the screen. The guard then tries its children again. */
@@ -14,16 +14,16 @@ export interface CrashGuardProps {
 }
 
 function CrashNote({ onLeave }: { onLeave: () => void }): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   return (
     <View style={styles.note}>
-      <BlankState
+      <EmptyState
         icon="alert-circle-outline"
         title={t('frame.crashTitle')}
         text={t('frame.crashText')}
       >
-        <Action kind="main" label={t('frame.toHome')} onPress={onLeave} />
-      </BlankState>
+        <AppButton kind="main" label={t('frame.toHome')} onPress={onLeave} />
+      </EmptyState>
     </View>
   );
 }
@@ -45,4 +45,6 @@ export class CrashGuard extends Component<CrashGuardProps, { crashed: boolean }>
   }
 }
 
-const styles = StyleSheet.create({ note: { flex: 1, justifyContent: 'center', padding: GAP.m } });
+const styles = StyleSheet.create({
+  note: { flex: 1, justifyContent: 'center', padding: SPACING.m },
+});

@@ -1,10 +1,10 @@
 // Asks before slips leave the basket on the player's word alone.
 import type { ReactElement } from 'react';
 
-import { useWording } from '../../hooks/useWording';
-import { Action } from '../common/buttons';
+import { useI18n } from '../../hooks/useI18n';
+import { AppText } from '../common/AppText';
+import { AppButton } from '../common/buttons';
 import { Sheet } from '../common/Sheet';
-import { Txt } from '../common/Txt';
 
 export interface EnteredQuestionProps {
   /** Which slips it is about. */
@@ -14,18 +14,18 @@ export interface EnteredQuestionProps {
 }
 
 export function EnteredQuestion({ sent, onConfirm, onClose }: EnteredQuestionProps): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   return (
     <Sheet title={t('handover.question.title')} onClose={onClose}>
-      <Txt weight="medium">{sent}</Txt>
-      <Txt>{t('handover.question.text')}</Txt>
-      <Action
+      <AppText weight="medium">{sent}</AppText>
+      <AppText>{t('handover.question.text')}</AppText>
+      <AppButton
         kind="danger"
         label={t('handover.question.confirm')}
         onPress={onConfirm}
         testID="confirm-entered"
       />
-      <Action label={t('common.cancel')} onPress={onClose} />
+      <AppButton label={t('common.cancel')} onPress={onClose} />
     </Sheet>
   );
 }

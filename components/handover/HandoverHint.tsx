@@ -1,15 +1,15 @@
 // On Home: a pointer to the basket while a handover is unsettled, or has left slips unentered.
 import type { ReactElement } from 'react';
 
-import { isUnsettled, unexpectedlyLeft } from '../../domain/settlement';
+import { isUnsettled, unexpectedlyLeft } from '../../domain/basket/settlement';
 import { useOpenTab } from '../../hooks/routes';
-import { useWording } from '../../hooks/useWording';
+import { useI18n } from '../../hooks/useI18n';
 import { useHandover } from '../../stores/appStores';
-import { Action } from '../common/buttons';
+import { AppButton } from '../common/buttons';
 import { Notice } from '../common/messages';
 
 export function HandoverHint(): ReactElement | null {
-  const { t } = useWording();
+  const { t } = useI18n();
   const openTab = useOpenTab();
   const unsettled = useHandover(({ records }) => records.some(isUnsettled));
   const count = useHandover(({ records }) => unexpectedlyLeft(records));
@@ -20,7 +20,7 @@ export function HandoverHint(): ReactElement | null {
   if (!title) return null;
   return (
     <Notice silent tone="waiting" title={title} text={text} testID="home-hint">
-      <Action kind="link" label={t('home.toBasket')} onPress={() => openTab('Basket')} />
+      <AppButton kind="link" label={t('home.toBasket')} onPress={() => openTab('Basket')} />
     </Notice>
   );
 }

@@ -1,11 +1,11 @@
 // Where the player's handovers stand, above and below the basket's slips.
 import type { ReactElement } from 'react';
 
-import type { BasketView } from '../../domain/basketView';
-import { isUnsettled, placeOf } from '../../domain/settlement';
-import { useWording } from '../../hooks/useWording';
+import type { BasketView } from '../../domain/basket/basketView';
+import { isUnsettled, placeOf } from '../../domain/basket/settlement';
+import { useI18n } from '../../hooks/useI18n';
 import { useBasket, useHandover } from '../../stores/appStores';
-import { Action } from '../common/buttons';
+import { AppButton } from '../common/buttons';
 import { Notice } from '../common/messages';
 import { OutcomeNotice } from './OutcomeNotice';
 import { UnsettledCard } from './UnsettledCard';
@@ -39,7 +39,7 @@ export interface HandoverProgressProps {
 }
 
 export function HandoverProgress({ view, onContinue }: HandoverProgressProps): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   const { records, waits, failure, visit } = useHandover();
   const neverOpened = failure?.reason === 'browser';
   const canContinue = view.action === 'send' || view.action === 'review';
@@ -49,12 +49,12 @@ export function HandoverProgress({ view, onContinue }: HandoverProgressProps): R
     <>
       {failure && view.lines.length > 0 && !isExplained && (
         <Notice
-          tone="wrong"
+          tone="error"
           text={t(`handover.failure.${failure.reason}`)}
           testID="handover-failure"
         >
           {neverOpened && (
-            <Action
+            <AppButton
               label={t('handover.openWebsite')}
               onPress={() => visit(failure)}
               testID="open-website"

@@ -1,18 +1,18 @@
 // How a handover ended. It stays until the player dismisses it or hands over again.
 import type { ReactElement } from 'react';
 
-import { sumOf } from '../../domain/counting';
-import { findGame } from '../../domain/game';
-import type { HandoverOutcome } from '../../domain/settlement';
+import type { HandoverOutcome } from '../../domain/basket/settlement';
+import { sumOf } from '../../domain/common/counting';
+import { findGame } from '../../domain/games/game';
 import { useStack } from '../../hooks/routes';
+import { useI18n } from '../../hooks/useI18n';
 import { useGames } from '../../hooks/useOffer';
 import { useWebsite } from '../../hooks/useWebsite';
-import { useWording } from '../../hooks/useWording';
-import { joined } from '../../i18n/phrases';
-import { Action } from '../common/buttons';
-import { Column, Row, Rule } from '../common/layout';
+import { joinParts } from '../../i18n/phrases';
+import { Note, AppText } from '../common/AppText';
+import { AppButton } from '../common/buttons';
+import { Column, Row, Divider } from '../common/layout';
 import { Notice } from '../common/messages';
-import { Note, Txt } from '../common/Txt';
 
 const ORDERS_SHOWN = 20;
 
@@ -21,7 +21,7 @@ function hasMoved({ shownDate, firstDrawDate }: HandoverOutcome['orders'][number
 }
 
 function EnteredOrders({ orders }: Pick<HandoverOutcome, 'orders'>): ReactElement {
-  const { t, format } = useWording();
+  const { t, format } = useI18n();
   const games = useGames();
   const shown = [...orders.filter(hasMoved), ...orders.filter((order) => !hasMoved(order))].slice(
     0,
@@ -32,12 +32,12 @@ function EnteredOrders({ orders }: Pick<HandoverOutcome, 'orders'>): ReactElemen
       {shown.map((order) => (
         <Column key={order.itemId} gap="none" accessible testID="entered-order">
           <Row spread>
-            <Txt size="note" weight="medium">
+            <AppText size="note" weight="medium">
               {findGame(games, order.gameId)?.name ?? order.gameId}
-            </Txt>
-            <Txt size="note" weight="medium">
+            </AppText>
+            <AppText size="note" weight="medium">
               {format.money(order.costCents)}
-            </Txt>
+            </AppText>
           </Row>
           <Note selectable>{t('handover.order', { number: order.orderNumber })}</Note>
           <Note>{t('handover.firstDraw', { date: format.date(order.firstDrawDate) })}</Note>
@@ -51,10 +51,10 @@ function EnteredOrders({ orders }: Pick<HandoverOutcome, 'orders'>): ReactElemen
       {orders.length > shown.length && (
         <Note>{t('handover.moreOrders', { count: orders.length - shown.length })}</Note>
       )}
-      <Rule />
+      <Divider />
       <Row spread accessible testID="paid-total">
-        <Txt weight="medium">{t('handover.totalPaid')}</Txt>
-        <Txt weight="bold">{format.money(sumOf(orders, (order) => order.costCents))}</Txt>
+        <AppText weight="medium">{t('handover.totalPaid')}</AppText>
+        <AppText weight="bold">{format.money(sumOf(orders, (order) => order.costCents))}</AppText>
       </Row>
     </>
   );
@@ -68,25 +68,30 @@ export interface OutcomeNoticeProps {
 }
 
 export function OutcomeNotice({ outcome, startedAt, onDismiss }: OutcomeNoticeProps): ReactElement {
-  const { t, format } = useWording();
+  const { t, format } = useI18n();
   const stack = useStack();
   const openWebsite = useWebsite();
   const { status, message, reason, orders, sentCount } = outcome;
   const testID = `handover-${status}`;
   const dismiss = (
-    <Action kind="link" label={t('common.dismiss')} onPress={onDismiss} testID="handover-dismiss" />
+    <AppButton
+      kind="link"
+      label={t('common.dismiss')}
+      onPress={onDismiss}
+      testID="handover-dismiss"
+    />
   );
 
   if (status === 'refused') {
     return (
-      <Notice tone="wrong" title={t('handover.refused')} text={message} testID={testID}>
+      <Notice tone="error" title={t('handover.refused')} text={message} testID={testID}>
         <Row spread>
-          <Action
+          <AppButton
             kind="link"
             label={t('account.title')}
             onPress={() => openWebsite('accountUrl')}
           />
-          <Action
+          <AppButton
             kind="link"
             label={t('help.title')}
             onPress={() => stack.navigate('ResponsiblePlay')}
@@ -97,7 +102,7 @@ export function OutcomeNotice({ outcome, startedAt, onDismiss }: OutcomeNoticePr
     );
   }
   if (status !== 'completed') {
-    const sent = joined([t('slip.slips', { count: sentCount }), format.stamp(startedAt)]);
+    const sent = joinParts([t('slip.slips', { count: sentCount }), format.stamp(startedAt)]);
     const text = [sent, reason && t(`handover.${reason}`), message].filter(Boolean).join('\n');
     return (
       <Notice tone="quiet" title={t(`handover.${status}`)} text={text} testID={testID}>
@@ -120,7 +125,7 @@ export function OutcomeNotice({ outcome, startedAt, onDismiss }: OutcomeNoticePr
     >
       <EnteredOrders orders={orders} />
       <Row spread>
-        <Action
+        <AppButton
           kind="link"
           label={t('check.history')}
           onPress={() => stack.navigate('History')}

@@ -2,20 +2,20 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { sumOf } from '../../domain/counting';
-import { phaseOf, type HandoverRecord } from '../../domain/settlement';
+import { phaseOf, type HandoverRecord } from '../../domain/basket/settlement';
+import { sumOf } from '../../domain/common/counting';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useI18n } from '../../hooks/useI18n';
 import { useNow } from '../../hooks/useNow';
-import { useSpoken } from '../../hooks/useSpoken';
 import { useWebsite } from '../../hooks/useWebsite';
-import { useWording } from '../../hooks/useWording';
-import { joined } from '../../i18n/phrases';
+import { joinParts } from '../../i18n/phrases';
 import { useHandover } from '../../stores/appStores';
-import { CORNER, INK, wash } from '../../theme/tokens';
-import { Action } from '../common/buttons';
-import { Glyph } from '../common/Glyph';
-import { Column, Row, Tile } from '../common/layout';
+import { RADIUS, PALETTE, tint, SPACING } from '../../theme/tokens';
+import { AppIcon } from '../common/AppIcon';
+import { Heading, Note, AppText } from '../common/AppText';
+import { AppButton } from '../common/buttons';
+import { Column, Row, AppCard } from '../common/layout';
 import { Pill } from '../common/messages';
-import { Heading, Note, Txt } from '../common/Txt';
 import { EnteredQuestion } from './EnteredQuestion';
 
 function Step({
@@ -30,13 +30,13 @@ function Step({
   const tone = done ? 'good' : 'waiting';
   return (
     <Row accessible style={styles.step}>
-      <View style={[styles.mark, { backgroundColor: wash(tone) }]}>
-        <Glyph name={done ? 'checkmark' : 'ellipsis-horizontal'} tone={tone} size={18} />
+      <View style={[styles.mark, { backgroundColor: tint(tone) }]}>
+        <AppIcon name={done ? 'checkmark' : 'ellipsis-horizontal'} tone={tone} size={18} />
       </View>
       <Column gap="none" grow>
-        <Txt size="note" weight="medium" tone={tone}>
+        <AppText size="note" weight="medium" tone={tone}>
           {title}
-        </Txt>
+        </AppText>
         <Note>{note}</Note>
       </Column>
     </Row>
@@ -50,7 +50,7 @@ export interface UnsettledCardProps {
 }
 
 export function UnsettledCard({ record, onContinue }: UnsettledCardProps): ReactElement {
-  const { t, format } = useWording();
+  const { t, format } = useI18n();
   const { key, items, startedAt, payingSince, cancelAsked } = record;
   const wait = useHandover((state) => state.waits[key]);
   const phase = phaseOf(record, wait, useNow());
@@ -59,14 +59,14 @@ export function UnsettledCard({ record, onContinue }: UnsettledCardProps): React
   const { settle, cancel, decide } = useHandover.getState();
   const openWebsite = useWebsite();
   const [title, advice] = [t(`handover.title.${phase}`), t(`handover.advice.${phase}`)];
-  const spoken = useSpoken(`${title}. ${advice}`, 'alert');
-  const sent = joined([
+  const spoken = useAnnouncement(`${title}. ${advice}`, 'alert');
+  const sent = joinParts([
     t('slip.slips', { count: items.length }),
     format.money(sumOf(items, ({ slip }) => slip.costCents)),
     format.stamp(startedAt),
   ]);
   return (
-    <Tile gap="m" style={styles.card} testID={`handover-${phase}`}>
+    <AppCard gap="m" style={styles.card} testID={`handover-${phase}`}>
       <Column {...spoken}>
         <Row spread>
           <Heading>{title}</Heading>
@@ -85,7 +85,7 @@ export function UnsettledCard({ record, onContinue }: UnsettledCardProps): React
       <Row wrap>
         {phase === 'unfinished' ? (
           <>
-            <Action
+            <AppButton
               grow
               kind="main"
               label={t('handover.continue')}
@@ -93,7 +93,7 @@ export function UnsettledCard({ record, onContinue }: UnsettledCardProps): React
               onPress={onContinue}
               testID="handover-continue"
             />
-            <Action
+            <AppButton
               grow
               label={t('common.cancel')}
               disabled={busy}
@@ -103,7 +103,7 @@ export function UnsettledCard({ record, onContinue }: UnsettledCardProps): React
           </>
         ) : (
           <>
-            <Action
+            <AppButton
               grow
               kind="main"
               label={t('handover.checkAgain')}
@@ -111,14 +111,18 @@ export function UnsettledCard({ record, onContinue }: UnsettledCardProps): React
               testID="handover-check"
             />
             {phase !== 'away' && (
-              <Action grow label={t('account.title')} onPress={() => openWebsite('accountUrl')} />
+              <AppButton
+                grow
+                label={t('account.title')}
+                onPress={() => openWebsite('accountUrl')}
+              />
             )}
           </>
         )}
         {phase === 'unknown' && (
           <>
-            <Action grow label={t('handover.wereEntered')} onPress={() => setAsking(true)} />
-            <Action grow label={t('handover.wereNot')} onPress={() => decide(key, false)} />
+            <AppButton grow label={t('handover.wereEntered')} onPress={() => setAsking(true)} />
+            <AppButton grow label={t('handover.wereNot')} onPress={() => decide(key, false)} />
           </>
         )}
       </Row>
@@ -129,17 +133,17 @@ export function UnsettledCard({ record, onContinue }: UnsettledCardProps): React
           onClose={() => setAsking(false)}
         />
       )}
-    </Tile>
+    </AppCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { borderWidth: 1, borderColor: `${INK.waiting}80` },
-  step: { gap: 12 },
+  card: { borderWidth: 1, borderColor: `${PALETTE.waiting}80` },
+  step: { gap: SPACING.sm },
   mark: {
     width: 32,
     height: 32,
-    borderRadius: CORNER.round,
+    borderRadius: RADIUS.round,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -3,21 +3,21 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useStack } from '../../hooks/routes';
-import { useWording } from '../../hooks/useWording';
-import { GAP } from '../../theme/tokens';
-import { Action } from '../common/buttons';
+import { useI18n } from '../../hooks/useI18n';
+import { SPACING } from '../../theme/tokens';
+import { AppText } from '../common/AppText';
+import { AppButton } from '../common/buttons';
 import { Column } from '../common/layout';
-import { Txt } from '../common/Txt';
 
 export function FooterNotice(): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   const stack = useStack();
   return (
     <Column gap="none" style={styles.footer}>
-      <Txt size="small" tone="quiet" align="center">
+      <AppText size="small" tone="quiet" align="center">
         {t('common.footer')}
-      </Txt>
-      <Action
+      </AppText>
+      <AppButton
         kind="link"
         label={t('help.title')}
         onPress={() => stack.navigate('ResponsiblePlay')}
@@ -28,4 +28,7 @@ export function FooterNotice(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ footer: { paddingTop: GAP.s }, link: { alignSelf: 'center' } });
+const styles = StyleSheet.create({
+  footer: { paddingTop: SPACING.s },
+  link: { alignSelf: 'center' },
+});

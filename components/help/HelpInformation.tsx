@@ -1,41 +1,41 @@
 // The addiction warning, the way to counselling, and how exclusion works.
 import { useState, type ReactElement } from 'react';
 
-import { useWording } from '../../hooks/useWording';
+import { useI18n } from '../../hooks/useI18n';
 import { callHelpLine, HELP_LINE, openHelpSite } from '../../services/helpLine';
-import { Action } from '../common/buttons';
-import { Tile } from '../common/layout';
+import { Heading, Note, AppText } from '../common/AppText';
+import { AppButton } from '../common/buttons';
+import { AppCard } from '../common/layout';
 import { ErrorLine } from '../common/messages';
-import { Heading, Note, Txt } from '../common/Txt';
 
 export function HelpInformation(): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   const [unopened, setUnopened] = useState<string>();
   const { number, site } = HELP_LINE;
   return (
     <>
-      <Txt>{t('help.warning')}</Txt>
-      <Tile>
+      <AppText>{t('help.warning')}</AppText>
+      <AppCard>
         <Heading>{t('help.counselling')}</Heading>
         <Note>{t('help.counsellingText')}</Note>
-        <Action
+        <AppButton
           kind="main"
           icon="call-outline"
           label={t('help.call', { number })}
           onPress={() => callHelpLine().catch(() => setUnopened(number))}
           testID="call-help"
         />
-        <Action
+        <AppButton
           icon="open-outline"
           label={site}
           onPress={() => openHelpSite().catch(() => setUnopened(site))}
         />
         <ErrorLine text={unopened && t('help.cannotOpen', { address: unopened })} />
-      </Tile>
-      <Tile>
+      </AppCard>
+      <AppCard>
         <Heading>{t('help.exclusion')}</Heading>
         <Note>{t('help.exclusionText')}</Note>
-      </Tile>
+      </AppCard>
     </>
   );
 }

@@ -1,24 +1,24 @@
 // A game's top prize with its odds, and its next draw.
 import type { ReactElement } from 'react';
 
-import type { Game } from '../../domain/game';
-import { topChance, topPrize } from '../../domain/odds';
-import { firstOpenDraw } from '../../domain/term';
+import type { Game } from '../../domain/games/game';
+import { topChance, topPrize } from '../../domain/games/odds';
+import { firstOpenDraw } from '../../domain/slips/term';
 import { useStack } from '../../hooks/routes';
+import { useI18n } from '../../hooks/useI18n';
 import { useNow } from '../../hooks/useNow';
 import { useDraws } from '../../hooks/useOffer';
-import { useWording } from '../../hooks/useWording';
-import { drawMoment, joined } from '../../i18n/phrases';
+import { drawMoment, joinParts } from '../../i18n/phrases';
 import { useContent } from '../../stores/appStores';
 import { entryOf, FEEDS } from '../../stores/contentStore';
-import { Row, TILE } from '../common/layout';
-import { Tappable } from '../common/Tappable';
-import { Note, Txt } from '../common/Txt';
+import { AppPressable } from '../common/AppPressable';
+import { Note, AppText } from '../common/AppText';
+import { Row, CARD_STYLE } from '../common/layout';
 import { GameLine } from '../numbers/GameLine';
 
 export function JackpotCard({ game }: { game: Game }): ReactElement {
-  const wording = useWording();
-  const { t, format } = wording;
+  const i18n = useI18n();
+  const { t, format } = i18n;
   const stack = useStack();
   const now = useNow();
   const next = firstOpenDraw(useDraws(game), game.drawDays, now);
@@ -32,9 +32,9 @@ export function JackpotCard({ game }: { game: Game }): ReactElement {
     ? format.jackpot(amountCents)
     : annuity && t('home.monthly', { price: format.prize(annuity.monthlyCents) });
   return (
-    <Tappable
+    <AppPressable
       onPress={() => stack.navigate('Editor', { gameId: game.id })}
-      style={TILE}
+      style={CARD_STYLE}
       testID={`jackpot-${game.id}`}
     >
       <GameLine
@@ -42,9 +42,9 @@ export function JackpotCard({ game }: { game: Game }): ReactElement {
         title={game.name}
         end={
           amount ? (
-            <Txt size="lead" weight="bold" mostScale={1.6}>
+            <AppText size="lead" weight="bold" maxFontScale={1.6}>
               {amount}
-            </Txt>
+            </AppText>
           ) : (
             !missing && <Note>{t('home.jackpotOpen')}</Note>
           )
@@ -52,16 +52,16 @@ export function JackpotCard({ game }: { game: Game }): ReactElement {
       >
         <Row spread>
           <Note size="small">
-            {next ? drawMoment(wording, next, now) : t(missing || 'games.noDraw')}
+            {next ? drawMoment(i18n, next, now) : t(missing || 'games.noDraw')}
           </Note>
           <Note size="small">
-            {joined([
+            {joinParts([
               annuity && Boolean(amountCents) && t('home.plusAnnuity'),
               format.shortOdds(topChance(game)),
             ])}
           </Note>
         </Row>
       </GameLine>
-    </Tappable>
+    </AppPressable>
   );
 }

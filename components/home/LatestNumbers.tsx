@@ -1,21 +1,21 @@
 // A game's latest winning numbers.
 import type { ReactElement } from 'react';
 
-import type { Game } from '../../domain/game';
-import { drawnResult, hasResult } from '../../domain/hits';
-import { mainLottery } from '../../domain/lotteries';
+import type { Game } from '../../domain/games/game';
+import { drawnResult, hasResult } from '../../domain/games/hits';
+import { mainLottery } from '../../domain/games/lotteries';
 import { useStack } from '../../hooks/routes';
+import { useI18n } from '../../hooks/useI18n';
 import { useDraws } from '../../hooks/useOffer';
-import { useWording } from '../../hooks/useWording';
-import { joined } from '../../i18n/phrases';
-import { GAP } from '../../theme/tokens';
-import { TILE } from '../common/layout';
-import { Tappable } from '../common/Tappable';
-import { Note } from '../common/Txt';
+import { joinParts } from '../../i18n/phrases';
+import { SPACING } from '../../theme/tokens';
+import { AppPressable } from '../common/AppPressable';
+import { Note } from '../common/AppText';
+import { CARD_STYLE } from '../common/layout';
 import { DrawnNumbers } from '../numbers/DrawnNumbers';
 
 export function LatestNumbers({ game }: { game: Game }): ReactElement | null {
-  const { format } = useWording();
+  const { format } = useI18n();
   const stack = useStack();
   const lottery = mainLottery(game);
   const draw = useDraws(game)
@@ -23,13 +23,13 @@ export function LatestNumbers({ game }: { game: Game }): ReactElement | null {
     .at(-1);
   if (!draw) return null;
   return (
-    <Tappable
+    <AppPressable
       onPress={() => stack.navigate('Results', { gameId: game.id })}
-      style={[TILE, { gap: GAP.s }]}
+      style={[CARD_STYLE, { gap: SPACING.s }]}
       testID={`latest-${game.id}`}
     >
-      <Note>{joined([game.name, format.day(draw.drawAt)])}</Note>
+      <Note>{joinParts([game.name, format.day(draw.drawAt)])}</Note>
       <DrawnNumbers rule={lottery.rule} result={drawnResult(lottery, draw)} />
-    </Tappable>
+    </AppPressable>
   );
 }

@@ -4,41 +4,41 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { AppState, StyleSheet, View } from 'react-native';
 
 import { useStack } from '../../hooks/routes';
-import { useCalm } from '../../hooks/useCalm';
 import { useCurrentNews } from '../../hooks/useCurrentNews';
-import { useWording } from '../../hooks/useWording';
-import { CORNER, GAP, INK } from '../../theme/tokens';
+import { useI18n } from '../../hooks/useI18n';
+import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { RADIUS, SPACING, PALETTE } from '../../theme/tokens';
+import { AppPressable } from '../common/AppPressable';
+import { AppText } from '../common/AppText';
 import { Row } from '../common/layout';
-import { Tappable } from '../common/Tappable';
-import { Txt } from '../common/Txt';
 import { NewsPicture } from './NewsPicture';
 import { SwipePager } from './SwipePager';
 
 const TURN_MS = 6000;
 const LINES = 3;
-const MOST_SCALE = 1.4;
+const MAX_FONT_SCALE = 1.4;
 /** A pager has no height of its own. Empty lines give it one that grows with the text size. */
 const EMPTY_LINES = Array(LINES).fill('\u00a0').join('\n');
 
 export function NewsCarousel(): ReactElement | null {
-  const { t } = useWording();
+  const { t } = useI18n();
   const stack = useStack();
   const items = useCurrentNews();
   const [turned, setTurned] = useState(0);
   const [held, setHeld] = useState(false);
   const inView = useIsFocused();
-  const calm = useCalm();
+  const reducedMotion = useReducedMotion();
   const total = items.length;
   const index = Math.max(0, Math.min(turned, total - 1));
 
   useEffect(() => {
-    if (held || calm || !inView || total < 2) return undefined;
+    if (held || reducedMotion || !inView || total < 2) return undefined;
     const timer = setInterval(
       () => AppState.currentState !== 'background' && setTurned((index + 1) % total),
       TURN_MS
     );
     return () => clearInterval(timer);
-  }, [held, calm, inView, total, index]);
+  }, [held, reducedMotion, inView, total, index]);
 
   if (total === 0) return null;
   const hold = (): void => setHeld(true);
@@ -53,13 +53,13 @@ export function NewsCarousel(): ReactElement | null {
       onTouchCancel={release}
       testID="news-carousel"
     >
-      <Txt aria-hidden size="lead" mostScale={MOST_SCALE} style={styles.room}>
+      <AppText aria-hidden size="lead" maxFontScale={MAX_FONT_SCALE} style={styles.room}>
         {EMPTY_LINES}
-      </Txt>
+      </AppText>
       <SwipePager index={index} onIndex={setTurned}>
         {items.map(({ id, title, imageUrl }, position) => (
           <View key={id} collapsable={false} style={styles.page}>
-            <Tappable
+            <AppPressable
               aria-label={t('home.newsItem', { title, position: position + 1, total })}
               onPress={() => stack.navigate('News', { id })}
               onFocus={hold}
@@ -69,11 +69,16 @@ export function NewsCarousel(): ReactElement | null {
             >
               <NewsPicture imageUrl={imageUrl} />
               <View style={[styles.headline, imageUrl !== '' && styles.shaded]}>
-                <Txt size="lead" weight="bold" mostScale={MOST_SCALE} numberOfLines={LINES}>
+                <AppText
+                  size="lead"
+                  weight="bold"
+                  maxFontScale={MAX_FONT_SCALE}
+                  numberOfLines={LINES}
+                >
                   {title}
-                </Txt>
+                </AppText>
               </View>
-            </Tappable>
+            </AppPressable>
           </View>
         ))}
       </SwipePager>
@@ -92,12 +97,12 @@ export function NewsCarousel(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  carousel: { borderRadius: CORNER.card, overflow: 'hidden', backgroundColor: INK.news },
+  carousel: { borderRadius: RADIUS.card, overflow: 'hidden', backgroundColor: PALETTE.news },
   page: { flex: 1, justifyContent: 'flex-end' },
-  headline: { padding: GAP.m, paddingTop: GAP.s, paddingBottom: GAP.l },
-  shaded: { backgroundColor: INK.scrim },
-  room: { paddingVertical: GAP.m },
-  dots: { position: 'absolute', left: GAP.m, bottom: 12, pointerEvents: 'none' },
-  dot: { width: 6, height: 6, borderRadius: CORNER.round, backgroundColor: INK.quiet },
-  current: { width: 16, backgroundColor: INK.text },
+  headline: { padding: SPACING.m, paddingTop: SPACING.s, paddingBottom: SPACING.l },
+  shaded: { backgroundColor: PALETTE.scrim },
+  room: { paddingVertical: SPACING.m },
+  dots: { position: 'absolute', left: SPACING.m, bottom: SPACING.sm, pointerEvents: 'none' },
+  dot: { width: 6, height: 6, borderRadius: RADIUS.round, backgroundColor: PALETTE.quiet },
+  current: { width: 16, backgroundColor: PALETTE.text },
 });

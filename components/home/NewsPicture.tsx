@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
 import { BACKEND_URL } from '../../services/backendAddress';
-import { CORNER, INK } from '../../theme/tokens';
+import { RADIUS, PALETTE } from '../../theme/tokens';
 
 /** Fills its parent. */
 export function NewsPicture({ imageUrl }: { imageUrl: string }): ReactElement {
@@ -18,8 +18,8 @@ export function NewsPicture({ imageUrl }: { imageUrl: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  ground: { backgroundColor: INK.news, overflow: 'hidden' },
-  ball: { position: 'absolute', borderRadius: CORNER.round, backgroundColor: INK.action },
+  ground: { backgroundColor: PALETTE.news, overflow: 'hidden' },
+  ball: { position: 'absolute', borderRadius: RADIUS.round, backgroundColor: PALETTE.action },
   large: { width: 150, height: 150, top: -70, right: -30, opacity: 0.45 },
   small: { width: 44, height: 44, top: 8, right: 132, opacity: 0.25 },
 });

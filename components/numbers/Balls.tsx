@@ -2,13 +2,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { GameKind } from '../../domain/game';
-import { ascending } from '../../domain/quickTip';
-import { useWording } from '../../hooks/useWording';
-import { CORNER, GAME_LOOK, INK } from '../../theme/tokens';
-import { Glyph } from '../common/Glyph';
+import type { GameKind } from '../../domain/games/game';
+import { ascending } from '../../domain/slips/quickTip';
+import { useI18n } from '../../hooks/useI18n';
+import { RADIUS, GAME_LOOK, PALETTE } from '../../theme/tokens';
+import { AppIcon } from '../common/AppIcon';
+import { AppText } from '../common/AppText';
 import { Row } from '../common/layout';
-import { Txt } from '../common/Txt';
 
 export interface BallsProps {
   kind: GameKind;
@@ -26,7 +26,7 @@ export function Balls({
   superNumber,
   marked,
 }: BallsProps): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   const { color } = GAME_LOOK[kind];
   const beside = superNumber == null ? extraNumbers : [superNumber];
   const balls = [
@@ -50,9 +50,9 @@ export function Balls({
     <Row wrap gap="xs" accessible role="img" aria-label={spoken.join('; ')}>
       {balls.map(({ number, extra, hit }, position) => {
         const extraFill = extra && !marked ? color : undefined;
-        const fill = hit ? INK.good : extraFill;
+        const fill = hit ? PALETTE.good : extraFill;
         const ball = (
-          <Txt
+          <AppText
             key={position}
             size="note"
             weight="medium"
@@ -65,14 +65,14 @@ export function Balls({
             ]}
           >
             {number}
-          </Txt>
+          </AppText>
         );
         if (extra && superNumber != null)
           return (
             <Row key={position} gap="xs">
-              <Txt size="small" tone="quiet">
+              <AppText size="small" tone="quiet">
                 {t('slip.superNumber')}
-              </Txt>
+              </AppText>
               {ball}
             </Row>
           );
@@ -81,7 +81,7 @@ export function Balls({
           <View key={position} testID="hit">
             {ball}
             <View style={styles.tick}>
-              <Glyph name="checkmark" tone="page" size={12} />
+              <AppIcon name="checkmark" tone="page" size={12} />
             </View>
           </View>
         );
@@ -95,17 +95,17 @@ const styles = StyleSheet.create({
     minWidth: 30,
     paddingHorizontal: 2,
     paddingVertical: 3.5,
-    borderRadius: CORNER.round,
+    borderRadius: RADIUS.round,
     borderWidth: 2,
-    borderColor: INK.input,
-    backgroundColor: INK.input,
+    borderColor: PALETTE.input,
+    backgroundColor: PALETTE.input,
     overflow: 'hidden',
   },
   tick: {
     position: 'absolute',
     top: -3,
     right: -3,
-    borderRadius: CORNER.round,
-    backgroundColor: INK.text,
+    borderRadius: RADIUS.round,
+    backgroundColor: PALETTE.text,
   },
 });

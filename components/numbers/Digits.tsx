@@ -2,10 +2,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useWording } from '../../hooks/useWording';
-import { GAP, INK } from '../../theme/tokens';
+import { useI18n } from '../../hooks/useI18n';
+import { SPACING, PALETTE } from '../../theme/tokens';
+import { AppText } from '../common/AppText';
 import { Row } from '../common/layout';
-import { Txt } from '../common/Txt';
 
 export function Digits({
   digits,
@@ -14,7 +14,7 @@ export function Digits({
   digits: string;
   matched?: number;
 }): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   const spelled = [...digits].join(' ');
   const cut = digits.length - matched;
   return (
@@ -24,13 +24,13 @@ export function Digits({
       role="img"
       aria-label={matched ? t('slip.digitsHit', { digits: spelled, count: matched }) : spelled}
     >
-      <Txt weight="medium" style={styles.digits}>
+      <AppText weight="medium" style={styles.digits}>
         {digits.slice(0, cut)}
-      </Txt>
+      </AppText>
       {matched > 0 && (
-        <Txt weight="bold" tone="page" style={[styles.digits, styles.matched]} testID="hit">
+        <AppText weight="bold" tone="page" style={[styles.digits, styles.matched]} testID="hit">
           {digits.slice(cut)}
-        </Txt>
+        </AppText>
       )}
     </Row>
   );
@@ -38,5 +38,10 @@ export function Digits({
 
 const styles = StyleSheet.create({
   digits: { letterSpacing: 3, flexShrink: 0 },
-  matched: { backgroundColor: INK.good, borderRadius: GAP.xs, paddingLeft: 3, overflow: 'hidden' },
+  matched: {
+    backgroundColor: PALETTE.good,
+    borderRadius: SPACING.xs,
+    paddingLeft: 3,
+    overflow: 'hidden',
+  },
 });

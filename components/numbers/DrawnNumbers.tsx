@@ -1,12 +1,12 @@
 // One lottery's result: balls, a number, or each ending under its class.
 import type { ReactElement } from 'react';
 
-import { playsGrid, type DrawnResult } from '../../domain/hits';
-import { playsEndings, type WinRule } from '../../domain/lotteries';
-import { useWording } from '../../hooks/useWording';
-import { GAP } from '../../theme/tokens';
+import { playsGrid, type DrawnResult } from '../../domain/games/hits';
+import { playsEndings, type WinRule } from '../../domain/games/lotteries';
+import { useI18n } from '../../hooks/useI18n';
+import { SPACING } from '../../theme/tokens';
+import { Note } from '../common/AppText';
 import { Column, Row } from '../common/layout';
-import { Note } from '../common/Txt';
 import { Balls } from './Balls';
 import { Digits } from './Digits';
 
@@ -17,7 +17,7 @@ export function DrawnNumbers({
   rule: WinRule;
   result: DrawnResult;
 }): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   const { numbers, extraNumbers, superNumber, digits } = result;
   if (playsGrid(rule))
     return (
@@ -26,7 +26,7 @@ export function DrawnNumbers({
   if (!playsEndings(rule)) return <Digits digits={digits[0]} />;
   const endings = [...digits].sort((a, b) => a.length - b.length);
   return (
-    <Row wrap gap="m" style={{ rowGap: GAP.xs }}>
+    <Row wrap gap="m" style={{ rowGap: SPACING.xs }}>
       {endings.map((ending, position) => (
         <Column key={position} gap="none" testID="ending">
           <Note size="small">

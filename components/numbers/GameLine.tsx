@@ -2,10 +2,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { GameKind } from '../../domain/game';
-import { CORNER, GAME_LOOK, INK } from '../../theme/tokens';
+import type { GameKind } from '../../domain/games/game';
+import { RADIUS, GAME_LOOK, PALETTE, SPACING } from '../../theme/tokens';
+import { Note, AppText } from '../common/AppText';
 import { Column, Row } from '../common/layout';
-import { Note, Txt } from '../common/Txt';
 
 export interface GameLineProps {
   kind: GameKind | undefined;
@@ -17,19 +17,19 @@ export interface GameLineProps {
 }
 
 export function GameLine({ kind, title, notes = [], end, children }: GameLineProps): ReactElement {
-  const { color, mark } = kind ? GAME_LOOK[kind] : { color: INK.quiet, mark: '?' };
+  const { color, mark } = kind ? GAME_LOOK[kind] : { color: PALETTE.quiet, mark: '?' };
   return (
     <Row style={styles.line}>
       <View aria-hidden style={[styles.badge, { backgroundColor: color }]}>
-        <Txt size="small" weight="bold" tone="page" mostScale={1}>
+        <AppText size="small" weight="bold" tone="page" maxFontScale={1}>
           {mark}
-        </Txt>
+        </AppText>
       </View>
       <Column gap="none" grow>
         <Row spread>
-          <Txt weight="medium" mostScale={1.6} style={styles.title}>
+          <AppText weight="medium" maxFontScale={1.6} style={styles.title}>
             {title}
-          </Txt>
+          </AppText>
           {end}
         </Row>
         {notes.map((note, position) => (note ? <Note key={position}>{note}</Note> : null))}
@@ -40,12 +40,12 @@ export function GameLine({ kind, title, notes = [], end, children }: GameLinePro
 }
 
 const styles = StyleSheet.create({
-  line: { gap: 12 },
+  line: { gap: SPACING.sm },
   title: { flexGrow: 1, flexBasis: 120 },
   badge: {
     width: 40,
     height: 40,
-    borderRadius: CORNER.round,
+    borderRadius: RADIUS.round,
     alignItems: 'center',
     justifyContent: 'center',
   },

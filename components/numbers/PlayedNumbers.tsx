@@ -1,13 +1,13 @@
 // A slip's panels and its number, before any draw.
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 
-import type { GameKind } from '../../domain/game';
-import { isBlank } from '../../domain/grids';
-import type { Play } from '../../domain/slip';
-import { useWording } from '../../hooks/useWording';
-import { joined } from '../../i18n/phrases';
+import type { GameKind } from '../../domain/games/game';
+import { isBlank } from '../../domain/games/grids';
+import type { Play } from '../../domain/slips/slip';
+import { useI18n } from '../../hooks/useI18n';
+import { joinParts } from '../../i18n/phrases';
+import { Note } from '../common/AppText';
 import { Column, Row } from '../common/layout';
-import { Note } from '../common/Txt';
 import { Balls } from './Balls';
 import { Digits } from './Digits';
 
@@ -15,7 +15,7 @@ export interface PlayedNumbersProps {
   play: Play;
   kind: GameKind | undefined;
   /** Further panels are only counted. */
-  mostPanels?: number;
+  maxPanels?: number;
   /** Stands beside the slip's number. */
   children?: ReactNode;
 }
@@ -23,20 +23,20 @@ export interface PlayedNumbersProps {
 export function PlayedNumbers({
   play,
   kind = 'lotto',
-  mostPanels = Infinity,
+  maxPanels = Infinity,
   children,
 }: PlayedNumbersProps): ReactElement {
-  const { t, format } = useWording();
+  const { t, format } = useI18n();
   const panels = play.panels.filter((panel) => !isBlank(panel));
-  const hidden = panels.length - mostPanels;
-  const note = joined([
+  const hidden = panels.length - maxPanels;
+  const note = joinParts([
     hidden > 0 && t('slip.morePanels', { count: hidden }),
     `${t('slip.number')} ${play.slipNumber}`,
   ]);
   return (
     <Column gap="xs">
       {panels
-        .slice(0, mostPanels)
+        .slice(0, maxPanels)
         .map(({ numbers, extraNumbers, kenoType, stakeCents }, position) => (
           <Fragment key={position}>
             {kind === 'keno' && (

@@ -1,9 +1,9 @@
 // What stands above a verdict: that it may be out of date, or that it was corrected.
 import type { ReactElement } from 'react';
 
-import { wasCorrected, type ReceiptCheck } from '../../domain/receiptCheck';
+import { wasCorrected, type ReceiptCheck } from '../../domain/orders/receiptCheck';
+import { useI18n } from '../../hooks/useI18n';
 import type { KnownReceipt } from '../../hooks/useReceipt';
-import { useWording } from '../../hooks/useWording';
 import { StaleNotice } from '../common/loadStates';
 import { Notice } from '../common/messages';
 
@@ -12,7 +12,7 @@ export function CheckNotices({
   phase,
   refresh,
 }: KnownReceipt & { check: ReceiptCheck }): ReactElement {
-  const { t, format } = useWording();
+  const { t, format } = useI18n();
   const checkedAt = Date.parse(check.checkedAt);
   const asOf = t('feed.asOf', { time: format.stamp(checkedAt) });
   return (

@@ -1,11 +1,11 @@
 // What one draw paid. Only a final draw may say that it paid nothing.
 import type { ReactElement } from 'react';
 
-import type { PlayedDraw, ReceiptDetail } from '../../domain/receipt';
-import { lotteryOf, prizesIn } from '../../domain/receiptCheck';
-import { useWording } from '../../hooks/useWording';
+import type { PlayedDraw, ReceiptDetail } from '../../domain/orders/receipt';
+import { lotteryOf, prizesIn } from '../../domain/orders/receiptCheck';
+import { useI18n } from '../../hooks/useI18n';
 import { className } from '../../i18n/phrases';
-import { Note } from '../common/Txt';
+import { Note } from '../common/AppText';
 import { PrizeLine } from '../results/PrizeLine';
 
 export function DrawOutcome({
@@ -15,8 +15,8 @@ export function DrawOutcome({
   detail: ReceiptDetail;
   draw: PlayedDraw;
 }): ReactElement {
-  const wording = useWording();
-  const { t } = wording;
+  const i18n = useI18n();
+  const { t } = i18n;
   const { state } = draw;
   if (state !== 'final')
     return (
@@ -30,7 +30,7 @@ export function DrawOutcome({
       {prizes.map((prize) => (
         <PrizeLine
           key={prize.class}
-          label={className(wording, rule, prize.class, prize.count)}
+          label={className(i18n, rule, prize.class, prize.count)}
           prize={prize}
           withoutAmount={t('check.askForPrize')}
           tone="good"

@@ -2,27 +2,27 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { hasWon, wasCorrected, type ReceiptCheck } from '../../domain/receiptCheck';
+import { hasWon, wasCorrected, type ReceiptCheck } from '../../domain/orders/receiptCheck';
 import { useStack } from '../../hooks/routes';
+import { useI18n } from '../../hooks/useI18n';
 import { useGame } from '../../hooks/useOffer';
-import { useWording } from '../../hooks/useWording';
-import { joined } from '../../i18n/phrases';
+import { joinParts } from '../../i18n/phrases';
 import { useChecks } from '../../stores/appStores';
 import { latestCheck, type ChecksState } from '../../stores/checksStore';
 import { showToast } from '../../stores/toastStore';
-import { GlyphAction } from '../common/buttons';
-import { Row, Tile } from '../common/layout';
+import { AppPressable } from '../common/AppPressable';
+import { AppText } from '../common/AppText';
+import { IconButton } from '../common/buttons';
+import { Row, AppCard } from '../common/layout';
 import { Pill } from '../common/messages';
-import { Tappable } from '../common/Tappable';
-import { Txt } from '../common/Txt';
 import { GameLine } from '../numbers/GameLine';
 
 const TONES = {
   pending: 'waiting',
   win: 'good',
   noWin: 'quiet',
-  notFound: 'wrong',
-  error: 'wrong',
+  notFound: 'error',
+  error: 'error',
 } as const;
 
 /** Why an entry may not be the last word. */
@@ -41,7 +41,7 @@ export const HistoryCard = memo(function HistoryCard({
 }: {
   check: ReceiptCheck;
 }): ReactElement {
-  const { t, format } = useWording();
+  const { t, format } = useI18n();
   const stack = useStack();
   const check = useChecks((state) => latestCheck(saved, state.lookUps[saved.orderNumber]));
   const doubt = useChecks((state) => doubtAbout(state, saved.orderNumber));
@@ -58,8 +58,8 @@ export const HistoryCard = memo(function HistoryCard({
   }
 
   return (
-    <Tile gap="none" style={styles.card} testID="history-item">
-      <Tappable
+    <AppCard gap="none" style={styles.card} testID="history-item">
+      <AppPressable
         onPress={() => stack.navigate('Receipt', { orderNumber, source })}
         testID="history-open"
       >
@@ -69,17 +69,17 @@ export const HistoryCard = memo(function HistoryCard({
           notes={[
             order,
             first && t('handover.firstDraw', { date: format.date(first) }),
-            reservation && joined([t(`check.${reservation}`), asOf()]),
+            reservation && joinParts([t(`check.${reservation}`), asOf()]),
           ]}
           end={
             winCents ? (
-              <Txt weight="bold" tone="good">
+              <AppText weight="bold" tone="good">
                 {format.money(winCents)}
-              </Txt>
+              </AppText>
             ) : null
           }
         />
-      </Tappable>
+      </AppPressable>
       <Row style={styles.foot}>
         <Row wrap grow gap="xs">
           <Pill tone={TONES[status]} label={t(`check.status.${status}`)} />
@@ -88,7 +88,7 @@ export const HistoryCard = memo(function HistoryCard({
           )}
           {wasCorrected(check) && <Pill tone="link" label={t('check.corrected')} />}
         </Row>
-        <GlyphAction
+        <IconButton
           icon="trash-outline"
           tone="quiet"
           label={t('common.named', { action: t('common.delete'), name: order })}
@@ -96,7 +96,7 @@ export const HistoryCard = memo(function HistoryCard({
           testID="history-delete"
         />
       </Row>
-    </Tile>
+    </AppCard>
   );
 });
 

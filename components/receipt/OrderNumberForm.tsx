@@ -2,12 +2,16 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { ORDER_NUMBER_DIGITS, readOrderNumber, withoutSeparators } from '../../domain/orderNumber';
-import { useWording } from '../../hooks/useWording';
-import { Action } from '../common/buttons';
+import {
+  ORDER_NUMBER_DIGITS,
+  readOrderNumber,
+  withoutSeparators,
+} from '../../domain/orders/orderNumber';
+import { useI18n } from '../../hooks/useI18n';
+import { Note } from '../common/AppText';
+import { AppButton } from '../common/buttons';
 import { LabelledInput, type OneField } from '../common/LabelledInput';
-import { Tile } from '../common/layout';
-import { Note } from '../common/Txt';
+import { AppCard } from '../common/layout';
 
 export interface OrderNumberFormProps {
   disabled: boolean;
@@ -15,11 +19,11 @@ export interface OrderNumberFormProps {
 }
 
 export function OrderNumberForm({ disabled, onNumber }: OrderNumberFormProps): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   const { control, handleSubmit } = useForm<OneField>({ defaultValues: { text: '' } });
   const submit = handleSubmit(({ text }) => disabled || onNumber(withoutSeparators(text)));
   return (
-    <Tile>
+    <AppCard>
       <LabelledInput
         control={control}
         label={t('check.orderNumber')}
@@ -32,7 +36,7 @@ export function OrderNumberForm({ disabled, onNumber }: OrderNumberFormProps): R
         onSubmitEditing={() => submit()}
         testID="order-number"
       />
-      <Action
+      <AppButton
         kind="main"
         label={t('check.submit')}
         disabled={disabled}
@@ -40,6 +44,6 @@ export function OrderNumberForm({ disabled, onNumber }: OrderNumberFormProps): R
         testID="check-order"
       />
       <Note>{t('check.orderHint')}</Note>
-    </Tile>
+    </AppCard>
   );
 }

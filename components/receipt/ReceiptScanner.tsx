@@ -4,14 +4,14 @@ import { CameraView, type BarcodeScanningResult, type BarcodeSettings } from 'ex
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { readOrderNumber } from '../../domain/orderNumber';
+import { readOrderNumber } from '../../domain/orders/orderNumber';
 import { useCameraAccess } from '../../hooks/useCameraAccess';
-import { useWording } from '../../hooks/useWording';
+import { useI18n } from '../../hooks/useI18n';
 import { prepareDecoder } from '../../services/barcodeDecoder';
-import { CORNER, INK } from '../../theme/tokens';
-import { Action } from '../common/buttons';
-import { BlankState, Busy } from '../common/messages';
-import { Note } from '../common/Txt';
+import { RADIUS, PALETTE } from '../../theme/tokens';
+import { Note } from '../common/AppText';
+import { AppButton } from '../common/buttons';
+import { EmptyState, Spinner } from '../common/messages';
 
 /** No operator publishes its barcode's format. `itf14` reads ITF of any length. */
 const BARCODES: BarcodeSettings = {
@@ -57,13 +57,18 @@ export interface ReceiptScannerProps {
 }
 
 export function ReceiptScanner({ onNumber, onEnterNumber }: ReceiptScannerProps): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   const inView = useIsFocused();
   const { status, request, openSettings } = useCameraAccess();
   const [trouble, setTrouble] = useState<'unreadable' | 'cameraFailed'>();
   const fail = useCallback(() => setTrouble('cameraFailed'), []);
   const enterNumber = (
-    <Action kind="main" label={t('check.enter')} onPress={onEnterNumber} testID="enter-manually" />
+    <AppButton
+      kind="main"
+      label={t('check.enter')}
+      onPress={onEnterNumber}
+      testID="enter-manually"
+    />
   );
 
   function take(text: string): void {
@@ -72,38 +77,38 @@ export function ReceiptScanner({ onNumber, onEnterNumber }: ReceiptScannerProps)
     else setTrouble('unreadable');
   }
 
-  if (!status) return <Busy />;
+  if (!status) return <Spinner />;
   if (status === 'undetermined') {
     return (
-      <BlankState icon="barcode-outline" title={t('check.scanTitle')} text={t('check.cameraAsk')}>
-        <Action
+      <EmptyState icon="barcode-outline" title={t('check.scanTitle')} text={t('check.cameraAsk')}>
+        <AppButton
           kind="main"
           label={t('check.allowCamera')}
           onPress={request}
           testID="allow-camera"
         />
-      </BlankState>
+      </EmptyState>
     );
   }
   if (status === 'denied') {
     return (
-      <BlankState
+      <EmptyState
         icon="videocam-off-outline"
         title={t('check.cameraDeniedTitle')}
         text={t('check.cameraDenied')}
         testID="camera-denied"
       >
         {enterNumber}
-        <Action label={t('common.openSettings')} onPress={openSettings} />
-      </BlankState>
+        <AppButton label={t('common.openSettings')} onPress={openSettings} />
+      </EmptyState>
     );
   }
   if (trouble) {
     return (
-      <BlankState icon="alert-circle-outline" title={t(`check.${trouble}`)}>
+      <EmptyState icon="alert-circle-outline" title={t(`check.${trouble}`)}>
         {enterNumber}
-        <Action label={t('check.scanAgain')} onPress={() => setTrouble(undefined)} />
-      </BlankState>
+        <AppButton label={t('check.scanAgain')} onPress={() => setTrouble(undefined)} />
+      </EmptyState>
     );
   }
   return (
@@ -117,9 +122,9 @@ export function ReceiptScanner({ onNumber, onEnterNumber }: ReceiptScannerProps)
 const styles = StyleSheet.create({
   viewfinder: {
     aspectRatio: 4 / 3,
-    borderRadius: CORNER.card,
+    borderRadius: RADIUS.card,
     overflow: 'hidden',
-    backgroundColor: INK.card,
+    backgroundColor: PALETTE.card,
   },
   camera: { flex: 1 },
 });

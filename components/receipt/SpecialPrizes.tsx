@@ -1,17 +1,17 @@
 // Prizes from special draws, which only the operator knows.
 import type { ReactElement } from 'react';
 
-import type { ReceiptDetail } from '../../domain/receipt';
-import { useWording } from '../../hooks/useWording';
-import { Tile } from '../common/layout';
-import { Heading } from '../common/Txt';
+import type { ReceiptDetail } from '../../domain/orders/receipt';
+import { useI18n } from '../../hooks/useI18n';
+import { Heading } from '../common/AppText';
+import { AppCard } from '../common/layout';
 import { PrizeLine } from '../results/PrizeLine';
 
 export function SpecialPrizes({ detail }: { detail: ReceiptDetail }): ReactElement | null {
-  const { t, format } = useWording();
+  const { t, format } = useI18n();
   if (detail.extraPrizes.length === 0) return null;
   return (
-    <Tile>
+    <AppCard>
       <Heading>{t('check.special')}</Heading>
       {detail.extraPrizes.map((prize, position) => (
         <PrizeLine
@@ -23,6 +23,6 @@ export function SpecialPrizes({ detail }: { detail: ReceiptDetail }): ReactEleme
           tone="good"
         />
       ))}
-    </Tile>
+    </AppCard>
   );
 }

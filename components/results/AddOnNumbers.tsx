@@ -1,22 +1,22 @@
 // Under a game's own numbers: its add-ons' numbers, or the way to the draw that counts for them.
 import type { ReactElement } from 'react';
 
-import { drawDate, type Draw } from '../../domain/draw';
-import type { Game } from '../../domain/game';
-import { hasResult } from '../../domain/hits';
-import { addOnsDrawnWith, drawnDigits } from '../../domain/lotteries';
+import { drawDate, type Draw } from '../../domain/content/draw';
 import {
   addOnsElsewhere,
   drawWithin,
   pastDrawsIn,
   type AddOnsElsewhere,
   type DateSpan,
-} from '../../domain/pastDraws';
+} from '../../domain/content/pastDraws';
+import type { Game } from '../../domain/games/game';
+import { hasResult } from '../../domain/games/hits';
+import { addOnsDrawnWith, drawnDigits } from '../../domain/games/lotteries';
+import { useI18n } from '../../hooks/useI18n';
 import { useDraws, useGames } from '../../hooks/useOffer';
-import { useWording } from '../../hooks/useWording';
+import { Note } from '../common/AppText';
 import { Row } from '../common/layout';
 import { LinkRow } from '../common/rows';
-import { Note } from '../common/Txt';
 import { Digits } from '../numbers/Digits';
 
 export type OpenDraw = (gameId: string, span: DateSpan | undefined) => void;
@@ -27,7 +27,7 @@ function OtherDraw({
   span,
   onOpen,
 }: AddOnsElsewhere & { onOpen: OpenDraw }): ReactElement {
-  const { format } = useWording();
+  const { format } = useI18n();
   const known = drawWithin(pastDrawsIn([useDraws(carrier)]), span);
   return (
     <LinkRow

@@ -2,12 +2,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Game } from '../../domain/game';
-import { useWording } from '../../hooks/useWording';
-import { CORNER, INK, TARGET } from '../../theme/tokens';
+import type { Game } from '../../domain/games/game';
+import { useI18n } from '../../hooks/useI18n';
+import { RADIUS, PALETTE, TOUCH_TARGET } from '../../theme/tokens';
+import { AppPressable } from '../common/AppPressable';
+import { AppText } from '../common/AppText';
 import { Row } from '../common/layout';
-import { Tappable } from '../common/Tappable';
-import { Txt } from '../common/Txt';
 
 export interface GameChooserProps {
   games: readonly Game[];
@@ -16,11 +16,11 @@ export interface GameChooserProps {
 }
 
 export function GameChooser({ games, chosenId, onChoose }: GameChooserProps): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   return (
     <Row wrap gap="none" role="radiogroup" aria-label={t('results.game')} style={styles.group}>
       {games.map(({ id, name }) => (
-        <Tappable
+        <AppPressable
           key={id}
           role="radio"
           aria-checked={id === chosenId}
@@ -28,10 +28,10 @@ export function GameChooser({ games, chosenId, onChoose }: GameChooserProps): Re
           style={[styles.game, id === chosenId && styles.chosen]}
           testID={`results-${id}`}
         >
-          <Txt size="small" weight="medium" align="center">
+          <AppText size="small" weight="medium" align="center">
             {name}
-          </Txt>
-        </Tappable>
+          </AppText>
+        </AppPressable>
       ))}
     </Row>
   );
@@ -41,20 +41,20 @@ const styles = StyleSheet.create({
   group: {
     alignItems: 'stretch',
     paddingHorizontal: 2,
-    borderRadius: CORNER.control,
-    backgroundColor: INK.input,
+    borderRadius: RADIUS.control,
+    backgroundColor: PALETTE.input,
   },
   game: {
     flexGrow: 1,
-    minWidth: TARGET.least,
-    minHeight: TARGET.least,
+    minWidth: TOUCH_TARGET.least,
+    minHeight: TOUCH_TARGET.least,
     maxWidth: '100%',
     justifyContent: 'center',
-    borderRadius: CORNER.control,
+    borderRadius: RADIUS.control,
     borderWidth: 2,
     borderColor: 'transparent',
     // Neighbours share a border's width, so that four games fit a 320 px screen.
     marginHorizontal: -2,
   },
-  chosen: { borderColor: INK.link, backgroundColor: INK.page },
+  chosen: { borderColor: PALETTE.link, backgroundColor: PALETTE.page },
 });

@@ -2,29 +2,29 @@
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 
-import { drawDate, type Draw } from '../../domain/draw';
-import type { Game } from '../../domain/game';
-import { hasResult } from '../../domain/hits';
-import { addOnsDrawnWith, mainLottery } from '../../domain/lotteries';
-import type { DateSpan } from '../../domain/pastDraws';
+import { drawDate, type Draw } from '../../domain/content/draw';
+import type { DateSpan } from '../../domain/content/pastDraws';
+import type { Game } from '../../domain/games/game';
+import { hasResult } from '../../domain/games/hits';
+import { addOnsDrawnWith, mainLottery } from '../../domain/games/lotteries';
+import { useI18n } from '../../hooks/useI18n';
 import { useGames } from '../../hooks/useOffer';
 import { usePastDraws } from '../../hooks/usePastDraws';
-import { useWording } from '../../hooks/useWording';
 import { useContent } from '../../stores/appStores';
 import { entryOf, FEEDS } from '../../stores/contentStore';
-import { Action } from '../common/buttons';
+import { Note } from '../common/AppText';
+import { AppButton } from '../common/buttons';
 import { Chip } from '../common/Chip';
-import { Column, TILE } from '../common/layout';
+import { Column, CARD_STYLE } from '../common/layout';
 import { FeedState } from '../common/loadStates';
-import { BlankState, Busy, ErrorLine } from '../common/messages';
+import { EmptyState, Spinner, ErrorLine } from '../common/messages';
 import { LinkRow } from '../common/rows';
 import { Sheet, SHEET_CONTENT } from '../common/Sheet';
-import { Note } from '../common/Txt';
 import { AddOnNumbers, type AddOnNumbersProps, type OpenDraw } from './AddOnNumbers';
 import { LotteryResult } from './LotteryResult';
 
 function DrawResults({ game, draw, onOpen }: AddOnNumbersProps): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   const games = useGames();
   // The add-ons' tables lie below the first screenful, and follow once that is up.
   const showsAddOns = useDeferredValue(true, false);
@@ -52,7 +52,7 @@ export interface GameResultsProps {
 }
 
 export function GameResults({ game, wanted, onOpen }: GameResultsProps): ReactElement {
-  const { t, format } = useWording();
+  const { t, format } = useI18n();
   const { draws, draw, pages, older, loadOlder } = usePastDraws(game.id, wanted);
   const pagesAreIn = useContent((state) => pages.every((page) => entryOf(state, page).data));
   const pageFailed = useContent((state) => pages.some((page) => entryOf(state, page).failed));
@@ -70,7 +70,7 @@ export function GameResults({ game, wanted, onOpen }: GameResultsProps): ReactEl
       {older === 'none' ? (
         <Note align="center">{t('results.noOlder')}</Note>
       ) : (
-        <Action
+        <AppButton
           label={t(older === 'loading' ? 'common.loading' : 'results.older')}
           onPress={loadOlder}
           testID="older-draws"
@@ -82,12 +82,12 @@ export function GameResults({ game, wanted, onOpen }: GameResultsProps): ReactEl
   function content(): ReactElement | null {
     if (draw && hasResult(mainLottery(game), draw))
       return <DrawResults game={game} draw={draw} onOpen={onOpen} />;
-    if (!pagesAreIn) return pageFailed ? null : <Busy />;
-    if (date) return <BlankState icon="time-outline" title={t('results.notIn')} />;
+    if (!pagesAreIn) return pageFailed ? null : <Spinner />;
+    if (date) return <EmptyState icon="time-outline" title={t('results.notIn')} />;
     return (
-      <BlankState icon="calendar-outline" title={t('results.none')}>
+      <EmptyState icon="calendar-outline" title={t('results.none')}>
         {olderDraws}
-      </BlankState>
+      </EmptyState>
     );
   }
 
@@ -98,7 +98,7 @@ export function GameResults({ game, wanted, onOpen }: GameResultsProps): ReactEl
           label={t('results.date')}
           value={format.date(date)}
           onPress={() => setChoosing(true)}
-          style={TILE}
+          style={CARD_STYLE}
           testID="draw-date"
         />
       )}

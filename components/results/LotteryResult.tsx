@@ -1,9 +1,9 @@
 // One lottery in one draw: its numbers, and each class with what it needs, its odds and its payout.
 import { useState, type ReactElement, type ReactNode } from 'react';
 
-import type { Draw, PayoutRow } from '../../domain/draw';
-import type { Game } from '../../domain/game';
-import { drawnResult } from '../../domain/hits';
+import type { Draw, PayoutRow } from '../../domain/content/draw';
+import type { Game } from '../../domain/games/game';
+import { drawnResult } from '../../domain/games/hits';
 import {
   classesOf,
   digitLengths,
@@ -13,13 +13,13 @@ import {
   playsEndings,
   splitKenoClass,
   type Lottery,
-} from '../../domain/lotteries';
-import { classChance } from '../../domain/odds';
-import { useWording } from '../../hooks/useWording';
-import { className, joined } from '../../i18n/phrases';
+} from '../../domain/games/lotteries';
+import { classChance } from '../../domain/games/odds';
+import { useI18n } from '../../hooks/useI18n';
+import { className, joinParts } from '../../i18n/phrases';
+import { Heading, Note } from '../common/AppText';
 import { Chip, ChipGroup } from '../common/Chip';
-import { Row, Rule, Tile } from '../common/layout';
-import { Heading, Note } from '../common/Txt';
+import { Row, Divider, AppCard } from '../common/layout';
 import { Digits } from '../numbers/Digits';
 import { DrawnNumbers } from '../numbers/DrawnNumbers';
 import { PrizeLine } from './PrizeLine';
@@ -38,15 +38,15 @@ interface ClassLineProps extends Pick<LotteryResultProps, 'lottery' | 'draw'> {
 }
 
 function ClassLine({ lottery, draw, winClass, row }: ClassLineProps): ReactElement {
-  const wording = useWording();
-  const { t, format } = wording;
+  const i18n = useI18n();
+  const { t, format } = i18n;
   const { rule } = lottery;
   const lengths = digitLengths(lottery, draw);
   const digits = digitsOfClass(rule, lengths, winClass);
   const endings = playsEndings(rule) ? drawnResult(lottery, draw).digits : [];
 
   function condition(): string {
-    if (rule === 'keno') return className(wording, rule, winClass);
+    if (rule === 'keno') return className(i18n, rule, winClass);
     if (rule !== 'lotto' && rule !== 'jackpot') return t('annual.digits', { count: digits });
     const [hits, extra] = HIT_CLASSES[rule][winClass - 1] ?? [];
     if (rule === 'jackpot') return t('results.hitsExtra', { hits, extra });
@@ -61,8 +61,8 @@ function ClassLine({ lottery, draw, winClass, row }: ClassLineProps): ReactEleme
       label={condition()}
       prize={row}
       withoutAmount={row?.winners ? t('results.noCash') : undefined}
-      note={joined([
-        rule !== 'keno' && className(wording, rule, winClass),
+      note={joinParts([
+        rule !== 'keno' && className(i18n, rule, winClass),
         row && winners,
         format.odds(classChance(rule, winClass, lengths)),
       ])}
@@ -81,7 +81,7 @@ function ClassLine({ lottery, draw, winClass, row }: ClassLineProps): ReactEleme
 }
 
 export function LotteryResult({ game, lottery, draw, children }: LotteryResultProps): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   const [chosenType, setChosenType] = useState<number>();
   const { rule } = lottery;
   const table = payoutTable(lottery, draw);
@@ -94,7 +94,7 @@ export function LotteryResult({ game, lottery, draw, children }: LotteryResultPr
   const type = types.find((each) => each === chosenType) ?? types.at(0);
 
   return (
-    <Tile testID={`result-${lottery.id}`}>
+    <AppCard testID={`result-${lottery.id}`}>
       <Heading>{lottery.name}</Heading>
       {!playsEndings(rule) && (
         <>
@@ -102,13 +102,15 @@ export function LotteryResult({ game, lottery, draw, children }: LotteryResultPr
           {children}
         </>
       )}
-      <Rule />
+      <Divider />
       {(draw.status !== 'payoutsFinal' || table.length === 0) && (
         <Note>{t('results.payoutsPending')}</Note>
       )}
       {type !== undefined && (
         <>
-          <Note>{joined([t('results.kenoType'), table.length > 0 && t('results.perEuro')])}</Note>
+          <Note>
+            {joinParts([t('results.kenoType'), table.length > 0 && t('results.perEuro')])}
+          </Note>
           <ChipGroup label={t('results.kenoType')}>
             {types.map((each) => (
               <Chip
@@ -134,6 +136,6 @@ export function LotteryResult({ game, lottery, draw, children }: LotteryResultPr
           />
         ))}
       {playsEndings(rule) && children}
-    </Tile>
+    </AppCard>
   );
 }

@@ -1,12 +1,12 @@
 // One class with its amount. Cash and annuity stand apart, and no amount reads as zero.
 import type { ReactElement, ReactNode } from 'react';
 
-import type { PrizeAmount } from '../../domain/prizes';
-import { useWording } from '../../hooks/useWording';
+import type { PrizeAmount } from '../../domain/games/prizes';
+import { useI18n } from '../../hooks/useI18n';
 import { annuityPhrase } from '../../i18n/phrases';
 import type { Tone } from '../../theme/tokens';
+import { AppText } from '../common/AppText';
 import { Column, Row } from '../common/layout';
-import { Txt } from '../common/Txt';
 
 export interface PrizeLineProps {
   label: string;
@@ -30,34 +30,34 @@ export function PrizeLine({
   whole,
   children,
 }: PrizeLineProps): ReactElement {
-  const wording = useWording();
+  const i18n = useI18n();
   const { amountCents = 0, annuity } = prize ?? {};
-  const cash = wording.format[whole ? 'prize' : 'money'](amountCents);
+  const cash = i18n.format[whole ? 'prize' : 'money'](amountCents);
   return (
     <Column gap="none" accessible testID="prize">
       <Row spread>
-        <Txt weight="medium">{label}</Txt>
+        <AppText weight="medium">{label}</AppText>
         {amountCents === 0 && !annuity && withoutAmount && (
-          <Txt size="note" weight="medium" tone={tone}>
+          <AppText size="note" weight="medium" tone={tone}>
             {withoutAmount}
-          </Txt>
+          </AppText>
         )}
         {amountCents > 0 && (
-          <Txt weight="bold" tone={tone} mostScale={1.7} style={{ marginLeft: 'auto' }}>
+          <AppText weight="bold" tone={tone} maxFontScale={1.7} style={{ marginLeft: 'auto' }}>
             {cash}
-          </Txt>
+          </AppText>
         )}
       </Row>
       {annuity && (
-        <Txt size="note" weight="medium" tone={tone} align="right">
-          {annuityPhrase(wording, annuity)}
-        </Txt>
+        <AppText size="note" weight="medium" tone={tone} align="right">
+          {annuityPhrase(i18n, annuity)}
+        </AppText>
       )}
       {children}
       {note ? (
-        <Txt size="small" tone="quiet">
+        <AppText size="small" tone="quiet">
           {note}
-        </Txt>
+        </AppText>
       ) : null}
     </Column>
   );

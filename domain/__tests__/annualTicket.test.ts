@@ -3,11 +3,11 @@ import { execFileSync } from 'node:child_process';
 import * as fc from 'fast-check';
 
 import { annualSlip, GAMES, NOW } from '../../testing/samples';
-import { followOn, sharedDates, ticketProgress } from '../annualTicket';
-import { datesOn, DAY_MS, shiftDate } from '../dates';
-import { nextCheckAt } from '../orderWatch';
-import { withAnswer } from '../receiptCheck';
-import { playedDates } from '../term';
+import { datesOn, DAY_MS, shiftDate } from '../common/dates';
+import { nextCheckAt } from '../orders/orderWatch';
+import { withAnswer } from '../orders/receiptCheck';
+import { followOn, sharedDates, ticketProgress } from '../slips/annualTicket';
+import { playedDates } from '../slips/term';
 
 const saturdays = fc.nat(1500).map((week) => shiftDate('2020-01-04', 7 * week));
 const withTerm = (annual) => ({
@@ -30,8 +30,8 @@ test.each(['Pacific/Kiritimati', 'America/Santiago', 'Pacific/Pago_Pago'])(
   'a phone in %s works out and shows the same dates',
   (TZ) => {
     const program = `
-    const { datesOn } = require('./domain/dates');
-    const { format } = require('./i18n/wording').wordingFor('de');
+    const { datesOn } = require('./domain/common/dates');
+    const { format } = require('./i18n/i18n').i18nFor('de');
     console.log(JSON.stringify(datesOn(['sat'], '2027-01-01', 520).map(format.date)));`;
     const shown = JSON.parse(
       execFileSync(process.execPath, ['--import', 'tsx', '-e', program], {

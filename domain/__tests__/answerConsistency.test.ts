@@ -1,6 +1,6 @@
 import { GAMES, NOW } from '../../testing/samples';
-import { isConsistent } from '../answerConsistency';
-import { evaluateOrder, planOrder } from '../wins';
+import { isConsistent } from '../orders/answerConsistency';
+import { evaluateOrder, planOrder } from '../orders/wins';
 import winCases from './cases/wins.json';
 
 function answerTo(order) {

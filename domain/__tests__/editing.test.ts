@@ -3,7 +3,8 @@ import { createHash } from 'node:crypto';
 import * as fc from 'fast-check';
 
 import { GAMES, many, panel, slipOf } from '../../testing/samples';
-import { range } from '../counting';
+import { range } from '../common/counting';
+import { readOrderNumber } from '../orders/orderNumber';
 import {
   finishedPlay,
   newDraft,
@@ -11,12 +12,11 @@ import {
   withNumberToggled,
   withQuickTip,
   withQuickTips,
-} from '../draft';
-import { cleanName, movedTo, nameProblem, nameWithSuffix } from '../favourite';
-import { readOrderNumber } from '../orderNumber';
-import { quickTipPanel, randomSlipNumber } from '../quickTip';
-import { withDigitsTyped } from '../slipNumberEntry';
-import { slipFaults } from '../validation';
+} from '../slips/draft';
+import { cleanName, movedTo, nameProblem, nameWithSuffix } from '../slips/favourite';
+import { quickTipPanel, randomSlipNumber } from '../slips/quickTip';
+import { withDigitsTyped } from '../slips/slipNumberEntry';
+import { slipFaults } from '../slips/validation';
 
 function seeded(seed, outputLength = 8192) {
   const bytes = createHash('shake256', { outputLength }).update(String(seed)).digest();

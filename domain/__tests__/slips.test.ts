@@ -2,13 +2,13 @@ import * as fc from 'fast-check';
 
 import { scheduledDraws } from '../../server/content/schedule';
 import { annualSlip, GAMES, NOW, panel, slipOf } from '../../testing/samples';
-import { lowestPrice, priceSlip } from '../cost';
-import { range } from '../counting';
-import { shiftDate } from '../dates';
-import { drawGameId } from '../game';
-import { itemProblems } from '../handover';
-import { firstDrawDateOf, missedDeadline, playedDates, startDates } from '../term';
-import { slipFaults } from '../validation';
+import { itemProblems } from '../basket/handover';
+import { range } from '../common/counting';
+import { shiftDate } from '../common/dates';
+import { drawGameId } from '../games/game';
+import { lowestPrice, priceSlip } from '../slips/cost';
+import { firstDrawDateOf, missedDeadline, playedDates, startDates } from '../slips/term';
+import { slipFaults } from '../slips/validation';
 import cases from './cases/slips.json';
 import { combinations } from './combinations';
 

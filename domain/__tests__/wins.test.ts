@@ -2,10 +2,10 @@ import * as fc from 'fast-check';
 
 import { SAMPLE_GAMES } from '../../server/demo/sampleDraws';
 import { annualSlip, GAMES, panel, slipOf } from '../../testing/samples';
-import { range } from '../counting';
-import { drawIdOf } from '../draw';
-import { averageReturn, chanceWithin, classChance } from '../odds';
-import { evaluateOrder, planOrder } from '../wins';
+import { range } from '../common/counting';
+import { drawIdOf } from '../content/draw';
+import { averageReturn, chanceWithin, classChance } from '../games/odds';
+import { evaluateOrder, planOrder } from '../orders/wins';
 import cases from './cases/wins.json';
 import { combinations } from './combinations';
 

@@ -5,25 +5,25 @@ import { FlatList } from 'react-native';
 import { BasketCard } from '../../components/basket/BasketCard';
 import { BasketFooter } from '../../components/basket/BasketFooter';
 import { BasketReview } from '../../components/basket/BasketReview';
-import { Action } from '../../components/common/buttons';
+import { Note } from '../../components/common/AppText';
+import { AppButton } from '../../components/common/buttons';
 import { Column } from '../../components/common/layout';
-import { EmptyShelf, OfflineNotice } from '../../components/common/loadStates';
-import { BlankState } from '../../components/common/messages';
+import { EmptyList, OfflineNotice } from '../../components/common/loadStates';
+import { EmptyState } from '../../components/common/messages';
 import { Page, PAGE_SCROLL } from '../../components/common/Page';
-import { Note } from '../../components/common/Txt';
 import { HandoverOutcomes, HandoverProgress } from '../../components/handover/HandoverProgress';
 import { FooterNotice } from '../../components/help/FooterNotice';
-import type { BasketLine } from '../../domain/basketView';
+import type { BasketLine } from '../../domain/basket/basketView';
 import { useOpenTab } from '../../hooks/routes';
 import { useBasketView } from '../../hooks/useBasketView';
-import { useWording } from '../../hooks/useWording';
+import { useI18n } from '../../hooks/useI18n';
 import { useBasket, useDevice, useHandover } from '../../stores/appStores';
 
 /** The header ends with the notice about the changes, and the slips that have them follow it. */
 const REVIEW_NOTICE_HEIGHT = 120;
 
 export function BasketScreen(): ReactElement {
-  const { t, language } = useWording();
+  const { t, language } = useI18n();
   const openTab = useOpenTab();
   const view = useBasketView();
   const { lines, action } = view;
@@ -74,21 +74,21 @@ export function BasketScreen(): ReactElement {
           </Column>
         }
         ListEmptyComponent={
-          <EmptyShelf loaded={loaded} intact={intact} onRetry={() => load()}>
-            <BlankState
+          <EmptyList loaded={loaded} intact={intact} onRetry={() => load()}>
+            <EmptyState
               icon="basket-outline"
               title={t('basket.empty')}
               text={t('basket.emptyText')}
               testID="basket-empty"
             >
-              <Action label={t('common.toGames')} onPress={toGames} />
-            </BlankState>
-          </EmptyShelf>
+              <AppButton label={t('common.toGames')} onPress={toGames} />
+            </EmptyState>
+          </EmptyList>
         }
         ListFooterComponent={
           <Column>
             {hasSlips && (
-              <Action
+              <AppButton
                 icon="add"
                 label={t('basket.addAnother')}
                 onPress={toGames}

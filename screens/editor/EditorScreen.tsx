@@ -5,12 +5,12 @@ import { View, type ScrollView } from 'react-native';
 import { AnnualTerm } from '../../components/annual/AnnualTerm';
 import { PrizePlan } from '../../components/annual/PrizePlan';
 import { ShareChoice } from '../../components/annual/ShareChoice';
-import { GlyphAction } from '../../components/common/buttons';
-import { Tile } from '../../components/common/layout';
+import { Heading } from '../../components/common/AppText';
+import { IconButton } from '../../components/common/buttons';
+import { AppCard } from '../../components/common/layout';
 import { FeedState } from '../../components/common/loadStates';
-import { BlankState } from '../../components/common/messages';
+import { EmptyState } from '../../components/common/messages';
 import { Page } from '../../components/common/Page';
-import { Heading } from '../../components/common/Txt';
 import { AddOnSection } from '../../components/editor/AddOnSection';
 import { CostBreakdown } from '../../components/editor/CostBreakdown';
 import { EditorExits } from '../../components/editor/EditorExits';
@@ -18,16 +18,17 @@ import { PanelSection } from '../../components/editor/PanelSection';
 import { SlipNumberSection } from '../../components/editor/SlipNumberSection';
 import { TermSection } from '../../components/editor/TermSection';
 import { FooterNotice } from '../../components/help/FooterNotice';
-import { drawGameId, type Game } from '../../domain/game';
-import { hasGrid, type GridName } from '../../domain/grids';
-import type { SlipProblem } from '../../domain/validation';
+import { drawGameId, type Game } from '../../domain/games/game';
+import { hasGrid, type GridName } from '../../domain/games/grids';
+import type { SlipProblem } from '../../domain/slips/validation';
 import { EditorContext } from '../../hooks/editorContext';
 import type { RouteProps } from '../../hooks/routes';
-import { useCalm } from '../../hooks/useCalm';
 import { useEditorSession } from '../../hooks/useEditorSession';
+import { useI18n } from '../../hooks/useI18n';
 import { useGame } from '../../hooks/useOffer';
-import { useWording } from '../../hooks/useWording';
+import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { FEEDS } from '../../stores/contentStore';
+import { SPACING } from '../../theme/tokens';
 
 /** Keeps the panel's chips in view above its grid. */
 const ROOM_ABOVE = 170;
@@ -50,14 +51,15 @@ function Editor({
   route: { params },
   navigation,
 }: RouteProps<'Editor'> & { game: Game }): ReactElement {
-  const { t } = useWording();
-  const calm = useCalm();
+  const { t } = useI18n();
+  const reducedMotion = useReducedMotion();
   const scroller = useRef<ScrollView>(null);
   const sections = useRef<Partial<Record<SectionName, View | null>>>({});
   const top = useRef<View>(null);
 
   function reveal(name: SectionName | undefined): void {
-    const scrollTo = (y: number): void => scroller.current?.scrollTo({ y, animated: !calm });
+    const scrollTo = (y: number): void =>
+      scroller.current?.scrollTo({ y, animated: !reducedMotion });
 
     if (!name || !top.current) return scrollTo(0);
     sections.current[name]?.measureLayout(top.current, (_, y) =>
@@ -82,7 +84,7 @@ function Editor({
       <Page
         title={game.annual ? t('annual.title') : game.name}
         actions={
-          <GlyphAction
+          <IconButton
             icon="information-circle-outline"
             label={t('editor.info')}
             onPress={() => navigation.navigate('Results', { gameId: drawGameId(game) })}
@@ -93,7 +95,7 @@ function Editor({
         }
         scrollRef={scroller}
       >
-        <View ref={top} collapsable={false} style={{ gap: 12 }}>
+        <View ref={top} collapsable={false} style={{ gap: SPACING.sm }}>
           {hasGrid(game.kind) ? <PanelSection mark={section} /> : number}
           {game.annual && <ShareChoice />}
           {(showsRest || !hasGrid(game.kind)) &&
@@ -106,10 +108,10 @@ function Editor({
               {addOns}
               {hasGrid(game.kind) ? number : <PrizePlan />}
               {game.annual && (
-                <Tile>
+                <AppCard>
                   <Heading>{t('cost.title')}</Heading>
                   <CostBreakdown />
-                </Tile>
+                </AppCard>
               )}
               <FooterNotice />
             </>
@@ -121,13 +123,13 @@ function Editor({
 }
 
 export function EditorScreen(props: RouteProps<'Editor'>): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   const game = useGame(props.route.params.gameId);
   if (game) return <Editor {...props} game={game} />;
   return (
     <Page title={t('games.title')}>
       <FeedState feed={FEEDS.games}>
-        <BlankState icon="grid-outline" title={t('games.unknown')} />
+        <EmptyState icon="grid-outline" title={t('games.unknown')} />
       </FeedState>
     </Page>
   );

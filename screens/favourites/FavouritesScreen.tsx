@@ -3,23 +3,23 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import DraggableFlatList, { type DragEndParams } from 'react-native-draggable-flatlist';
 
-import { Action } from '../../components/common/buttons';
-import { EmptyShelf } from '../../components/common/loadStates';
-import { BlankState } from '../../components/common/messages';
+import { AppButton } from '../../components/common/buttons';
+import { EmptyList } from '../../components/common/loadStates';
+import { EmptyState } from '../../components/common/messages';
 import { Page } from '../../components/common/Page';
 import { FavouriteCard } from '../../components/favourites/FavouriteCard';
 import { FavouriteMenu } from '../../components/favourites/FavouriteMenu';
 import { FooterNotice } from '../../components/help/FooterNotice';
-import type { Favourite } from '../../domain/favourite';
+import type { Favourite } from '../../domain/slips/favourite';
 import { useOpenTab } from '../../hooks/routes';
-import { useWording } from '../../hooks/useWording';
+import { useI18n } from '../../hooks/useI18n';
 import { useFavourites } from '../../stores/appStores';
-import { GAP } from '../../theme/tokens';
+import { SPACING } from '../../theme/tokens';
 
 const READ_AT_ONCE = 20;
 
 export function FavouritesScreen(): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   const openTab = useOpenTab();
   const { records, more, loaded, intact, load, move } = useFavourites();
   const [menuId, setMenuId] = useState<string>();
@@ -51,15 +51,15 @@ export function FavouritesScreen(): ReactElement {
         style={styles.list}
         contentContainerStyle={styles.content}
         ListEmptyComponent={
-          <EmptyShelf loaded={!isShort} intact={intact} onRetry={() => load(READ_AT_ONCE)}>
-            <BlankState
+          <EmptyList loaded={!isShort} intact={intact} onRetry={() => load(READ_AT_ONCE)}>
+            <EmptyState
               icon="star-outline"
               title={t('favourites.empty')}
               text={t('favourites.emptyText')}
             >
-              <Action label={t('common.toGames')} onPress={() => openTab('Games')} />
-            </BlankState>
-          </EmptyShelf>
+              <AppButton label={t('common.toGames')} onPress={() => openTab('Games')} />
+            </EmptyState>
+          </EmptyList>
         }
         ListFooterComponent={<FooterNotice />}
       />
@@ -70,5 +70,5 @@ export function FavouritesScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  content: { paddingHorizontal: GAP.m, paddingBottom: GAP.l },
+  content: { paddingHorizontal: SPACING.m, paddingBottom: SPACING.l },
 });

@@ -5,12 +5,12 @@ import { FeedState } from '../../components/common/loadStates';
 import { Page } from '../../components/common/Page';
 import { GameCard } from '../../components/games/GameCard';
 import { FooterNotice } from '../../components/help/FooterNotice';
+import { useI18n } from '../../hooks/useI18n';
 import { useGames } from '../../hooks/useOffer';
-import { useWording } from '../../hooks/useWording';
 import { drawFeedsOf, FEEDS } from '../../stores/contentStore';
 
 export function GamesScreen(): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   const games = useGames();
   return (
     <Page title={t('games.title')}>

@@ -1,31 +1,31 @@
 // The age gate, and the help-only view behind "No".
 import { useState, type ReactElement } from 'react';
 
-import { Action } from '../../components/common/buttons';
+import { Note, AppText } from '../../components/common/AppText';
+import { AppButton } from '../../components/common/buttons';
 import { Row } from '../../components/common/layout';
 import { Page } from '../../components/common/Page';
-import { Note, Txt } from '../../components/common/Txt';
 import { HelpInformation } from '../../components/help/HelpInformation';
-import { useWording } from '../../hooks/useWording';
+import { useI18n } from '../../hooks/useI18n';
 import { usePreferences } from '../../stores/appStores';
 
 export function AgeGateScreen(): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   const [declined, setDeclined] = useState(false);
   if (declined) {
     return (
       <Page title={t('gate.declinedTitle')}>
-        <Txt weight="medium" role="alert">
+        <AppText weight="medium" role="alert">
           {t('gate.declined')}
-        </Txt>
+        </AppText>
         <HelpInformation />
       </Page>
     );
   }
   const answers = (
     <Row>
-      <Action grow label={t('gate.no')} onPress={() => setDeclined(true)} testID="age-no" />
-      <Action
+      <AppButton grow label={t('gate.no')} onPress={() => setDeclined(true)} testID="age-no" />
+      <AppButton
         grow
         kind="main"
         label={t('gate.yes')}
@@ -36,7 +36,7 @@ export function AgeGateScreen(): ReactElement {
   );
   return (
     <Page title={t('gate.title')} footer={answers}>
-      <Txt>{t('gate.text')}</Txt>
+      <AppText>{t('gate.text')}</AppText>
       <HelpInformation />
       <Note size="small" align="center">
         {t('common.footer')}

@@ -1,15 +1,15 @@
 // On the web: another window has taken over the stored data.
 import type { ReactElement } from 'react';
 
-import { Action } from '../../components/common/buttons';
+import { AppButton } from '../../components/common/buttons';
 import { Page } from '../../components/common/Page';
-import { useWording } from '../../hooks/useWording';
+import { useI18n } from '../../hooks/useI18n';
 
 export function OtherWindowScreen(): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   return (
     <Page title={t('frame.otherWindow')}>
-      <Action kind="main" label={t('frame.useHere')} onPress={() => window.location.reload()} />
+      <AppButton kind="main" label={t('frame.useHere')} onPress={() => window.location.reload()} />
     </Page>
   );
 }

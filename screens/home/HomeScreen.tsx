@@ -1,25 +1,25 @@
 // Home: news, jackpots and the latest numbers.
 import { useDeferredValue, type ReactElement } from 'react';
 
-import { Action, GlyphAction } from '../../components/common/buttons';
+import { Heading, Note } from '../../components/common/AppText';
+import { AppButton, IconButton } from '../../components/common/buttons';
 import { Row } from '../../components/common/layout';
 import { FeedState } from '../../components/common/loadStates';
 import { Page } from '../../components/common/Page';
-import { Heading, Note } from '../../components/common/Txt';
 import { HandoverHint } from '../../components/handover/HandoverHint';
 import { FooterNotice } from '../../components/help/FooterNotice';
 import { JackpotCard } from '../../components/home/JackpotCard';
 import { LatestNumbers } from '../../components/home/LatestNumbers';
 import { NewsCarousel } from '../../components/home/NewsCarousel';
 import { useStack } from '../../hooks/routes';
+import { useI18n } from '../../hooks/useI18n';
 import { useGames } from '../../hooks/useOffer';
 import { useFreshContent, useRefresh } from '../../hooks/useRefresh';
-import { useWording } from '../../hooks/useWording';
 import { useContent } from '../../stores/appStores';
 import { drawFeedsOf, FEEDS } from '../../stores/contentStore';
 
 export function HomeScreen(): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   const stack = useStack();
   const games = useGames().filter((game) => !game.annual);
   // What lies below the first screenful follows once that is up.
@@ -28,13 +28,13 @@ export function HomeScreen(): ReactElement {
   useFreshContent();
   const actions = (
     <>
-      <GlyphAction
+      <IconButton
         icon="person-outline"
         label={t('account.title')}
         onPress={() => stack.navigate('Account')}
         testID="open-account"
       />
-      <GlyphAction
+      <IconButton
         icon="options-outline"
         label={t('settings.title')}
         onPress={() => stack.navigate('Settings')}
@@ -52,7 +52,7 @@ export function HomeScreen(): ReactElement {
         ))}
         <Row spread>
           <Heading>{t('home.latest')}</Heading>
-          <Action
+          <AppButton
             kind="link"
             label={t('home.allResults')}
             onPress={() => stack.navigate('Results')}

@@ -2,26 +2,26 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Action } from '../../components/common/buttons';
+import { Heading, AppText } from '../../components/common/AppText';
+import { AppButton } from '../../components/common/buttons';
 import { FeedState } from '../../components/common/loadStates';
-import { BlankState } from '../../components/common/messages';
+import { EmptyState } from '../../components/common/messages';
 import { Page } from '../../components/common/Page';
-import { Heading, Txt } from '../../components/common/Txt';
 import { FooterNotice } from '../../components/help/FooterNotice';
 import { NewsPicture } from '../../components/home/NewsPicture';
 import type { RouteProps } from '../../hooks/routes';
 import { useCurrentNews } from '../../hooks/useCurrentNews';
+import { useI18n } from '../../hooks/useI18n';
 import { useGame } from '../../hooks/useOffer';
-import { useWording } from '../../hooks/useWording';
 import { FEEDS } from '../../stores/contentStore';
-import { CORNER } from '../../theme/tokens';
+import { RADIUS } from '../../theme/tokens';
 
 export function NewsScreen({ route, navigation }: RouteProps<'News'>): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   const item = useCurrentNews().find(({ id }) => id === route.params.id);
   const game = useGame(item?.gameId);
   const toGame = game && (
-    <Action
+    <AppButton
       kind="main"
       label={t('home.toGame', { game: game.name })}
       onPress={() => navigation.navigate('Editor', { gameId: game.id })}
@@ -36,13 +36,13 @@ export function NewsScreen({ route, navigation }: RouteProps<'News'>): ReactElem
             <View style={styles.picture}>
               <NewsPicture imageUrl={item.imageUrl} />
             </View>
-            <Heading size="lead" weight="bold" mostScale={1.6}>
+            <Heading size="lead" weight="bold" maxFontScale={1.6}>
               {item.title}
             </Heading>
-            <Txt selectable>{item.body}</Txt>
+            <AppText selectable>{item.body}</AppText>
           </>
         ) : (
-          <BlankState icon="newspaper-outline" title={t('home.newsGone')} />
+          <EmptyState icon="newspaper-outline" title={t('home.newsGone')} />
         )}
       </FeedState>
       <FooterNotice />
@@ -51,5 +51,5 @@ export function NewsScreen({ route, navigation }: RouteProps<'News'>): ReactElem
 }
 
 const styles = StyleSheet.create({
-  picture: { aspectRatio: 2.4, borderRadius: CORNER.card, overflow: 'hidden' },
+  picture: { aspectRatio: 2.4, borderRadius: RADIUS.card, overflow: 'hidden' },
 });

@@ -6,17 +6,17 @@ import { Page } from '../../components/common/Page';
 import { FooterNotice } from '../../components/help/FooterNotice';
 import { GameChooser } from '../../components/results/GameChooser';
 import { GameResults } from '../../components/results/GameResults';
-import { findGame } from '../../domain/game';
-import type { DateSpan } from '../../domain/pastDraws';
+import type { DateSpan } from '../../domain/content/pastDraws';
+import { findGame } from '../../domain/games/game';
 import type { RouteProps } from '../../hooks/routes';
+import { useI18n } from '../../hooks/useI18n';
 import { useGames } from '../../hooks/useOffer';
 import { useFreshContent, useRefresh } from '../../hooks/useRefresh';
-import { useWording } from '../../hooks/useWording';
 import { useContent } from '../../stores/appStores';
 import { FEEDS } from '../../stores/contentStore';
 
 export function ResultsScreen({ route }: RouteProps<'Results'>): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   const games = useGames().filter(({ annual }) => !annual);
   const [shown, setShown] = useState<{ gameId?: string; span?: DateSpan }>(route.params ?? {});
   const game = findGame(games, shown.gameId) ?? games.at(0);

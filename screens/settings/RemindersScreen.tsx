@@ -2,17 +2,17 @@
 import { useEffect, type ReactElement } from 'react';
 import { Linking, Platform } from 'react-native';
 
-import { Action } from '../../components/common/buttons';
+import { Note } from '../../components/common/AppText';
+import { AppButton } from '../../components/common/buttons';
 import { Chip, ChipGroup } from '../../components/common/Chip';
-import { Tile } from '../../components/common/layout';
+import { AppCard } from '../../components/common/layout';
 import { FeedState } from '../../components/common/loadStates';
 import { Notice } from '../../components/common/messages';
 import { Page } from '../../components/common/Page';
 import { SwitchRow } from '../../components/common/rows';
-import { Note } from '../../components/common/Txt';
-import { LEAD_MINUTES, reminderFor } from '../../domain/reminders';
+import { LEAD_MINUTES, reminderFor } from '../../domain/content/reminders';
+import { useI18n } from '../../hooks/useI18n';
 import { useGames } from '../../hooks/useOffer';
-import { useWording } from '../../hooks/useWording';
 import { onForeground } from '../../services/deviceEvents';
 import { usePreferences, useReminders } from '../../stores/appStores';
 import { FEEDS } from '../../stores/contentStore';
@@ -21,7 +21,7 @@ import { FEEDS } from '../../stores/contentStore';
 const HAS_EXACT_SETTING = Platform.OS === 'android' && Platform.Version >= 31;
 
 export function RemindersScreen(): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   const games = useGames();
   const settings = usePreferences((state) => state.reminders);
   const { permission, failed, sync, choose } = useReminders();
@@ -36,7 +36,7 @@ export function RemindersScreen(): ReactElement {
       {blocked && (
         <Notice tone="waiting" icon="notifications-off-outline" text={t(`reminders.${permission}`)}>
           {permission === 'denied' && (
-            <Action
+            <AppButton
               kind="link"
               label={t('common.openSettings')}
               onPress={() => Linking.openSettings()}
@@ -45,8 +45,8 @@ export function RemindersScreen(): ReactElement {
         </Notice>
       )}
       {failed && (
-        <Notice tone="wrong" text={t('reminders.failed')}>
-          <Action kind="link" label={t('common.retry')} onPress={() => sync()} />
+        <Notice tone="error" text={t('reminders.failed')}>
+          <AppButton kind="link" label={t('common.retry')} onPress={() => sync()} />
         </Notice>
       )}
       <FeedState feed={FEEDS.games}>
@@ -59,7 +59,7 @@ export function RemindersScreen(): ReactElement {
               ? t('reminders.alsoAnnual')
               : undefined;
             return (
-              <Tile key={id}>
+              <AppCard key={id}>
                 <SwitchRow
                   label={name}
                   note={note}
@@ -82,13 +82,13 @@ export function RemindersScreen(): ReactElement {
                     ))}
                   </ChipGroup>
                 )}
-              </Tile>
+              </AppCard>
             );
           })}
       </FeedState>
       {HAS_EXACT_SETTING && settings.some(({ enabled }) => enabled) && (
         <Notice silent tone="quiet" text={t('reminders.exact')}>
-          <Action
+          <AppButton
             kind="link"
             label={t('common.openSettings')}
             onPress={() =>

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 
 import { Page } from '../../components/common/Page';
 import { HelpInformation } from '../../components/help/HelpInformation';
-import { useWording } from '../../hooks/useWording';
+import { useI18n } from '../../hooks/useI18n';
 
 export function ResponsiblePlayScreen(): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   return (
     <Page title={t('help.title')}>
       <HelpInformation />

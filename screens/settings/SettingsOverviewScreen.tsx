@@ -1,50 +1,50 @@
 // Settings: reminders, language, the camera's status, and deleting local data.
 import { useState, type ReactElement } from 'react';
 
-import { Action } from '../../components/common/buttons';
+import { Heading, AppText } from '../../components/common/AppText';
+import { AppButton } from '../../components/common/buttons';
 import { Chip, ChipGroup } from '../../components/common/Chip';
-import { Tile } from '../../components/common/layout';
+import { AppCard } from '../../components/common/layout';
 import { ErrorLine, Notice } from '../../components/common/messages';
 import { Page } from '../../components/common/Page';
 import { LinkRow } from '../../components/common/rows';
 import { Sheet } from '../../components/common/Sheet';
-import { Heading, Txt } from '../../components/common/Txt';
-import { languageSchema } from '../../domain/handover';
-import { isUnsettled } from '../../domain/settlement';
+import { isUnsettled } from '../../domain/basket/settlement';
+import { languageSchema } from '../../domain/common/language';
 import type { RouteProps } from '../../hooks/routes';
 import { useCameraAccess } from '../../hooks/useCameraAccess';
-import { useWording } from '../../hooks/useWording';
+import { useI18n } from '../../hooks/useI18n';
 import { stores, useHandover, usePreferences } from '../../stores/appStores';
 
 const LANGUAGE_NAMES = { de: 'Deutsch', en: 'English' };
 
 function DeleteSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   const unsettled = useHandover(({ records }) => records.some(isUnsettled));
   const [failed, setFailed] = useState(false);
   return (
     <Sheet title={t('settings.deleteTitle')} onClose={onClose}>
-      <Txt>{t('settings.deleteText')}</Txt>
+      <AppText>{t('settings.deleteText')}</AppText>
       {unsettled && <Notice tone="waiting" text={t('settings.deleteHandover')} />}
       <ErrorLine text={failed ? t('settings.deleteFailed') : undefined} />
-      <Action
+      <AppButton
         kind="danger"
         label={t('common.delete')}
         onPress={async () => setFailed(!(await stores.deleteLocalData()))}
         testID="confirm-delete"
       />
-      <Action label={t('common.cancel')} onPress={onClose} />
+      <AppButton label={t('common.cancel')} onPress={onClose} />
     </Sheet>
   );
 }
 
 export function SettingsOverviewScreen({ navigation }: RouteProps<'Settings'>): ReactElement {
-  const { t, language: current } = useWording();
+  const { t, language: current } = useI18n();
   const { status, request, openSettings } = useCameraAccess();
   const [deleting, setDeleting] = useState(false);
   return (
     <Page title={t('settings.title')}>
-      <Tile>
+      <AppCard>
         <LinkRow
           label={t('reminders.title')}
           onPress={() => navigation.navigate('Reminders')}
@@ -60,8 +60,8 @@ export function SettingsOverviewScreen({ navigation }: RouteProps<'Settings'>): 
           onPress={() => navigation.navigate('ResponsiblePlay')}
           testID="open-help"
         />
-      </Tile>
-      <Tile>
+      </AppCard>
+      <AppCard>
         <Heading>{t('settings.language')}</Heading>
         <ChipGroup label={t('settings.language')}>
           {languageSchema.options.map((language) => (
@@ -75,8 +75,8 @@ export function SettingsOverviewScreen({ navigation }: RouteProps<'Settings'>): 
             />
           ))}
         </ChipGroup>
-      </Tile>
-      <Action
+      </AppCard>
+      <AppButton
         kind="danger"
         icon="trash-outline"
         label={t('settings.deleteData')}

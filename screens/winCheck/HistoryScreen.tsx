@@ -4,22 +4,22 @@ import { useCallback, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
-import { Action } from '../../components/common/buttons';
-import { EmptyShelf } from '../../components/common/loadStates';
-import { BlankState } from '../../components/common/messages';
+import { AppButton } from '../../components/common/buttons';
+import { EmptyList } from '../../components/common/loadStates';
+import { EmptyState } from '../../components/common/messages';
 import { Page, PAGE_SCROLL } from '../../components/common/Page';
 import { pullControl } from '../../components/common/pullToRefresh';
 import { HistoryCard } from '../../components/receipt/HistoryCard';
 import { HistoryNotice } from '../../components/receipt/HistoryNotice';
 import { useOpenTab } from '../../hooks/routes';
-import { useWording } from '../../hooks/useWording';
+import { useI18n } from '../../hooks/useI18n';
 import { useChecks, useDevice } from '../../stores/appStores';
 
 const FIRST_SCREENFUL = 6;
 const NEXT_STRETCH = 50;
 
 export function HistoryScreen(): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   const openTab = useOpenTab();
   const [records, loaded, intact, refreshing] = useChecks(
     useShallow((state) => [state.records, state.loaded, state.intact, state.refreshing] as const)
@@ -45,15 +45,15 @@ export function HistoryScreen(): ReactElement {
         onEndReached={() => void load(records.length + NEXT_STRETCH)}
         ListHeaderComponent={<HistoryNotice />}
         ListEmptyComponent={
-          <EmptyShelf loaded={loaded} intact={intact} onRetry={() => load()}>
-            <BlankState
+          <EmptyList loaded={loaded} intact={intact} onRetry={() => load()}>
+            <EmptyState
               icon="receipt-outline"
               title={t('check.historyEmpty')}
               text={t('check.historyEmptyText')}
             >
-              <Action label={t('check.title')} onPress={() => openTab('WinCheck')} />
-            </BlankState>
-          </EmptyShelf>
+              <AppButton label={t('check.title')} onPress={() => openTab('WinCheck')} />
+            </EmptyState>
+          </EmptyList>
         }
       />
     </Page>

@@ -3,26 +3,28 @@ import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
 
 import { TicketPill, TicketReport } from '../../components/annual/TicketReport';
-import { Action } from '../../components/common/buttons';
+import { Note } from '../../components/common/AppText';
+import { AppButton } from '../../components/common/buttons';
 import { Column } from '../../components/common/layout';
-import { BlankState, Busy } from '../../components/common/messages';
+import { EmptyState, Spinner } from '../../components/common/messages';
 import { Page, PAGE_SCROLL } from '../../components/common/Page';
-import { Note } from '../../components/common/Txt';
 import { CheckNotices } from '../../components/receipt/CheckNotices';
-import { PlayedDrawTile } from '../../components/receipt/PlayedDrawTile';
+import { PlayedDrawCard } from '../../components/receipt/PlayedDrawCard';
 import { SlipVerdict } from '../../components/receipt/SlipVerdict';
 import type { RouteProps } from '../../hooks/routes';
+import { useI18n } from '../../hooks/useI18n';
 import { useReceipt, type KnownReceipt } from '../../hooks/useReceipt';
-import { useWording } from '../../hooks/useWording';
 import { useChecks } from '../../stores/appStores';
 import { showToast } from '../../stores/toastStore';
 
 function NoResult({ phase, refresh }: KnownReceipt): ReactElement {
-  const { t } = useWording();
-  const retry = <Action kind="main" label={t('common.retry')} onPress={refresh} testID="retry" />;
+  const { t } = useI18n();
+  const retry = (
+    <AppButton kind="main" label={t('common.retry')} onPress={refresh} testID="retry" />
+  );
   if (phase === 'offline')
     return (
-      <BlankState
+      <EmptyState
         icon="cloud-offline-outline"
         title={t('common.offline')}
         text={t('check.offlineText')}
@@ -30,37 +32,37 @@ function NoResult({ phase, refresh }: KnownReceipt): ReactElement {
     );
   if (phase === 'failed') {
     return (
-      <BlankState
+      <EmptyState
         icon="alert-circle-outline"
         title={t('check.status.error')}
         text={t('check.errorText')}
         testID="check-error"
       >
         {retry}
-      </BlankState>
+      </EmptyState>
     );
   }
   if (phase !== 'answered')
     return (
       <>
-        <Busy />
+        <Spinner />
         {phase === 'waiting' && <Note align="center">{t('check.waiting')}</Note>}
       </>
     );
   return (
-    <BlankState
+    <EmptyState
       icon="help-circle-outline"
       title={t('check.notFoundTitle')}
       text={t('check.notFound')}
       testID="check-not-found"
     >
       {retry}
-    </BlankState>
+    </EmptyState>
   );
 }
 
 export function ReceiptScreen({ route: { params } }: RouteProps<'Receipt'>): ReactElement {
-  const { t, format } = useWording();
+  const { t, format } = useI18n();
   const receipt = useReceipt(params.orderNumber, params.source);
   const { check, isSaved } = receipt;
   const order = (
@@ -91,7 +93,7 @@ export function ReceiptScreen({ route: { params } }: RouteProps<'Receipt'>): Rea
       actions={ticket && <TicketPill detail={ticket.detail} />}
       footer={
         !isSaved && (
-          <Action kind="main" label={t('check.save')} onPress={save} testID="save-check" />
+          <AppButton kind="main" label={t('check.save')} onPress={save} testID="save-check" />
         )
       }
     >
@@ -99,11 +101,11 @@ export function ReceiptScreen({ route: { params } }: RouteProps<'Receipt'>): Rea
         {...PAGE_SCROLL}
         data={ticket ? [] : detail?.draws}
         keyExtractor={(_, position) => String(position)}
-        renderItem={({ item }) => detail && <PlayedDrawTile detail={detail} draw={item} />}
+        renderItem={({ item }) => detail && <PlayedDrawCard detail={detail} draw={item} />}
         initialNumToRender={1}
         maxToRenderPerBatch={3}
         ListHeaderComponent={
-          <Column style={{ gap: 12 }}>
+          <Column gap="sm">
             <CheckNotices {...receipt} check={check} />
             {ticket ? <TicketReport {...ticket} /> : <SlipVerdict check={check} />}
           </Column>

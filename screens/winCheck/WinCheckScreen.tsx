@@ -2,20 +2,20 @@
 import { useState, type ReactElement } from 'react';
 
 import { Chip, ChipGroup } from '../../components/common/Chip';
-import { TILE } from '../../components/common/layout';
+import { CARD_STYLE } from '../../components/common/layout';
 import { OfflineNotice } from '../../components/common/loadStates';
 import { Page } from '../../components/common/Page';
 import { LinkRow } from '../../components/common/rows';
 import { FooterNotice } from '../../components/help/FooterNotice';
 import { OrderNumberForm } from '../../components/receipt/OrderNumberForm';
 import { ReceiptScanner } from '../../components/receipt/ReceiptScanner';
-import type { CheckSource } from '../../domain/receipt';
+import type { CheckSource } from '../../domain/orders/receipt';
 import { useStack } from '../../hooks/routes';
-import { useWording } from '../../hooks/useWording';
+import { useI18n } from '../../hooks/useI18n';
 import { useDevice } from '../../stores/appStores';
 
 export function WinCheckScreen(): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   const stack = useStack();
   const online = useDevice((state) => state.online);
   const [source, setSource] = useState<CheckSource>('scan');
@@ -48,7 +48,7 @@ export function WinCheckScreen(): ReactElement {
       <LinkRow
         label={t('check.history')}
         onPress={() => stack.navigate('History')}
-        style={TILE}
+        style={CARD_STYLE}
         testID="open-history"
       />
       <FooterNotice />

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { DAY_MS, shiftDate, WEEKDAYS } from '../../domain/dates';
+import { DAY_MS, shiftDate, WEEKDAYS } from '../../domain/common/dates';
 import { onEachDatabase } from '../../testing/backend';
 import { drawOf } from '../../testing/draws';
 import { backendWithOrders } from '../../testing/operator';

@@ -1,7 +1,7 @@
 // No request may make the backend check or store more than a stated amount.
 import * as z from 'zod';
 
-import { boundedRecord } from '../../domain/bounds';
+import { boundedRecord } from '../../domain/common/bounds';
 import { testBackend } from '../../testing/backend';
 import { itemOf, many, panel, slipOf } from '../../testing/samples';
 import { orderAnswerSchema } from '../receipts/orderAnswer';

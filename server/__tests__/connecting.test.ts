@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { MINUTE_MS } from '../../domain/dates';
+import { MINUTE_MS } from '../../domain/common/dates';
 import { EXAMPLE_ORDERS } from '../../scripts/apiExamples';
 import { describeWebsiteApi } from '../../scripts/describeApi';
 import { completed, ENV, testBackend } from '../../testing/backend';

@@ -5,7 +5,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { sql } from 'kysely';
 
-import { DAY_MS } from '../../domain/dates';
+import { DAY_MS } from '../../domain/common/dates';
 import { completed, onEachDatabase, onPostgres, testBackend } from '../../testing/backend';
 import { itemOf, many, NOW } from '../../testing/samples';
 import { connectDatabase } from '../database/connect';

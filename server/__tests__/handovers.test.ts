@@ -1,5 +1,5 @@
 import slipCases from '../../domain/__tests__/cases/slips.json';
-import { DAY_MS, MINUTE_MS } from '../../domain/dates';
+import { DAY_MS, MINUTE_MS } from '../../domain/common/dates';
 import { completed, onEachDatabase, testBackend } from '../../testing/backend';
 import { annualSlip, fullSlip, GAMES, itemOf, many, NOW, slipOf } from '../../testing/samples';
 import { scheduledDraw } from '../content/schedule';

@@ -1,4 +1,4 @@
-import { DAY_MS, shiftDate } from '../../domain/dates';
+import { DAY_MS, shiftDate } from '../../domain/common/dates';
 import { onEachDatabase, testBackend } from '../../testing/backend';
 import { drawOf, example } from '../../testing/draws';
 import { GAMES, many } from '../../testing/samples';

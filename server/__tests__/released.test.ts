@@ -2,7 +2,7 @@
 import * as z from 'zod';
 
 import winCases from '../../domain/__tests__/cases/wins.json';
-import { DAY_MS } from '../../domain/dates';
+import { DAY_MS } from '../../domain/common/dates';
 import { completed, onEachDatabase } from '../../testing/backend';
 import { example } from '../../testing/draws';
 import { backendWithOrders } from '../../testing/operator';

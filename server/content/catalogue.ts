@@ -1,9 +1,9 @@
 // Published content: written all or nothing, and read through a snapshot that follows the database.
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { shiftDate } from '../../domain/dates';
-import { drawDate, type Draw, type KnownDraw } from '../../domain/draw';
-import { drawGameId, findGame, type Game } from '../../domain/game';
+import { shiftDate } from '../../domain/common/dates';
+import { drawDate, type Draw, type KnownDraw } from '../../domain/content/draw';
+import { drawGameId, findGame, type Game } from '../../domain/games/game';
 import type { Database } from '../database/tables';
 import type { Clock } from '../http/routing';
 import { drawSpan, type AskedSpan } from './drawSpan';

@@ -1,9 +1,9 @@
 // Compares two records field by field. A missing field, null and an empty list count as the same.
 import { isDeepStrictEqual } from 'node:util';
 
-import type { Draw, PayoutRow } from '../../domain/draw';
+import type { Draw, PayoutRow } from '../../domain/content/draw';
 
-const MOST_CHARACTERS = 200;
+const MAX_CHARACTERS = 200;
 
 export interface Difference {
   path: string[];
@@ -12,7 +12,7 @@ export interface Difference {
 }
 
 export function shortened(text: string): string {
-  return text.length > MOST_CHARACTERS ? `${text.slice(0, MOST_CHARACTERS)}…` : text;
+  return text.length > MAX_CHARACTERS ? `${text.slice(0, MAX_CHARACTERS)}…` : text;
 }
 
 export function shown(value: unknown): string {

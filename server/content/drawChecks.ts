@@ -1,9 +1,9 @@
 // Holds a published draw to its game. A mistake here would tell winners that they lost.
-import { hasDuplicates } from '../../domain/counting';
-import { DAY_MS } from '../../domain/dates';
-import { drawDate, type Draw } from '../../domain/draw';
-import { findGame, type Game, type GameFault } from '../../domain/game';
-import { GRID_NAMES, GRIDS } from '../../domain/grids';
+import { hasDuplicates } from '../../domain/common/counting';
+import { DAY_MS } from '../../domain/common/dates';
+import { drawDate, type Draw } from '../../domain/content/draw';
+import { findGame, type Game, type GameFault } from '../../domain/games/game';
+import { GRID_NAMES, GRIDS } from '../../domain/games/grids';
 import {
   addOnsDrawnWith,
   classesOf,
@@ -13,7 +13,7 @@ import {
   payoutTable,
   playsEndings,
   type Lottery,
-} from '../../domain/lotteries';
+} from '../../domain/games/lotteries';
 import { hasEntries } from './drawMerge';
 import { faultList } from './gameChecks';
 

@@ -1,7 +1,7 @@
 // Completes a draw record that holds only what is new.
-import { MINUTE_MS } from '../../domain/dates';
-import { DRAW_STATUSES, type Draw, type PayoutRow } from '../../domain/draw';
-import type { Game } from '../../domain/game';
+import { MINUTE_MS } from '../../domain/common/dates';
+import { DRAW_STATUSES, type Draw, type PayoutRow } from '../../domain/content/draw';
+import type { Game } from '../../domain/games/game';
 import { mapValues } from './differences';
 import type { SentDraw, SentTable } from './publicationSchema';
 import { instantOf, zonedTime } from './times';

@@ -1,7 +1,7 @@
 // Decides what a sent draw would change, and whether that needs to be named as a correction.
-import { dateSchema, weekdayOf } from '../../domain/dates';
-import { drawDate, drawIdOf, type Draw } from '../../domain/draw';
-import { findGame, type Game, type GameFault } from '../../domain/game';
+import { dateSchema, weekdayOf } from '../../domain/common/dates';
+import { drawDate, drawIdOf, type Draw } from '../../domain/content/draw';
+import { findGame, type Game, type GameFault } from '../../domain/games/game';
 import { drawDifferences, shown, type Difference } from './differences';
 import { drawFaults } from './drawChecks';
 import { mergeDraw, stageOf } from './drawMerge';
@@ -10,7 +10,7 @@ import { gamesAt, lastDrawnOn, scheduledOn, type OfferHistory } from './history'
 import type { SentDraw } from './publicationSchema';
 import { scheduledDraw } from './schedule';
 
-const MOST_SHOWN_PER_DRAW = 4;
+const MAX_SHOWN_PER_DRAW = 4;
 const NAME_IT = 'If that is meant, name the draw as a correction';
 /** Fields that decide no prize. */
 const LABELS = ['drawAt', 'deadlineAt', 'jackpotCents', 'description', 'winners'];
@@ -102,7 +102,7 @@ export function reviewDraw(
   const isNamed = context.corrections.has(sent.id);
   const differences = drawDifferences(old, draw);
   const replacing = differences.filter((difference) => replaces(difference, old, draw));
-  const unnamed = (isNamed ? [] : replacing.slice(0, MOST_SHOWN_PER_DRAW)).map((difference) => ({
+  const unnamed = (isNamed ? [] : replacing.slice(0, MAX_SHOWN_PER_DRAW)).map((difference) => ({
     field: difference.path.join('.'),
     message: `Stored ${shown(difference.before)}, new ${shown(difference.after)}. ${NAME_IT}`,
   }));

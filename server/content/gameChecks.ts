@@ -1,8 +1,8 @@
 // Holds a published Game record to the rules and to the rest of the offer.
-import { hasDuplicates } from '../../domain/counting';
-import { findGame, pricingFaults, type Game, type GameFault } from '../../domain/game';
-import { GRID_NAMES, GRIDS, hasGrid } from '../../domain/grids';
-import { addOnLottery, ENDING_LENGTHS, playsEndings } from '../../domain/lotteries';
+import { hasDuplicates } from '../../domain/common/counting';
+import { findGame, pricingFaults, type Game, type GameFault } from '../../domain/games/game';
+import { GRID_NAMES, GRIDS, hasGrid } from '../../domain/games/grids';
+import { addOnLottery, ENDING_LENGTHS, playsEndings } from '../../domain/games/lotteries';
 
 /** Collects a fault for each expectation that does not hold. */
 export function faultList(): {

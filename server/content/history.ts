@@ -1,7 +1,7 @@
 // The offer's history: what a game was at a moment, and which draws it had.
-import { DAY_MS, weekdayOf } from '../../domain/dates';
-import { drawDate, type Draw } from '../../domain/draw';
-import type { Game } from '../../domain/game';
+import { DAY_MS, weekdayOf } from '../../domain/common/dates';
+import { drawDate, type Draw } from '../../domain/content/draw';
+import type { Game } from '../../domain/games/game';
 import type { Database, DrawRow } from '../database/tables';
 import { scheduledDraw } from './schedule';
 

@@ -1,7 +1,7 @@
 // Turns a sent news item into the stored one, and holds it to the offer.
-import { shiftDate } from '../../domain/dates';
-import type { NewsItem } from '../../domain/feed';
-import { findGame, type Game, type GameFault } from '../../domain/game';
+import { shiftDate } from '../../domain/common/dates';
+import type { NewsItem } from '../../domain/content/feed';
+import { findGame, type Game, type GameFault } from '../../domain/games/game';
 import { faultList } from './gameChecks';
 import type { SentNews } from './publicationSchema';
 import { instantOf, zonedTime } from './times';

@@ -1,10 +1,10 @@
 // Reads what the back office sends, and names every record and field at fault.
 import * as z from 'zod';
 
-import type { GameFault } from '../../domain/game';
-import { Refusal } from '../http/refusal';
+import type { GameFault } from '../../domain/games/game';
+import { HttpError } from '../http/httpError';
 import { shortened } from './differences';
-import { MOST_FAULTS, publicationSchema, type Publication } from './publicationSchema';
+import { MAX_FAULTS, publicationSchema, type Publication } from './publicationSchema';
 
 export const contentFaultSchema = z.object({
   record: z.string(),
@@ -13,13 +13,13 @@ export const contentFaultSchema = z.object({
 });
 export type ContentFault = z.infer<typeof contentFaultSchema>;
 
-function refusalOf(faults: readonly ContentFault[]): Refusal {
-  const problems = faults.slice(0, MOST_FAULTS);
+function refusalOf(faults: readonly ContentFault[]): HttpError {
+  const problems = faults.slice(0, MAX_FAULTS);
   const lines = problems.map(({ record, field, message }) =>
     [record, field, message].filter(Boolean).join(': ')
   );
-  if (faults.length > MOST_FAULTS) lines.push('and more');
-  return new Refusal(422, 'invalidContent', lines.join('\n'), { problems });
+  if (faults.length > MAX_FAULTS) lines.push('and more');
+  return new HttpError(422, 'invalidContent', lines.join('\n'), { problems });
 }
 
 function recordName(list: string, position: number, id: unknown): string {

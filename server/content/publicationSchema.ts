@@ -1,28 +1,28 @@
 // What the back office may send. Unknown fields are refused, and every bound lies far above real use.
 import * as z from 'zod';
 
-import { boundedList, boundedRecord } from '../../domain/bounds';
-import { weekdaySchema } from '../../domain/dates';
-import { drawSchema, payoutRowSchema } from '../../domain/draw';
-import { newsItemSchema } from '../../domain/feed';
+import { boundedList, boundedRecord } from '../../domain/common/bounds';
+import { weekdaySchema } from '../../domain/common/dates';
+import { drawSchema, payoutRowSchema } from '../../domain/content/draw';
+import { newsItemSchema } from '../../domain/content/feed';
 import {
   addOnTermsSchema,
   annuitySchema,
   gameSchema,
   idSchema,
   plannedPrizeSchema,
-} from '../../domain/game';
-import { MOST_MEMBERS } from '../http/slipBounds';
+} from '../../domain/games/game';
+import { MAX_MEMBERS } from '../http/slipBounds';
 import { readClock, readTime, type WrittenTime } from './times';
 
-export const MOST_FAULTS = 20;
-const MOST_GAMES = 100;
-const MOST_DRAWS = 20_000;
-const MOST_NEWS = 1000;
+export const MAX_FAULTS = 20;
+const MAX_GAMES = 100;
+const MAX_DRAWS = 20_000;
+const MAX_NEWS = 1000;
 
-const listOf = <T extends z.ZodType>(member: T): z.ZodArray<T> => z.array(member).max(MOST_MEMBERS);
+const listOf = <T extends z.ZodType>(member: T): z.ZodArray<T> => z.array(member).max(MAX_MEMBERS);
 const byId = <T extends z.ZodType>(member: T): z.ZodPreprocess<z.ZodRecord<typeof idSchema, T>> =>
-  boundedRecord(z.record(idSchema, member), MOST_MEMBERS);
+  boundedRecord(z.record(idSchema, member), MAX_MEMBERS);
 const textOf = (most: number): z.ZodString =>
   z
     .string()
@@ -59,13 +59,13 @@ const sentGameSchema = z.strictObject({
   ...game,
   name: textOf(200),
   addOns: listOf(idSchema),
-  drawDays: game.drawDays.max(MOST_MEMBERS),
-  maxPanels: game.maxPanels.max(MOST_MEMBERS),
+  drawDays: game.drawDays.max(MAX_MEMBERS),
+  maxPanels: game.maxPanels.max(MAX_MEMBERS),
   drawTimes: boundedRecord(z.partialRecord(weekdaySchema, clockSchema), 7),
   timeZone: game.timeZone.max(80),
   addOnTerms: byId(addOnTermsSchema.extend({ name: textOf(200) }).strict()),
   systems: z.array(game.systems.element.extend({ id: textOf(80) }).strict()).max(1000),
-  stakes: game.stakes.unwrap().unwrap().max(MOST_MEMBERS).nullish(),
+  stakes: game.stakes.unwrap().unwrap().max(MAX_MEMBERS).nullish(),
   prizePlan: listOf(plannedPrizeSchema.extend({ annuity }).strict()).nullish(),
   annual: game.annual
     .unwrap()
@@ -117,13 +117,13 @@ const records = <T extends z.ZodType>(
   member: T,
   max: number
 ): z.ZodDefault<z.ZodPreprocess<z.ZodArray<T>>> =>
-  boundedList(member, { max, mostFaulty: MOST_FAULTS }).default([]);
+  boundedList(member, { max, mostFaulty: MAX_FAULTS }).default([]);
 
 export const publicationSchema = z.strictObject({
-  games: records(sentGameSchema, MOST_GAMES),
-  draws: records(sentDrawSchema, MOST_DRAWS),
-  news: records(sentNewsSchema, MOST_NEWS),
-  corrections: records(sentDrawSchema.shape.id, MOST_DRAWS).describe(
+  games: records(sentGameSchema, MAX_GAMES),
+  draws: records(sentDrawSchema, MAX_DRAWS),
+  news: records(sentNewsSchema, MAX_NEWS),
+  corrections: records(sentDrawSchema.shape.id, MAX_DRAWS).describe(
     'The draws whose published results may be replaced'
   ),
   dryRun: z.boolean().default(false).describe('Check and list the changes, but make none'),

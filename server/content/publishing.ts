@@ -3,9 +3,9 @@ import { setImmediate } from 'node:timers/promises';
 
 import { sql, type InsertObject } from 'kysely';
 
-import { drawDate } from '../../domain/draw';
-import type { NewsItem } from '../../domain/feed';
-import { findGame, type Game, type GameFault } from '../../domain/game';
+import { drawDate } from '../../domain/content/draw';
+import type { NewsItem } from '../../domain/content/feed';
+import { findGame, type Game, type GameFault } from '../../domain/games/game';
 import type { Database, DrawRow, Tables } from '../database/tables';
 import { differences, shown, type Difference } from './differences';
 import { reviewDraw, type DrawChange, type DrawContext } from './drawReview';
@@ -13,7 +13,7 @@ import { gameFaults } from './gameChecks';
 import { currentGames, readHistory, standingDraw, withVersions } from './history';
 import { newsFaults, newsItemOf } from './newsReview';
 import { faultsIn, refuseAny, type ContentFault } from './publication';
-import { MOST_FAULTS, type Publication, type SentDraw } from './publicationSchema';
+import { MAX_FAULTS, type Publication, type SentDraw } from './publicationSchema';
 
 const BATCH = 200;
 
@@ -51,7 +51,7 @@ async function reviewDraws(
   const draws: DrawChange[] = [];
   const storedDraws = new Map<string, DrawRow>();
   const faults: ContentFault[] = [];
-  for (let start = 0; start < sent.length && faults.length <= MOST_FAULTS; start += BATCH) {
+  for (let start = 0; start < sent.length && faults.length <= MAX_FAULTS; start += BATCH) {
     await setImmediate();
     const batch = sent.slice(start, start + BATCH);
     const ids = batch.map(({ id }) => id);

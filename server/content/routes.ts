@@ -2,14 +2,14 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 
-import { dateSchema, DAY_MS } from '../../domain/dates';
-import { drawSchema } from '../../domain/draw';
-import { drawChangesSchema } from '../../domain/drawChanges';
-import { currentNews, newsItemSchema, siteSchema, type Site } from '../../domain/feed';
-import { findGame, gameSchema } from '../../domain/game';
-import { errorBodySchema } from '../../domain/handover';
+import { dateSchema, DAY_MS } from '../../domain/common/dates';
+import { errorBodySchema } from '../../domain/common/errorBody';
+import { drawSchema } from '../../domain/content/draw';
+import { drawChangesSchema } from '../../domain/content/drawChanges';
+import { currentNews, newsItemSchema, siteSchema, type Site } from '../../domain/content/feed';
+import { findGame, gameSchema } from '../../domain/games/game';
 import { requireBearer } from '../http/bearer';
-import { Refusal } from '../http/refusal';
+import { HttpError } from '../http/httpError';
 import { LARGE_BODY_BYTES, type Clock, type Router } from '../http/routing';
 import type { BackendSettings } from '../settings';
 import type { Catalogue } from './catalogue';
@@ -69,7 +69,7 @@ export function feedRoutes(router: Router, { catalogue, clock, site, settings }:
       });
     } catch (error) {
       // Old draws come from the database. While it is down, the last answer is the best there is.
-      const last = !(error instanceof Refusal) && answers.outdated(offer, key);
+      const last = !(error instanceof HttpError) && answers.outdated(offer, key);
       if (!last) throw error;
       return last;
     }
@@ -113,7 +113,7 @@ export function feedRoutes(router: Router, { catalogue, clock, site, settings }:
     const { gameId, from = '', to = '' } = query;
     const build: Build = async ({ games }, now) => {
       const game = findGame(games, gameId);
-      if (!game) throw new Refusal(404, 'unknownGame', 'No such game is on offer');
+      if (!game) throw new HttpError(404, 'unknownGame', 'No such game is on offer');
       const draws = await catalogue.calendar(game, now, { from, to });
       return { value: draws, changesAt: draws.map((draw) => draw.drawAt) };
     };

@@ -1,7 +1,7 @@
 // Turns a game's wall-clock schedule into upcoming draws.
-import { MINUTE_MS, shiftDate, weekdayOf } from '../../domain/dates';
-import { drawIdOf, type Draw } from '../../domain/draw';
-import type { Game } from '../../domain/game';
+import { MINUTE_MS, shiftDate, weekdayOf } from '../../domain/common/dates';
+import { drawIdOf, type Draw } from '../../domain/content/draw';
+import type { Game } from '../../domain/games/game';
 import { instantOf, zonedTime } from './times';
 
 /** Undefined on a day without a draw. */

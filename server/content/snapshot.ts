@@ -1,16 +1,16 @@
 // What an instance keeps in memory of the content: enough for every feed that the app asks unprompted.
-import { DAY_MS } from '../../domain/dates';
-import type { Draw } from '../../domain/draw';
-import type { DrawChanges } from '../../domain/drawChanges';
-import type { NewsItem } from '../../domain/feed';
-import type { Game } from '../../domain/game';
+import { DAY_MS } from '../../domain/common/dates';
+import type { Draw } from '../../domain/content/draw';
+import type { DrawChanges } from '../../domain/content/drawChanges';
+import type { NewsItem } from '../../domain/content/feed';
+import type { Game } from '../../domain/games/game';
 import type { Database } from '../database/tables';
 import { FEED_DAYS } from './drawSpan';
 import { currentGames, readHistory, standingDraw, type OfferHistory } from './history';
 
-const MOST_CHANGES = 500;
+const MAX_CHANGES = 500;
 /** Over a year of publishing. A phone that was away for longer checks everything again. */
-const MOST_REVISIONS = 5000;
+const MAX_REVISIONS = 5000;
 
 export interface Offer {
   revision: number;
@@ -37,13 +37,13 @@ export async function readSnapshot(db: Database, revision: number, now: number):
     .select(['id as drawId', 'revision', 'corrected'])
     .orderBy('revision', 'desc')
     .orderBy('id', 'desc')
-    .limit(MOST_CHANGES + 1)
+    .limit(MAX_CHANGES + 1)
     .execute();
   const revisions = await db
     .selectFrom('publications')
     .select('revision')
     .orderBy('revision', 'desc')
-    .limit(MOST_REVISIONS)
+    .limit(MAX_REVISIONS)
     .execute();
   return {
     revision,
@@ -60,6 +60,6 @@ export async function readSnapshot(db: Database, revision: number, now: number):
 export function changesAfter(offer: Offer, after: number | undefined): DrawChanges {
   const { revision, revisions, latestChanges } = offer;
   const changes = latestChanges.filter((change) => change.revision > (after ?? 0));
-  const canList = after !== undefined && revisions.has(after) && changes.length <= MOST_CHANGES;
+  const canList = after !== undefined && revisions.has(after) && changes.length <= MAX_CHANGES;
   return { revision, changes: canList ? changes : [], recheckAll: !canList };
 }

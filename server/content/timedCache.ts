@@ -1,12 +1,12 @@
 // Keeps what was derived from an offer until the offer changes or the value's own time is up.
 import { LRUCache } from 'lru-cache';
 
-import { MINUTE_MS } from '../../domain/dates';
+import { MINUTE_MS } from '../../domain/common/dates';
 import type { Offer } from './snapshot';
 
 /** Callers choose dates and revisions, and with them the keys. */
-const MOST_ENTRIES = 2000;
-const MOST_BYTES = 16 * 2 ** 20;
+const MAX_ENTRIES = 2000;
+const MAX_BYTES = 16 * 2 ** 20;
 
 export interface Timed<T> {
   value: T;
@@ -30,8 +30,8 @@ interface Entry<T> {
 
 export function timedCache<T>(bytesOf: (value: T) => number = () => 1): TimedCache<T> {
   const entries = new LRUCache<string, Entry<T> & { revision: number }>({
-    max: MOST_ENTRIES,
-    maxSize: MOST_BYTES,
+    max: MAX_ENTRIES,
+    maxSize: MAX_BYTES,
     sizeCalculation: ({ value }) => bytesOf(value),
   });
   const building = new Map<string, Promise<T>>();

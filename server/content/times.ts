@@ -2,7 +2,7 @@
 import { TZDate } from '@date-fns/tz';
 import { formatISO } from 'date-fns/formatISO';
 
-import { dateSchema } from '../../domain/dates';
+import { dateSchema } from '../../domain/common/dates';
 
 /** "Always" and "forever" still have to be four-digit years with a whole offset in every zone. */
 const EARLIEST = Date.parse('1950-01-01T12:00:00Z');

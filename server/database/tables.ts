@@ -1,7 +1,8 @@
 // The tables. Records are JSON text and times are epoch milliseconds, on both databases.
 import type { Kysely } from 'kysely';
 
-import type { HandoverStatus, Language } from '../../domain/handover';
+import type { HandoverStatus } from '../../domain/basket/handover';
+import type { Language } from '../../domain/common/language';
 
 export interface HandoverRow {
   id: string;

@@ -1,15 +1,15 @@
 // The app's side of a handover's life: create it, ask for its status, cancel it.
 import { hash, randomBytes } from 'node:crypto';
 
-import { hasDuplicates } from '../../domain/counting';
 import type {
   HandoverCreated,
   HandoverRequest,
   HandoverState,
   ItemProblem,
-} from '../../domain/handover';
+} from '../../domain/basket/handover';
+import { hasDuplicates } from '../../domain/common/counting';
 import type { Database, HandoverRow } from '../database/tables';
-import { Refusal } from '../http/refusal';
+import { HttpError } from '../http/httpError';
 import type { Clock } from '../http/routing';
 import type { BackendSettings } from '../settings';
 import { advance, claimedAmong, findHandover, LIFETIME_MS, type HandoverHead } from './ledger';
@@ -22,7 +22,7 @@ export interface HandoverParts {
   settings: BackendSettings;
 }
 
-export function unguessable(): string {
+export function randomToken(): string {
   return randomBytes(24).toString('base64url');
 }
 
@@ -31,7 +31,7 @@ export async function knownHandover(
   id: string
 ): Promise<HandoverHead> {
   const head = await findHandover(db, 'id', id, clock());
-  if (!head) throw new Refusal(404, 'unknownHandover', 'No such handover');
+  if (!head) throw new HttpError(404, 'unknownHandover', 'No such handover');
   return head;
 }
 
@@ -48,14 +48,14 @@ export async function cancelHandover(parts: HandoverParts, id: string): Promise<
 
 async function reviewedItems(parts: HandoverParts, { items }: HandoverRequest): Promise<string> {
   const ids = items.map((item) => item.id);
-  if (hasDuplicates(ids)) throw new Refusal(400, 'duplicateItem', 'Two items have the same id');
+  if (hasDuplicates(ids)) throw new HttpError(400, 'duplicateItem', 'Two items have the same id');
   const claimed = await claimedAmong(parts.db, ids);
   const reviewed = await parts.review(items, parts.clock());
   const problems = ids.flatMap((itemId, position): ItemProblem[] =>
     claimed.has(itemId) ? [{ itemId, problem: 'alreadySent' }] : reviewed[position].problems
   );
   if (problems.length > 0) {
-    throw new Refusal(422, 'invalidBasket', 'Some slips cannot be handed over', { problems });
+    throw new HttpError(422, 'invalidBasket', 'Some slips cannot be handed over', { problems });
   }
   return JSON.stringify(
     items.map((item, i) => ({
@@ -66,7 +66,7 @@ async function reviewedItems(parts: HandoverParts, { items }: HandoverRequest): 
   );
 }
 
-type Receipt = Pick<HandoverRow, 'id' | 'token' | 'body_hash' | 'created_at'>;
+type HandoverKeys = Pick<HandoverRow, 'id' | 'token' | 'body_hash' | 'created_at'>;
 
 export async function createHandover(
   parts: HandoverParts,
@@ -81,18 +81,18 @@ export async function createHandover(
     .select(['id', 'token', 'body_hash', 'created_at'])
     .where('key_hash', '=', key_hash);
 
-  async function insert(): Promise<Receipt> {
+  async function insert(): Promise<HandoverKeys> {
     if (!settings.RETURN_URLS.includes(request.returnUrl)) {
-      throw new Refusal(400, 'returnUrl', 'returnUrl is not an allowed return link');
+      throw new HttpError(400, 'returnUrl', 'returnUrl is not an allowed return link');
     }
     const items = await reviewedItems(parts, request);
     const now = clock();
-    const receipt = { id: unguessable(), token: unguessable(), body_hash, created_at: now };
+    const keys = { id: randomToken(), token: randomToken(), body_hash, created_at: now };
     const { returnUrl: return_url, language } = request;
     const { numInsertedOrUpdatedRows } = await db
       .insertInto('handovers')
       .values({
-        ...receipt,
+        ...keys,
         key_hash,
         status: 'created',
         changed_at: now,
@@ -102,16 +102,16 @@ export async function createHandover(
       })
       .onConflict((conflict) => conflict.column('key_hash').doNothing())
       .executeTakeFirst();
-    return numInsertedOrUpdatedRows ? receipt : byKey.executeTakeFirstOrThrow();
+    return numInsertedOrUpdatedRows ? keys : byKey.executeTakeFirstOrThrow();
   }
 
-  const receipt = (await byKey.executeTakeFirst()) ?? (await insert());
-  if (receipt.body_hash !== body_hash) {
-    throw new Refusal(409, 'keyReused', 'This Idempotency-Key was used for another basket');
+  const keys = (await byKey.executeTakeFirst()) ?? (await insert());
+  if (keys.body_hash !== body_hash) {
+    throw new HttpError(409, 'keyReused', 'This Idempotency-Key was used for another basket');
   }
   return {
-    id: receipt.id,
-    url: `${settings.OPERATOR_SITE_URL}/handover?token=${receipt.token}`,
-    expiresAt: new Date(receipt.created_at + LIFETIME_MS.created).toISOString(),
+    id: keys.id,
+    url: `${settings.OPERATOR_SITE_URL}/handover?token=${keys.token}`,
+    expiresAt: new Date(keys.created_at + LIFETIME_MS.created).toISOString(),
   };
 }

@@ -1,7 +1,7 @@
 // Expires abandoned handovers, and deletes ended ones after 400 days.
 import { sql } from 'kysely';
 
-import { DAY_MS } from '../../domain/dates';
+import { DAY_MS } from '../../domain/common/dates';
 import type { Database } from '../database/tables';
 import { changeAt, FINAL, LIFETIME_MS } from './ledger';
 

@@ -1,12 +1,12 @@
 // What a slip plays and costs, worked out at the handover so that the website needs no rules.
 import * as z from 'zod';
 
-import { priceSlip } from '../../domain/cost';
-import { dateSchema, instantSchema } from '../../domain/dates';
-import { drawDate, type Draw } from '../../domain/draw';
-import { centsSchema, drawGameId, type Game } from '../../domain/game';
-import type { Slip } from '../../domain/slip';
-import { playedDates } from '../../domain/term';
+import { dateSchema, instantSchema } from '../../domain/common/dates';
+import { drawDate, type Draw } from '../../domain/content/draw';
+import { centsSchema, drawGameId, type Game } from '../../domain/games/game';
+import { priceSlip } from '../../domain/slips/cost';
+import type { Slip } from '../../domain/slips/slip';
+import { playedDates } from '../../domain/slips/term';
 import { scheduledOn, type OfferHistory } from '../content/history';
 
 const addOnPriceSchema = z.object({

@@ -1,7 +1,7 @@
 // Handover rows and claims. Every change of status is one conditional update.
-import { MINUTE_MS } from '../../domain/dates';
-import { idSchema } from '../../domain/game';
-import { PAYMENT_OVERDUE_MS, type HandoverStatus } from '../../domain/handover';
+import { PAYMENT_OVERDUE_MS, type HandoverStatus } from '../../domain/basket/handover';
+import { MINUTE_MS } from '../../domain/common/dates';
+import { idSchema } from '../../domain/games/game';
 import type { Database, HandoverRow } from '../database/tables';
 
 export const LIFETIME_MS = { created: 10 * MINUTE_MS, opened: 60 * MINUTE_MS } as const;

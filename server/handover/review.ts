@@ -1,8 +1,8 @@
 // Judges a basket against today's offer and deadlines.
-import type { Draw } from '../../domain/draw';
-import { findGame } from '../../domain/game';
-import { itemProblems, type HandoverItem, type ItemProblem } from '../../domain/handover';
-import { firstDrawDateOf } from '../../domain/term';
+import { itemProblems, type HandoverItem, type ItemProblem } from '../../domain/basket/handover';
+import type { Draw } from '../../domain/content/draw';
+import { findGame } from '../../domain/games/game';
+import { firstDrawDateOf } from '../../domain/slips/term';
 import type { Catalogue } from '../content/catalogue';
 import { timedCache } from '../content/timedCache';
 import { itemTerms, type ItemTerms } from './itemTerms';

@@ -1,17 +1,17 @@
 // The handover's HTTP calls, for the app and for the website.
 import * as z from 'zod';
 
-import { boundedList } from '../../domain/bounds';
-import { hasDuplicates } from '../../domain/counting';
 import {
-  errorBodySchema,
   handoverCreatedSchema,
   handoverItemSchema,
   handoverRefusalSchema,
   handoverRequestSchema,
   handoverStateSchema,
   MAX_HANDOVER_SLIPS,
-} from '../../domain/handover';
+} from '../../domain/basket/handover';
+import { boundedList } from '../../domain/common/bounds';
+import { hasDuplicates } from '../../domain/common/counting';
+import { errorBodySchema } from '../../domain/common/errorBody';
 import { requireBearer } from '../http/bearer';
 import { LARGE_BODY_BYTES, RATE_LIMITED, type Router } from '../http/routing';
 import { boundedSlipSchema } from '../http/slipBounds';

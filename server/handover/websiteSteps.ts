@@ -3,16 +3,16 @@ import { hash } from 'node:crypto';
 
 import * as z from 'zod';
 
-import { hasDuplicates, sumOf } from '../../domain/counting';
-import { dateSchema, instantSchema } from '../../domain/dates';
 import {
   enteredOrderSchema,
   handoverItemSchema,
-  languageSchema,
   MAX_HANDOVER_SLIPS,
   type HandoverState,
-} from '../../domain/handover';
-import { Refusal } from '../http/refusal';
+} from '../../domain/basket/handover';
+import { hasDuplicates, sumOf } from '../../domain/common/counting';
+import { dateSchema, instantSchema } from '../../domain/common/dates';
+import { languageSchema } from '../../domain/common/language';
+import { HttpError } from '../http/httpError';
 import { knownHandover, stateOf, type HandoverParts } from './appSteps';
 import { itemTermsSchema } from './itemTerms';
 import { advance, claim, findHandover, LIFETIME_MS, release } from './ledger';
@@ -65,7 +65,7 @@ export async function liveBasket(parts: HandoverParts, id: string): Promise<Rede
   const { status, changed_at } = await knownHandover(parts, id);
   if (status === 'opened') return { ...basket, expiresAt: expiryOf(changed_at) };
   if (status === 'paying') return basket;
-  throw new Refusal(410, 'gone', `There is no basket to show: the handover is ${status}`);
+  throw new HttpError(410, 'gone', `There is no basket to show: the handover is ${status}`);
 }
 
 export async function redeemToken(parts: HandoverParts, token: string): Promise<Redeemed> {
@@ -77,7 +77,7 @@ export async function redeemToken(parts: HandoverParts, token: string): Promise<
     const wonStep = await advance(db, head.id, ['created'], { status: 'opened' }, now);
     if (wonStep) return { ...basket, expiresAt: expiryOf(now) };
   }
-  throw new Refusal(410, 'gone', 'The link is unknown, used, cancelled or expired');
+  throw new HttpError(410, 'gone', 'The link is unknown, used, cancelled or expired');
 }
 
 type Obstacle = 'offerChanged' | 'drawClosed' | 'alreadySent';
@@ -128,7 +128,7 @@ export async function startPayment(
   const head = await knownHandover(parts, id);
   if (head.status === 'paying' && head.attempt_hash === attemptHash) return stateOf(head);
   const code = reason ?? stateOf(head).reason ?? head.status;
-  throw new Refusal(409, code, `Do not charge: the handover is ${head.status}`);
+  throw new HttpError(409, code, `Do not charge: the handover is ${head.status}`);
 }
 
 async function checkOrders(
@@ -141,7 +141,7 @@ async function checkOrders(
   // Without items the handover has just ended, and the comparison of outcomes answers.
   if (sent.size === 0) return;
   const refuse = (message: string): never => {
-    throw new Refusal(422, 'invalidOrders', message);
+    throw new HttpError(422, 'invalidOrders', message);
   };
   if ((outcome.status === 'completed') !== entered.length > 0) {
     refuse('A completed outcome needs at least one order, and no other outcome has any');
@@ -182,7 +182,7 @@ export async function recordOutcome(
   }
   const state = stateOf(await knownHandover(parts, id));
   if (canonical(state) === canonical(given)) return state;
-  throw new Refusal(
+  throw new HttpError(
     409,
     state.status,
     `This outcome does not fit: the handover is ${state.status}`

@@ -3,7 +3,7 @@ import { hash, timingSafeEqual } from 'node:crypto';
 
 import type { onRequestAsyncHookHandler } from 'fastify';
 
-import { Refusal } from './refusal';
+import { HttpError } from './httpError';
 
 /** Runs before the body is read, and compares in constant time. */
 export function requireBearer(secret: string): onRequestAsyncHookHandler {
@@ -12,6 +12,6 @@ export function requireBearer(secret: string): onRequestAsyncHookHandler {
     const given = /^Bearer +(.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
     if (timingSafeEqual(hash('sha256', given, 'buffer'), expected)) return;
     reply.header('www-authenticate', 'Bearer');
-    throw new Refusal(401, 'unauthorized', 'The bearer secret is missing or wrong');
+    throw new HttpError(401, 'unauthorized', 'The bearer secret is missing or wrong');
   };
 }

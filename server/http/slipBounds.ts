@@ -2,12 +2,12 @@
 // what is wrong with a slip that merely has too many panels or numbers.
 import * as z from 'zod';
 
-import { boundedInstantSchema } from '../../domain/bounds';
-import { playSchema, slipSchema } from '../../domain/slip';
+import { boundedInstantSchema } from '../../domain/common/bounds';
+import { playSchema, slipSchema } from '../../domain/slips/slip';
 
-export const MOST_MEMBERS = 100;
+export const MAX_MEMBERS = 100;
 const nameSchema = z.string().max(80);
-const numbersSchema = z.array(z.int()).max(MOST_MEMBERS);
+const numbersSchema = z.array(z.int()).max(MAX_MEMBERS);
 
 export const boundedPanelSchema = playSchema.shape.panels.element.extend({
   numbers: numbersSchema,
@@ -16,10 +16,10 @@ export const boundedPanelSchema = playSchema.shape.panels.element.extend({
 
 export const boundedPlaySchema = playSchema.extend({
   gameId: nameSchema,
-  panels: z.array(boundedPanelSchema).max(MOST_MEMBERS),
+  panels: z.array(boundedPanelSchema).max(MAX_MEMBERS),
   system: nameSchema.nullish(),
-  drawDays: playSchema.shape.drawDays.max(MOST_MEMBERS),
-  addOns: z.array(nameSchema).max(MOST_MEMBERS),
+  drawDays: playSchema.shape.drawDays.max(MAX_MEMBERS),
+  addOns: z.array(nameSchema).max(MAX_MEMBERS),
   slipNumber: nameSchema,
 });
 

@@ -1,8 +1,8 @@
 // Evaluates an order on the terms of its sale, against the published draws.
-import { drawIdOf } from '../../domain/draw';
-import { drawGameId } from '../../domain/game';
-import type { ReceiptAnswer, SoldOrder } from '../../domain/receipt';
-import { evaluateOrder, fieldAtFault, planOrder } from '../../domain/wins';
+import { drawIdOf } from '../../domain/content/draw';
+import { drawGameId } from '../../domain/games/game';
+import type { ReceiptAnswer, SoldOrder } from '../../domain/orders/receipt';
+import { evaluateOrder, fieldAtFault, planOrder } from '../../domain/orders/wins';
 import type { Catalogue } from '../content/catalogue';
 import { gameOn, gamesAt, lastDrawnOn, scheduledOn } from '../content/history';
 import type { Offer } from '../content/snapshot';

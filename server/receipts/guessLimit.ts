@@ -1,11 +1,11 @@
 // Counts each client's unknown order numbers, so that trying numbers finds next to nothing.
 import { LRUCache } from 'lru-cache';
 
-import { MINUTE_MS } from '../../domain/dates';
-import { tryLater } from '../http/refusal';
+import { MINUTE_MS } from '../../domain/common/dates';
+import { tryLater } from '../http/httpError';
 
 const SHARE_OF_RATE_LIMIT = 20;
-const MOST_CLIENTS = 20_000;
+const MAX_CLIENTS = 20_000;
 
 export interface GuessLimit {
   /** Refuses a client past the limit, known numbers too: an answer would tell them apart. */
@@ -15,7 +15,7 @@ export interface GuessLimit {
 
 export function guessLimit(ratePerMinute: number): GuessLimit {
   const most = Math.ceil(ratePerMinute / SHARE_OF_RATE_LIMIT);
-  const guesses = new LRUCache<string, { count: number }>({ max: MOST_CLIENTS, ttl: MINUTE_MS });
+  const guesses = new LRUCache<string, { count: number }>({ max: MAX_CLIENTS, ttl: MINUTE_MS });
   return {
     check(client) {
       if ((guesses.get(client)?.count ?? 0) < most) return;

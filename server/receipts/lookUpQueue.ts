@@ -1,8 +1,8 @@
 // Keeps a slow operator from filling the backend: few look-ups at once, and one per order.
 import fastq from 'fastq';
 
-import type { SoldOrder } from '../../domain/receipt';
-import { tryLater } from '../http/refusal';
+import type { SoldOrder } from '../../domain/orders/receipt';
+import { tryLater } from '../http/httpError';
 import type { BackendSettings } from '../settings';
 import { lookUpOrder } from './operator';
 

@@ -1,10 +1,10 @@
 // One look-up of a play order at the operator, and the ways in which it can fail.
-import type { SoldOrder } from '../../domain/receipt';
-import { Refusal } from '../http/refusal';
+import type { SoldOrder } from '../../domain/orders/receipt';
+import { HttpError } from '../http/httpError';
 import type { BackendSettings } from '../settings';
 import { orderAnswerSchema, soldOrderOf } from './orderAnswer';
 
-const MOST_ANSWER_BYTES = 256 * 1024;
+const MAX_ANSWER_BYTES = 256 * 1024;
 
 const FAILURES = {
   timeout: 'gave no answer in time',
@@ -13,7 +13,7 @@ const FAILURES = {
   secretRefused: "refused the backend's secret",
   unexpectedStatus: 'answered with an unexpected status',
   foreignNotFound: 'answered 404 with neither JSON nor an empty body',
-  tooLarge: `answered with more than ${MOST_ANSWER_BYTES} bytes`,
+  tooLarge: `answered with more than ${MAX_ANSWER_BYTES} bytes`,
   notJson: 'did not answer in JSON',
   invalidOrder: 'described the order wrongly',
   notEvaluable: 'described an order that cannot be evaluated',
@@ -27,8 +27,8 @@ interface FailureDetail {
   problem?: string;
 }
 
-export function operatorFailure(cause: keyof typeof FAILURES, detail?: FailureDetail): Refusal {
-  const refusal = new Refusal(502, 'operatorFailed', `The operator's system ${FAILURES[cause]}`);
+export function operatorFailure(cause: keyof typeof FAILURES, detail?: FailureDetail): HttpError {
+  const refusal = new HttpError(502, 'operatorFailed', `The operator's system ${FAILURES[cause]}`);
   refusal.logged = { cause, ...detail };
   return refusal;
 }
@@ -41,7 +41,7 @@ async function readText(response: Response): Promise<string> {
   // Leaving the loop early cancels the download.
   for await (const chunk of response.body ?? []) {
     bytes += chunk.length;
-    if (bytes > MOST_ANSWER_BYTES) throw operatorFailure('tooLarge', { status: response.status });
+    if (bytes > MAX_ANSWER_BYTES) throw operatorFailure('tooLarge', { status: response.status });
     chunks.push(chunk);
   }
   return new TextDecoder().decode(Buffer.concat(chunks));
@@ -60,7 +60,7 @@ async function ask(
     });
     return { status: response.status, text: await readText(response) };
   } catch (error) {
-    if (error instanceof Refusal) throw error;
+    if (error instanceof HttpError) throw error;
     if (signal.aborted)
       throw operatorFailure(signal.reason === 'abandoned' ? 'abandoned' : 'timeout');
     const { cause } = error as { cause?: NodeJS.ErrnoException };

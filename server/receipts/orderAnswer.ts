@@ -1,10 +1,10 @@
 // An order as the website describes it. What only the app needs is filled in here.
 import * as z from 'zod';
 
-import { boundedInstantSchema } from '../../domain/bounds';
-import { centsSchema } from '../../domain/game';
-import { soldOrderSchema, type SoldOrder } from '../../domain/receipt';
-import { boundedPanelSchema, boundedPlaySchema, MOST_MEMBERS } from '../http/slipBounds';
+import { boundedInstantSchema } from '../../domain/common/bounds';
+import { centsSchema } from '../../domain/games/game';
+import { soldOrderSchema, type SoldOrder } from '../../domain/orders/receipt';
+import { boundedPanelSchema, boundedPlaySchema, MAX_MEMBERS } from '../http/slipBounds';
 
 const extraPrizeSchema = soldOrderSchema.shape.extraPrizes.unwrap().unwrap().element;
 
@@ -18,7 +18,7 @@ export const orderAnswerSchema = soldOrderSchema.extend({
   slip: boundedPlaySchema.extend({
     panels: z
       .array(soldPanelSchema)
-      .max(MOST_MEMBERS)
+      .max(MAX_MEMBERS)
       .nullish()
       .describe('Leave it out for the annuity lottery and its annual ticket'),
     costCents: centsSchema.nullish(),

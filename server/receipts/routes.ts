@@ -1,10 +1,10 @@
 // The receipt check: look the order up at the operator, then evaluate it against published draws.
-import { errorBodySchema } from '../../domain/handover';
+import { errorBodySchema } from '../../domain/common/errorBody';
 import {
   receiptAnswerSchema,
   receiptRequestSchema,
   type ReceiptAnswer,
-} from '../../domain/receipt';
+} from '../../domain/orders/receipt';
 import { clientOf } from '../http/client';
 import { RATE_LIMITED, type Router } from '../http/routing';
 import type { BackendSettings } from '../settings';

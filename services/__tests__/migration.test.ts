@@ -26,7 +26,7 @@ const without = (gone) => (view) => view.records.filter(({ n }) => n !== gone);
 function open(disk, type, link = disk.connect()) {
   const faults = [];
   const data = openLocalData(link, ({ kind }) => faults.push(kind));
-  return { data, faults, ...data.shelf({ name: 'list', ...type }) };
+  return { data, faults, ...data.list({ name: 'list', ...type }) };
 }
 
 async function filled(count = 25) {

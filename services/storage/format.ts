@@ -1,4 +1,4 @@
-// The stored format: per shelf one index and its pages. A page is a header line, then a record a line.
+// The stored format: per list one index and its pages. A page is a header line, then a record a line.
 import * as z from 'zod';
 
 import { readRecord, versionOf, type RecordType } from './migrate';
@@ -6,7 +6,7 @@ import { readRecord, versionOf, type RecordType } from './migrate';
 const INDEX_VERSION = 1;
 /** Small enough that one edit writes little, large enough that 10,000 records need few keys. */
 const PAGE_CHARACTERS = 24_000;
-const ASIDE_LINE = /^aside (\d+|\?) (\d+) ([^]*)$/;
+const QUARANTINED_LINE = /^aside (\d+|\?) (\d+) ([^]*)$/;
 
 export class NewerFormat extends Error {}
 
@@ -16,10 +16,10 @@ const indexSchema = z.object({
   /** Replaced pages that a kill may have left behind. */
   retired: z.array(z.int()),
 });
-export type ShelfIndex = Omit<z.infer<typeof indexSchema>, 'version'>;
+export type ListIndex = Omit<z.infer<typeof indexSchema>, 'version'>;
 
 /** A line that could not be read, kept as it was found. */
-export interface AsideLine {
+export interface QuarantinedLine {
   text: string;
   /** The version that wrote it. Unknown if its page's header was damaged. */
   version?: number;
@@ -29,7 +29,7 @@ export interface AsideLine {
 
 export interface PageContent<T> {
   records: T[];
-  aside: AsideLine[];
+  quarantine: QuarantinedLine[];
 }
 
 export function parseLine(line: string): unknown {
@@ -48,21 +48,24 @@ function versionIn(header: unknown, newest: number): number | undefined {
   return version;
 }
 
-export function encodeIndex(index: ShelfIndex): string {
+export function encodeIndex(index: ListIndex): string {
   return JSON.stringify({ version: INDEX_VERSION, ...index });
 }
 
 /** Undefined for a damaged index. */
-export function decodeIndex(text: string): ShelfIndex | undefined {
+export function decodeIndex(text: string): ListIndex | undefined {
   const index = parseLine(text);
   return versionIn(index, INDEX_VERSION) ? indexSchema.safeParse(index).data : undefined;
 }
 
-export function encodePage<T>({ records, aside }: PageContent<T>, type: RecordType<T>): string {
+export function encodePage<T>(
+  { records, quarantine }: PageContent<T>,
+  type: RecordType<T>
+): string {
   return [
     JSON.stringify({ version: versionOf(type) }),
     ...records.map((record) => JSON.stringify(record)),
-    ...aside.map(({ version = '?', place, text }) => `aside ${version} ${place} ${text}`),
+    ...quarantine.map(({ version = '?', place, text }) => `aside ${version} ${place} ${text}`),
   ].join('\n');
 }
 
@@ -73,21 +76,21 @@ export function decodePage<T>(
 ): PageContent<T> & { damaged: boolean } {
   const lines = page.split('\n');
   const version = versionIn(parseLine(lines[0]), versionOf(type));
-  const content: PageContent<T> = { records: [], aside: [] };
+  const content: PageContent<T> = { records: [], quarantine: [] };
   let damaged = version === undefined;
   lines.slice(damaged ? 0 : 1).forEach((text, place) => {
-    const aside = ASIDE_LINE.exec(text);
-    if (aside) {
-      content.aside.push({
-        version: Number(aside[1]) || undefined,
-        place: Number(aside[2]),
-        text: aside[3],
+    const quarantine = QUARANTINED_LINE.exec(text);
+    if (quarantine) {
+      content.quarantine.push({
+        version: Number(quarantine[1]) || undefined,
+        place: Number(quarantine[2]),
+        text: quarantine[3],
       });
       return;
     }
     const record = readRecord(parseLine(text), version, type);
     if (record === undefined) {
-      content.aside.push({ version, place, text });
+      content.quarantine.push({ version, place, text });
       damaged = true;
     } else if (record !== null) content.records.push(record);
   });

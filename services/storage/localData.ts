@@ -1,12 +1,17 @@
-// The one storage layer behind every store: shelves of records, single values, and the wipe.
+// The one storage layer behind every store: lists of records, single values, and the wipe.
 import type * as z from 'zod';
 
 import type { KeyValue } from './keyValue';
 import type { MigrationStep } from './migrate';
-import { openShelf, type Shelf, type ShelfOptions, type StorageFaultKind } from './shelf';
+import {
+  openPagedList,
+  type PagedList,
+  type ListOptions,
+  type StorageFaultKind,
+} from './pagedList';
 
 export interface StorageFault {
-  /** The shelf's name. */
+  /** The list's name. */
   name: string;
   kind: StorageFaultKind;
 }
@@ -18,7 +23,7 @@ export interface StoredValue<T> {
 }
 
 export interface LocalData {
-  shelf: <T>(options: ShelfOptions<T>) => Shelf<T>;
+  list: <T>(options: ListOptions<T>) => PagedList<T>;
   value: <T>(
     name: string,
     schema: z.ZodType<T>,
@@ -28,19 +33,19 @@ export interface LocalData {
 }
 
 export function openLocalData(store: KeyValue, report: (fault: StorageFault) => void): LocalData {
-  const pauses: Shelf<unknown>['pauseFor'][] = [];
+  const pauses: PagedList<unknown>['pauseFor'][] = [];
 
-  function shelf<T>(options: ShelfOptions<T>): Shelf<T> {
-    const opened = openShelf(store, options, (kind) => report({ name: options.name, kind }));
+  function list<T>(options: ListOptions<T>): PagedList<T> {
+    const opened = openPagedList(store, options, (kind) => report({ name: options.name, kind }));
     pauses.push(opened.pauseFor);
     return opened;
   }
 
   return {
-    shelf,
+    list,
 
     value(name, schema, migrations) {
-      const single = shelf({ name, schema: () => schema, migrations, idOf: () => name });
+      const single = list({ name, schema: () => schema, migrations, idOf: () => name });
       return {
         read: async () => (await single.read()).records[0],
         async write(value) {
@@ -52,7 +57,7 @@ export function openLocalData(store: KeyValue, report: (fault: StorageFault) => 
       };
     },
 
-    /** Runs once every shelf is idle, and holds them all until it is done. */
+    /** Runs once every list is idle, and holds them all until it is done. */
     wipe() {
       const removeAll = async (): Promise<void> => {
         const keys = [...(await store.keys())];

@@ -1,6 +1,6 @@
 // The history's refresh: upgrades, kills and a busy backend.
 import winCases from '../../domain/__tests__/cases/wins.json';
-import { evaluateOrder, planOrder } from '../../domain/wins';
+import { evaluateOrder, planOrder } from '../../domain/orders/wins';
 import { backendClient } from '../../services/backendClient';
 import { fakeDisk } from '../../testing/disk';
 import { GAMES, many, NOW } from '../../testing/samples';

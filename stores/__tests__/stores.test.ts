@@ -2,9 +2,9 @@ import { createServer } from 'node:http';
 
 import * as fc from 'fast-check';
 
-import { MINUTE_MS } from '../../domain/dates';
-import { phaseOf } from '../../domain/settlement';
-import { wordingFor } from '../../i18n/wording';
+import { phaseOf } from '../../domain/basket/settlement';
+import { MINUTE_MS } from '../../domain/common/dates';
+import { i18nFor } from '../../i18n/i18n';
 import { backendClient } from '../../services/backendClient';
 import { memoryReminders } from '../../services/reminders/memoryReminders';
 import { isReturnLink } from '../../services/websiteBrowser';
@@ -269,7 +269,7 @@ test('money, odds and names read as each language writes them', () => {
       format.date('2027-01-09'),
       t('favourites.saved', { name: "Oma's {{x}} $t(common.back)" }),
     ].map((text) => text.replaceAll('\u00a0', ' '));
-  expect(forms(wordingFor('de'))).toEqual([
+  expect(forms(i18nFor('de'))).toEqual([
     '74.104.783,60 €',
     '1.000 €',
     '24,9 Mio. €',
@@ -277,7 +277,7 @@ test('money, odds and names read as each language writes them', () => {
     'Sa, 09.01.2027',
     "Als „Oma's {{x}} $t(common.back)“ gespeichert",
   ]);
-  expect(forms(wordingFor('en')).slice(0, 5)).toEqual([
+  expect(forms(i18nFor('en')).slice(0, 5)).toEqual([
     '€74,104,783.60',
     '€1,000',
     '€24.9 m',

@@ -1,0 +1,50 @@
+// Which reminders should be waiting on the phone.
+import * as z from 'zod';
+
+import { MINUTE_MS } from '../common/dates';
+import { isOpen } from '../slips/term';
+import type { Draw } from './draw';
+
+export const LEAD_MINUTES = [30, 60, 120] as const;
+/** iOS keeps only the soonest 64. */
+const MAX_REMINDERS = 64;
+
+export const reminderSettingSchema = z.object({
+  gameId: z.string(),
+  enabled: z.boolean(),
+  leadMin: z.literal(LEAD_MINUTES),
+  pushToken: z.string(),
+});
+export type ReminderSetting = z.infer<typeof reminderSettingSchema>;
+
+export function reminderFor(settings: readonly ReminderSetting[], gameId: string): ReminderSetting {
+  const unset = { gameId, enabled: false, leadMin: 60, pushToken: '' } as const;
+  return settings.find((setting) => setting.gameId === gameId) ?? unset;
+}
+
+export interface PlannedReminder {
+  gameId: string;
+  fireAt: number;
+  deadlineAt: string;
+}
+
+export function planReminders(
+  settings: readonly ReminderSetting[],
+  drawsOf: (gameId: string) => readonly Draw[],
+  now: number
+): PlannedReminder[] {
+  return settings
+    .filter((setting) => setting.enabled)
+    .flatMap(({ gameId, leadMin }) =>
+      drawsOf(gameId)
+        .filter((draw) => isOpen(draw, now))
+        .map(({ deadlineAt }) => ({
+          gameId,
+          deadlineAt,
+          fireAt: Date.parse(deadlineAt) - leadMin * MINUTE_MS,
+        }))
+    )
+    .filter(({ fireAt }) => fireAt > now)
+    .sort((a, b) => a.fireAt - b.fireAt)
+    .slice(0, MAX_REMINDERS);
+}

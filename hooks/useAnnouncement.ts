@@ -1,0 +1,19 @@
+// Has the phone's screen reader say a text whenever it changes.
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform, type ViewProps } from 'react-native';
+
+/**
+ * Gives the props that make the element showing the text do the same in a browser. A message object
+ * is said each time a new one comes, also with the same text.
+ */
+export function useAnnouncement(
+  message: string | { text: string } | false | undefined,
+  role: 'alert' | 'status' = 'status'
+): Pick<ViewProps, 'role'> {
+  useEffect(() => {
+    if (!message || Platform.OS === 'web') return;
+    const text = typeof message === 'string' ? message : message.text;
+    AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
+  }, [message]);
+  return Platform.OS === 'web' ? { role } : {};
+}

@@ -1,0 +1,11 @@
+// Runs tasks one after another, whatever became of the one before.
+export type TaskQueue = <T>(task: () => Promise<T>) => Promise<T>;
+
+export function taskQueue(): TaskQueue {
+  let last: Promise<unknown> = Promise.resolve();
+  return (task) => {
+    const result = last.then(task);
+    last = result.catch(() => undefined);
+    return result;
+  };
+}
