@@ -2,12 +2,13 @@
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 
-import type { Game } from '../domain/games/game';
-import { priceSlip, type SlipCost } from '../domain/slips/cost';
-import { filledPanels } from '../domain/slips/draft';
-import type { Play } from '../domain/slips/slip';
 import type { SlipProblem } from '../domain/slips/validation';
-import { draftFaults, type EditorState, type EditorStore } from '../stores/editorStore';
+import {
+  draftFaults,
+  type EditorActions,
+  type EditorState,
+  type EditorStore,
+} from '../stores/editorStore';
 
 export const EditorContext = createContext<EditorStore | null>(null);
 
@@ -21,13 +22,8 @@ export function useEditor<T>(select: (state: EditorState) => T): T {
   return useStore(useEditorStore(), select);
 }
 
-export function useDraftEdit(): (edit: (draft: Play, game: Game, active: number) => Play) => void {
-  const store = useEditorStore();
-  return (edit) =>
-    store.setState(({ draft, game, active }) => ({
-      draft: edit(draft, game, active),
-      refusedGrid: undefined,
-    }));
+export function useDraftEdit(): EditorActions['edit'] {
+  return useEditorStore().getState().edit;
 }
 
 /** The first of these problems that the draft has, once faults are shown. */
@@ -37,12 +33,4 @@ export function useShownProblem(problems: readonly SlipProblem[]): SlipProblem |
       ? draftFaults(state).find(({ problem }) => problems.includes(problem))?.problem
       : undefined
   );
-}
-
-/** Panels count once they are complete. Selected as text, so that an unchanged cost renders nothing. */
-export function useDraftCost(): SlipCost {
-  const cost = useEditor(({ draft, game }) =>
-    JSON.stringify(priceSlip({ ...draft, panels: filledPanels(draft, game) }, game))
-  );
-  return JSON.parse(cost) as SlipCost;
 }

@@ -3,16 +3,16 @@ import type { NavigationAction } from '@react-navigation/native';
 import { useEffect, useMemo, useRef, useState } from 'react';
 
 import type { Game } from '../domain/games/game';
-import { priceSlip } from '../domain/slips/cost';
 import { finishedPlay, newDraft } from '../domain/slips/draft';
 import { cleanName } from '../domain/slips/favourite';
 import type { Slip } from '../domain/slips/slip';
+import { buildSlip } from '../domain/slips/slipBuilding';
 import { firstDrawDateOf, startDates } from '../domain/slips/term';
 import type { SlipProblem } from '../domain/slips/validation';
 import { newId, secureBytes } from '../services/randomness';
 import { stores, useBasket, useFavourites } from '../stores/appStores';
 import { editBasketItem } from '../stores/basketEdits';
-import { createEditorStore, draftFaults, isEdited, type EditorStore } from '../stores/editorStore';
+import { createEditorStore, isEdited, type EditorStore } from '../stores/editorStore';
 import { showToast } from '../stores/toastStore';
 import { useOpenTab, useStack, type EditorParams } from './routes';
 import { useI18n } from './useI18n';
@@ -50,10 +50,11 @@ export function useEditorSession(
       openedAt: now,
     };
   });
+  const { setOffer, markSaved, showFaults } = store.getState();
   const submitted = useRef(false);
   const [heldAction, setHeldAction] = useState<NavigationAction>();
 
-  useEffect(() => store.setState({ game, starts }), [store, game, starts]);
+  useEffect(() => setOffer(game, starts), [setOffer, game, starts]);
 
   useEffect(
     () =>
@@ -65,26 +66,16 @@ export function useEditorSession(
     [stack, store]
   );
 
-  const markSaved = (): void => store.setState(({ draft }) => ({ saved: draft }));
-
   function check(): boolean {
-    store.setState({ starts: startDates(game, draws, currentTime()) });
-    const [fault] = draftFaults(store.getState());
-    if (!fault) return true;
-    store.setState(({ active }) => ({
-      tried: true,
-      refusedGrid: undefined,
-      active: fault.panel ?? active,
-    }));
-    reveal(fault.problem);
-    return false;
+    setOffer(game, startDates(game, draws, currentTime()));
+    const fault = showFaults();
+    if (fault) reveal(fault.problem);
+    return !fault;
   }
 
   function currentSlip(earlier: Slip | undefined): Slip {
     const play = finishedPlay(store.getState().draft, game);
-    const updatedAt = new Date(currentTime()).toISOString();
-    const { id, createdAt } = earlier ?? { id: newId(), createdAt: updatedAt };
-    return { ...play, id, createdAt, updatedAt, costCents: priceSlip(play, game).totalCents };
+    return buildSlip(play, game, earlier ?? { id: newId() }, currentTime());
   }
 
   function write(slip: Slip): Promise<boolean> {

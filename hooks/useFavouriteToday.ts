@@ -1,9 +1,8 @@
 // A favourite against today's offer, and its way into the basket.
 import type { Game } from '../domain/games/game';
-import { priceSlip } from '../domain/slips/cost';
 import type { Favourite } from '../domain/slips/favourite';
+import { slipToday, type SlipToday } from '../domain/slips/slipBuilding';
 import { firstDrawDateOf } from '../domain/slips/term';
-import { slipFaults, type SlipProblem } from '../domain/slips/validation';
 import { newId } from '../services/randomness';
 import { useBasket, useContent } from '../stores/appStores';
 import { drawsOf, gamesOf } from '../stores/contentStore';
@@ -11,10 +10,8 @@ import { useOpenTab } from './routes';
 import { currentTime } from './useNow';
 import { useGame } from './useOffer';
 
-export interface FavouriteToday {
+export interface FavouriteToday extends SlipToday {
   game: Game | undefined;
-  costCents: number;
-  problem: SlipProblem | 'unknownGame' | undefined;
   addToBasket: () => Promise<void>;
 }
 
@@ -22,9 +19,7 @@ export function useFavouriteToday({ slip }: Favourite): FavouriteToday {
   const game = useGame(slip.gameId);
   const offerIsKnown = useContent((state) => gamesOf(state).length > 0);
   const openTab = useOpenTab();
-  const missing = offerIsKnown ? 'unknownGame' : undefined;
-  const problem = game ? slipFaults(slip, game).at(0)?.problem : missing;
-  const costCents = game && !problem ? priceSlip(slip, game).totalCents : slip.costCents;
+  const { costCents, problem } = slipToday(slip, game, offerIsKnown);
   return {
     game,
     costCents,

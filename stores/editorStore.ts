@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { Game } from '../domain/games/game';
 import { hasGrid, isBlank, type GridName } from '../domain/games/grids';
-import { blankPanel, finishedPlay } from '../domain/slips/draft';
+import { blankPanel, finishedPlay, withNewPanel, withNumberToggled } from '../domain/slips/draft';
 import { isSamePlay, type Play } from '../domain/slips/slip';
 import { slipFaults, type SlipFault } from '../domain/slips/validation';
 
@@ -22,7 +22,18 @@ export interface EditorState {
   refusedGrid?: GridName;
 }
 
-export type EditorStore = StoreApi<EditorState>;
+export interface EditorActions {
+  edit: (change: (draft: Play, game: Game, active: number) => Play) => void;
+  toggleNumber: (grid: GridName, number: number) => void;
+  selectPanel: (position: number) => void;
+  addPanel: () => void;
+  setOffer: (game: Game, starts: readonly string[]) => void;
+  markSaved: () => void;
+  /** Shows the faults, with the first one's panel in view. Gives that fault, if there is one. */
+  showFaults: () => SlipFault | undefined;
+}
+
+export type EditorStore = StoreApi<EditorState & EditorActions>;
 
 export function createEditorStore(
   game: Game,
@@ -31,7 +42,43 @@ export function createEditorStore(
   tried: boolean
 ): EditorStore {
   const draft = play.panels.length > 0 ? play : { ...play, panels: [blankPanel(game, 0)] };
-  return createStore<EditorState>(() => ({ game, starts, draft, saved: draft, active: 0, tried }));
+  return createStore<EditorState & EditorActions>((set, get) => ({
+    game,
+    starts,
+    draft,
+    saved: draft,
+    active: 0,
+    tried,
+
+    edit: (change) =>
+      set((state) => ({
+        draft: change(state.draft, state.game, state.active),
+        refusedGrid: undefined,
+      })),
+
+    toggleNumber: (grid, number) =>
+      set((state) => {
+        const next = withNumberToggled(state.draft, state.game, state.active, grid, number);
+        return { draft: next, refusedGrid: next === state.draft ? grid : undefined };
+      }),
+
+    selectPanel: (active) => set({ active, refusedGrid: undefined }),
+
+    addPanel() {
+      get().edit(withNewPanel);
+      get().selectPanel(get().draft.panels.length - 1);
+    },
+
+    setOffer: (today, startsToday) => set({ game: today, starts: startsToday }),
+
+    markSaved: () => set({ saved: get().draft }),
+
+    showFaults() {
+      const fault = draftFaults(get()).at(0);
+      if (fault) set({ tried: true, refusedGrid: undefined, active: fault.panel ?? get().active });
+      return fault;
+    },
+  }));
 }
 
 const faultsByState = new WeakMap<EditorState, SlipFault[]>();

@@ -1,7 +1,7 @@
 // The first draw to choose, and the year that follows from it.
 import { useState, type ReactElement } from 'react';
 
-import { sharedDates } from '../../domain/slips/annualTicket';
+import { sharedDates } from '../../domain/slips/numbersInPlay';
 import { playedDates, spanOf } from '../../domain/slips/term';
 import { useDraftEdit, useEditor } from '../../hooks/editorContext';
 import { useI18n } from '../../hooks/useI18n';

@@ -1,7 +1,7 @@
 // Says when a ticket ends, and offers the same number and share right after it. The player decides.
 import type { ReactElement } from 'react';
 
-import { followOn, type TicketProgress } from '../../domain/slips/annualTicket';
+import { followOn, followOnPlay, type TicketProgress } from '../../domain/slips/annualTicket';
 import type { Play } from '../../domain/slips/slip';
 import { startDates } from '../../domain/slips/term';
 import { useStack } from '../../hooks/routes';
@@ -36,7 +36,7 @@ export function TicketEnding({
   }
 
   function prepare(firstDrawDate: string): void {
-    const preset = { ...slip, weeks: 1, addOns: [], annual: { ...slip.annual, firstDrawDate } };
+    const preset = followOnPlay(slip, firstDrawDate);
     stack.navigate('Editor', { gameId: slip.gameId, preset });
   }
 

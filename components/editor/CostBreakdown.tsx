@@ -1,7 +1,8 @@
 // How the draft's cost adds up, line by line.
 import type { ReactElement } from 'react';
 
-import { useDraftCost, useEditor } from '../../hooks/editorContext';
+import { draftCost } from '../../domain/slips/draft';
+import { useEditor } from '../../hooks/editorContext';
 import { useI18n } from '../../hooks/useI18n';
 import { Column, Divider } from '../common/layout';
 import { FactRow } from '../common/rows';
@@ -10,7 +11,10 @@ export function CostBreakdown(): ReactElement {
   const { t, format } = useI18n();
   const game = useEditor((state) => state.game);
   const { panels, rowsPerPanel, draws, perDrawCents, stakeCents, addOns, feeCents, totalCents } =
-    useDraftCost();
+    draftCost(
+      useEditor((state) => state.draft),
+      game
+    );
   const times = (what: string, cents: number): string =>
     t('cost.times', { what, price: format.money(cents) });
   const rows = [

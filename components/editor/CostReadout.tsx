@@ -1,10 +1,13 @@
 // The live cost. A tap shows how it adds up.
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
 import { hasGrid } from '../../domain/games/grids';
+import { draftCost } from '../../domain/slips/draft';
 import { firstDrawDateOf } from '../../domain/slips/term';
-import { useDraftCost, useEditor } from '../../hooks/editorContext';
+import { exceedsLimit } from '../../domain/slips/validation';
+import { useEditor } from '../../hooks/editorContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useI18n } from '../../hooks/useI18n';
 import { useNow } from '../../hooks/useNow';
@@ -23,7 +26,12 @@ export function CostReadout(): ReactElement {
   const game = useEditor((state) => state.game);
   const drawDays = useEditor(({ draft }) => draft.drawDays);
   const annual = useEditor(({ draft }) => draft.annual);
-  const cost = useDraftCost();
+  const cost = useEditor(
+    useShallow((state) => {
+      const { totalCents, perDrawCents, panels, draws } = draftCost(state.draft, state.game);
+      return { totalCents, perDrawCents, panels, draws };
+    })
+  );
   const first = firstDrawDateOf({ drawDays, annual }, useDraws(game), useNow());
   const [explaining, setExplaining] = useState(false);
   const price = format.money(cost.totalCents);
@@ -35,13 +43,12 @@ export function CostReadout(): ReactElement {
     drawDays.length > 0 && firstDrawPhrase(i18n, first),
   ]);
   const spoken = useAnnouncement(price);
-  const limit = game.maxCostCents;
   return (
     <>
       <ErrorLine
         text={
-          limit && cost.totalCents > limit
-            ? t('problem.costLimitOf', { price: format.money(limit) })
+          exceedsLimit(cost.totalCents, game)
+            ? t('problem.costLimitOf', { price: format.money(game.maxCostCents ?? 0) })
             : undefined
         }
       />

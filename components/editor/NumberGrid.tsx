@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { range } from '../../domain/common/counting';
 import { GRIDS, type GridName } from '../../domain/games/grids';
-import { withNumberToggled } from '../../domain/slips/draft';
 import { useEditor, useEditorStore } from '../../hooks/editorContext';
 import { RADIUS, GAME_LOOK, PALETTE } from '../../theme/tokens';
 import { AppPressable } from '../common/AppPressable';
@@ -23,18 +22,13 @@ const NumberCell = memo(function NumberCell({
   number,
   color,
 }: NumberCellProps): ReactElement {
-  const store = useEditorStore();
+  const { toggleNumber } = useEditorStore().getState();
   const picked = useEditor(({ draft, active }) => draft.panels[active][grid].includes(number));
-  const toggle = (): void =>
-    store.setState(({ draft, game, active }) => {
-      const next = withNumberToggled(draft, game, active, grid, number);
-      return { draft: next, refusedGrid: next === draft ? grid : undefined };
-    });
   return (
     <AppPressable
       role="checkbox"
       aria-checked={picked}
-      onPress={toggle}
+      onPress={() => toggleNumber(grid, number)}
       style={styles.cell}
       testID={`${TEST_IDS[grid]}-${number}`}
     >

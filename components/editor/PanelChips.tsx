@@ -3,7 +3,6 @@ import { memo, type ReactElement } from 'react';
 
 import { range } from '../../domain/common/counting';
 import { isFilled, picksNeeded } from '../../domain/games/grids';
-import { withNewPanel } from '../../domain/slips/draft';
 import { useEditor, useEditorStore } from '../../hooks/editorContext';
 import { useI18n } from '../../hooks/useI18n';
 import { draftFaults } from '../../stores/editorStore';
@@ -18,7 +17,7 @@ const LOOKS = {
 
 const PanelChip = memo(function PanelChip({ position }: { position: number }): ReactElement {
   const { t } = useI18n();
-  const store = useEditorStore();
+  const { selectPanel } = useEditorStore().getState();
   const chosen = useEditor(({ active }) => active === position);
   const standing = useEditor((state): keyof typeof LOOKS => {
     const { draft, game, tried } = state;
@@ -32,7 +31,7 @@ const PanelChip = memo(function PanelChip({ position }: { position: number }): R
       label={String(number)}
       aria-label={`${t('slip.panel', { number })}, ${t(`editor.panelState.${standing}`)}`}
       chosen={chosen}
-      onPress={() => store.setState({ active: position, refusedGrid: undefined })}
+      onPress={() => selectPanel(position)}
       testID={`panel-${number}`}
       {...LOOKS[standing]}
     />
@@ -41,14 +40,9 @@ const PanelChip = memo(function PanelChip({ position }: { position: number }): R
 
 export function PanelChips(): ReactElement {
   const { t } = useI18n();
-  const store = useEditorStore();
+  const { addPanel } = useEditorStore().getState();
   const count = useEditor(({ draft }) => draft.panels.length);
   const most = useEditor(({ game }) => game.maxPanels);
-  const addPanel = (): void =>
-    store.setState(({ draft, game }) => {
-      const next = withNewPanel(draft, game);
-      return { draft: next, active: next.panels.length - 1, refusedGrid: undefined };
-    });
   return (
     <ChipGroup label={t('editor.panels')}>
       <Note aria-hidden style={{ alignSelf: 'center' }}>

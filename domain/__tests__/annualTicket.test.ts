@@ -6,7 +6,8 @@ import { annualSlip, GAMES, NOW } from '../../testing/samples';
 import { datesOn, DAY_MS, shiftDate } from '../common/dates';
 import { nextCheckAt } from '../orders/orderWatch';
 import { withAnswer } from '../orders/receiptCheck';
-import { followOn, sharedDates, ticketProgress } from '../slips/annualTicket';
+import { followOn, ticketProgress } from '../slips/annualTicket';
+import { sharedDates } from '../slips/numbersInPlay';
 import { playedDates } from '../slips/term';
 
 const saturdays = fc.nat(1500).map((week) => shiftDate('2020-01-04', 7 * week));

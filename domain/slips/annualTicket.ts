@@ -2,6 +2,7 @@
 import { datesOn, shiftDate } from '../common/dates';
 import type { Game } from '../games/game';
 import type { PlayedDraw } from '../orders/receipt';
+import type { Play } from './slip';
 
 /** From this many draws before its end, a ticket says when it ends. */
 const ENDING_WITHIN_DRAWS = 4;
@@ -50,13 +51,7 @@ export function followOn(
   }
 }
 
-/** The dates on which a slip number plays one lottery. */
-export interface NumberInPlay {
-  slipNumber: string;
-  dates: readonly string[];
-}
-
-export function sharedDates(ticket: NumberInPlay, others: readonly NumberInPlay[]): string[] {
-  const taken = new Set(others.flatMap((o) => (o.slipNumber === ticket.slipNumber ? o.dates : [])));
-  return ticket.dates.filter((date) => taken.has(date));
+/** The same number and share from `firstDrawDate` on. Add-ons are chosen anew. */
+export function followOnPlay(ticket: Play, firstDrawDate: string): Play {
+  return { ...ticket, weeks: 1, addOns: [], annual: { ...ticket.annual, firstDrawDate } };
 }

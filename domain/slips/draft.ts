@@ -11,6 +11,7 @@ import {
   picksNeeded,
   type GridName,
 } from '../games/grids';
+import { priceSlip, type SlipCost } from './cost';
 import { ascending, quickTipPanel, randomSlipNumber, type RandomBytes } from './quickTip';
 import type { Panel, Play } from './slip';
 import { firstOpenDraw } from './term';
@@ -78,6 +79,11 @@ export function withQuickTip(draft: Play, game: Game, position: number, bytes: R
 
 export function filledPanels(draft: Play, game: Game): Panel[] {
   return draft.panels.filter((panel) => isFilled(panel, picksNeeded(game, draft.system, panel)));
+}
+
+/** Panels count once they are complete. */
+export function draftCost(draft: Play, game: Game): SlipCost {
+  return priceSlip({ ...draft, panels: filledPanels(draft, game) }, game);
 }
 
 /** Fills the first `count` panels, adding any that are missing. No pick is dropped. */

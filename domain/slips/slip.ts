@@ -45,14 +45,15 @@ export function isSlipNumber(text: string): boolean {
   return /^\d{7}$/.test(text);
 }
 
-function choicesOf(play: Play): unknown[] {
-  const panels = play.panels.map((p) => [p.numbers, p.extraNumbers, p.kenoType, p.stakeCents]);
-  const { gameId, system, drawDays, weeks, addOns, slipNumber, annual } = play;
-  const term = [drawDays, weeks, annual?.share, annual?.firstDrawDate];
-  return [gameId, panels, system, term, [...addOns].sort(), slipNumber];
+/** Every field of the schema counts, except those left out here. Null and missing are the same. */
+function choicesOf(play: Play): string {
+  const { panels, addOns, ...others } = playSchema.parse(play);
+  const picks = panels.map((panel) => ({ ...panel, index: undefined, quickTip: undefined }));
+  const choices = { ...others, panels: picks, addOns: addOns.sort() };
+  return JSON.stringify(choices, (_, value: unknown) => value ?? undefined);
 }
 
 /** Whether two slips would enter the same numbers into the same draws. */
 export function isSamePlay(a: Play, b: Play): boolean {
-  return JSON.stringify(choicesOf(a)) === JSON.stringify(choicesOf(b));
+  return choicesOf(a) === choicesOf(b);
 }

@@ -62,6 +62,10 @@ function addOnsAreValid({ addOns }: Play, game: Game): boolean {
   return addOns.every((id) => addOns.includes(game.addOnTerms[id].requires ?? id));
 }
 
+export function exceedsLimit(costCents: number, { maxCostCents }: Game): boolean {
+  return costCents > (maxCostCents ?? Infinity);
+}
+
 /**
  * Every fault of the slip. `startDates` are those open to an annual ticket; without any, as on a
  * long-outdated cache, its first draw is left for the backend to judge.
@@ -95,8 +99,7 @@ export function slipFaults(
   for (const [problem, holds] of Object.entries(valid)) {
     if (!holds) faults.push({ problem: problem as SlipProblem });
   }
-  const limit = game.maxCostCents;
-  if (faults.length === 0 && limit && priceSlip(play, game).totalCents > limit) {
+  if (faults.length === 0 && exceedsLimit(priceSlip(play, game).totalCents, game)) {
     faults.push({ problem: 'costLimit' });
   }
   return faults;
