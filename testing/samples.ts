@@ -60,3 +60,6 @@ export function itemOf(slip = slipOf(), more = {}) {
 export function many(count, make) {
   return Array.from({ length: count }, (_, index) => make(index));
 }
+
+export const basketItems = (count) =>
+  many(count, (i) => itemOf(fullSlip(i), { addedAt: new Date(NOW).toISOString() }));
