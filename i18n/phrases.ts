@@ -3,7 +3,8 @@ import { todayInZoneOf } from '../domain/common/dates';
 import type { Draw } from '../domain/content/draw';
 import type { Annuity, Game } from '../domain/games/game';
 import { hasGrid } from '../domain/games/grids';
-import { splitKenoClass, type WinRule } from '../domain/games/lotteries';
+import type { ClassCondition } from '../domain/games/specs';
+import { RULES, type WinRule } from '../domain/games/tables';
 import { shareOf, type Play } from '../domain/slips/slip';
 import { playedDates } from '../domain/slips/term';
 import type { I18n } from './i18n';
@@ -54,10 +55,26 @@ export function termPhrase(
   });
 }
 
-export function className({ t }: I18n, rule: WinRule, winClass: number, count: number = 1): string {
+export function conditionPhrase({ t }: I18n, condition: ClassCondition): string {
+  switch (condition.by) {
+    case 'hits':
+    case 'hitsSuper':
+    case 'hitsExtra':
+      return t(`results.${condition.by}`, condition);
+    case 'type':
+      return t('check.kenoClass', condition);
+    case 'digits':
+      return t('annual.digits', { count: condition.digits });
+  }
+}
+
+/** A class of a panel type has no number that players know, so its condition names it. */
+export function className(i18n: I18n, rule: WinRule, winClass: number, count: number = 1): string {
+  const { t } = i18n;
+  const condition = RULES[rule].condition(winClass, []);
   const name =
-    rule === 'keno'
-      ? t('check.kenoClass', splitKenoClass(winClass))
+    condition.by === 'type'
+      ? conditionPhrase(i18n, condition)
       : t('check.class', { class: winClass });
   return count > 1 ? t('check.classTimes', { count, class: name }) : name;
 }

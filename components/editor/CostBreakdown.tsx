@@ -1,6 +1,7 @@
 // How the draft's cost adds up, line by line.
 import type { ReactElement } from 'react';
 
+import { KINDS } from '../../domain/games/tables';
 import { draftCost } from '../../domain/slips/draft';
 import { useEditor } from '../../hooks/editorContext';
 import { useI18n } from '../../hooks/useI18n';
@@ -21,7 +22,7 @@ export function CostBreakdown(): ReactElement {
     t('slip.panels', { count: panels }),
     ...(rowsPerPanel > 1 ? [t('slip.rows', { count: rowsPerPanel })] : []),
   ];
-  const byRows = game.kind === 'lotto' || game.kind === 'jackpot';
+  const byRows = KINDS[game.kind].grids.numbers.row > 0;
   return (
     <Column testID="cost-breakdown">
       <FactRow

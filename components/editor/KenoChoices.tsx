@@ -1,7 +1,6 @@
 // The type and the stake of the Keno panel in view.
 import type { ReactElement } from 'react';
 
-import { KENO_TYPES } from '../../domain/games/grids';
 import { withPanel } from '../../domain/slips/draft';
 import { useDraftEdit, useEditor } from '../../hooks/editorContext';
 import { useI18n } from '../../hooks/useI18n';
@@ -37,16 +36,16 @@ function PanelChoice({ field, label, values, name }: PanelChoiceProps): ReactEle
   );
 }
 
-export function KenoChoices({ stakes }: { stakes: readonly number[] }): ReactElement {
+export interface KenoChoicesProps {
+  types: readonly number[];
+  stakes: readonly number[];
+}
+
+export function KenoChoices({ types, stakes }: KenoChoicesProps): ReactElement {
   const { t, format } = useI18n();
   return (
     <>
-      <PanelChoice
-        field="kenoType"
-        label={t('editor.kenoType')}
-        values={KENO_TYPES}
-        name={String}
-      />
+      <PanelChoice field="kenoType" label={t('editor.kenoType')} values={types} name={String} />
       <PanelChoice
         field="stakeCents"
         label={t('editor.stake')}

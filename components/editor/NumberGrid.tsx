@@ -3,7 +3,8 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { range } from '../../domain/common/counting';
-import { GRIDS, type GridName } from '../../domain/games/grids';
+import type { GridName } from '../../domain/games/grids';
+import { KINDS } from '../../domain/games/tables';
 import { useEditor, useEditorStore } from '../../hooks/editorContext';
 import { RADIUS, GAME_LOOK, PALETTE } from '../../theme/tokens';
 import { AppPressable } from '../common/AppPressable';
@@ -49,7 +50,7 @@ export function NumberGrid({ grid, label }: { grid: GridName; label: string }): 
   const kind = useEditor(({ game }) => game.kind);
   return (
     <View role="group" aria-label={label} style={styles.grid}>
-      {range(1, GRIDS[kind][grid].highest).map((number) => (
+      {range(1, KINDS[kind].grids[grid].highest).map((number) => (
         <NumberCell key={number} grid={grid} number={number} color={GAME_LOOK[kind].color} />
       ))}
     </View>

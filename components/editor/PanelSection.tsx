@@ -2,7 +2,8 @@
 import type { ReactElement } from 'react';
 
 import { range } from '../../domain/common/counting';
-import { GRIDS, type GridName } from '../../domain/games/grids';
+import type { GridName } from '../../domain/games/grids';
+import { KINDS } from '../../domain/games/tables';
 import { withPanel, withQuickTip, withQuickTips } from '../../domain/slips/draft';
 import { useDraftEdit, useEditor } from '../../hooks/editorContext';
 import { useI18n } from '../../hooks/useI18n';
@@ -58,11 +59,12 @@ export function PanelSection({ mark }: PanelSectionProps): ReactElement {
   const { t } = useI18n();
   const edit = useDraftEdit();
   const { kind, stakes, maxPanels } = useEditor((state) => state.game);
+  const { grids, offers } = KINDS[kind];
   return (
     <Column>
       <SystemChoice />
       <PanelChips />
-      {kind === 'keno' && <KenoChoices stakes={stakes ?? []} />}
+      {offers.stakes && <KenoChoices types={offers.types} stakes={stakes ?? []} />}
       <ProblemLine problems={OTHER_PROBLEMS} />
       <Row wrap>
         <AppButton
@@ -82,7 +84,7 @@ export function PanelSection({ mark }: PanelSectionProps): ReactElement {
       </Row>
       {mark('numbers', <PickCounter grid="numbers" />)}
       <NumberGrid grid="numbers" label={t('editor.numbers')} />
-      {GRIDS[kind].extraNumbers.highest > 0 && (
+      {grids.extraNumbers.highest > 0 && (
         <>
           <Heading>{t('slip.extraNumbers')}</Heading>
           {mark('extraNumbers', <PickCounter grid="extraNumbers" />)}

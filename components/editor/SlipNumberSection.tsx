@@ -3,6 +3,7 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
 
 import { range } from '../../domain/common/counting';
+import { hasSuperNumber } from '../../domain/games/lotteries';
 import { randomSlipNumber } from '../../domain/slips/quickTip';
 import { SLIP_NUMBER_LENGTH } from '../../domain/slips/slip';
 import { NO_DIGIT, withDigitsTyped, withoutDigit } from '../../domain/slips/slipNumberEntry';
@@ -74,7 +75,7 @@ export function SlipNumberSection({ reveal }: { reveal: () => void }): ReactElem
         testID="slip-number"
       >
         {range(0, LAST).map((position) => {
-          const isSuper = kind === 'lotto' && position === LAST;
+          const isSuper = hasSuperNumber(kind) && position === LAST;
           const digit = slipNumber[position]?.trim();
           return (
             <View key={position} style={styles.cell}>
@@ -119,7 +120,7 @@ export function SlipNumberSection({ reveal }: { reveal: () => void }): ReactElem
           );
         })}
       </Row>
-      {kind === 'lotto' && <Note>{t('editor.superNumberIs')}</Note>}
+      {hasSuperNumber(kind) && <Note>{t('editor.superNumberIs')}</Note>}
       <ErrorLine text={refused || isIncomplete ? t('problem.slipNumber') : undefined} />
     </Column>
   );

@@ -1,8 +1,9 @@
 // One lottery's result: balls, a number, or each ending under its class.
 import type { ReactElement } from 'react';
 
-import { playsGrid, type DrawnResult } from '../../domain/games/hits';
-import { playsEndings, type WinRule } from '../../domain/games/lotteries';
+import { gridKindOf, type DrawnResult } from '../../domain/games/hits';
+import { playsEndings } from '../../domain/games/lotteries';
+import { type WinRule } from '../../domain/games/tables';
 import { useI18n } from '../../hooks/useI18n';
 import { SPACING } from '../../theme/tokens';
 import { Note } from '../common/AppText';
@@ -19,9 +20,10 @@ export function DrawnNumbers({
 }): ReactElement {
   const { t } = useI18n();
   const { numbers, extraNumbers, superNumber, digits } = result;
-  if (playsGrid(rule))
+  const kind = gridKindOf(rule);
+  if (kind)
     return (
-      <Balls kind={rule} numbers={numbers} extraNumbers={extraNumbers} superNumber={superNumber} />
+      <Balls kind={kind} numbers={numbers} extraNumbers={extraNumbers} superNumber={superNumber} />
     );
   if (!playsEndings(rule)) return <Digits digits={digits[0]} />;
   const endings = [...digits].sort((a, b) => a.length - b.length);

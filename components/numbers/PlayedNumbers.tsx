@@ -3,6 +3,7 @@ import { Fragment, type ReactElement, type ReactNode } from 'react';
 
 import type { GameKind } from '../../domain/games/game';
 import { isBlank } from '../../domain/games/grids';
+import { KINDS } from '../../domain/games/tables';
 import type { Play } from '../../domain/slips/slip';
 import { useI18n } from '../../hooks/useI18n';
 import { joinParts } from '../../i18n/phrases';
@@ -39,7 +40,7 @@ export function PlayedNumbers({
         .slice(0, maxPanels)
         .map(({ numbers, extraNumbers, kenoType, stakeCents }, position) => (
           <Fragment key={position}>
-            {kind === 'keno' && (
+            {KINDS[kind].offers.stakes && (
               <Note size="small">
                 {t('slip.keno', { type: kenoType, stake: format.prize(stakeCents ?? 0) })}
               </Note>

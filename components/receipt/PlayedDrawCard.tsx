@@ -1,7 +1,8 @@
 // One draw of a checked slip: what was drawn, the played numbers with their hits, each panel's class.
 import { memo, type ReactElement } from 'react';
 
-import { playsGrid } from '../../domain/games/hits';
+import { gridKindOf } from '../../domain/games/hits';
+import { RULES } from '../../domain/games/tables';
 import type { PlayedDraw, ReceiptDetail } from '../../domain/orders/receipt';
 import { lotteryOf } from '../../domain/orders/receiptCheck';
 import { useI18n } from '../../hooks/useI18n';
@@ -25,6 +26,7 @@ export const PlayedDrawCard = memo(function PlayedDrawCard({
   const i18n = useI18n();
   const { t, format } = i18n;
   const { name, rule } = lotteryOf(detail, draw);
+  const kind = gridKindOf(rule);
   const { result } = draw;
   const { panels, slipNumber } = detail.slip;
   return (
@@ -37,7 +39,7 @@ export const PlayedDrawCard = memo(function PlayedDrawCard({
         <>
           <Note>{t('check.drawn')}</Note>
           <DrawnNumbers rule={rule} result={result} />
-          {playsGrid(rule) &&
+          {kind &&
             result.panels.map((marked, position) => {
               const classes = marked.classes.map((won) =>
                 className(i18n, rule, won.class, won.count)
@@ -53,7 +55,7 @@ export const PlayedDrawCard = memo(function PlayedDrawCard({
                     ])}
                   </Note>
                   <Balls
-                    kind={rule}
+                    kind={kind}
                     numbers={numbers}
                     extraNumbers={extraNumbers}
                     marked={marked}
@@ -61,7 +63,7 @@ export const PlayedDrawCard = memo(function PlayedDrawCard({
                 </Column>
               );
             })}
-          {(rule === 'lotto' || !playsGrid(rule)) && (
+          {(!kind || RULES[rule].hasSuperNumber) && (
             <Row spread>
               <Note>{t('slip.number')}</Note>
               <Digits digits={slipNumber} matched={result.matchedDigits} />

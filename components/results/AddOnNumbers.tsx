@@ -12,6 +12,7 @@ import {
 import type { Game } from '../../domain/games/game';
 import { hasResult } from '../../domain/games/hits';
 import { addOnsDrawnWith, drawnDigits } from '../../domain/games/lotteries';
+import { RULES } from '../../domain/games/tables';
 import { useI18n } from '../../hooks/useI18n';
 import { useDraws, useGames } from '../../hooks/useOffer';
 import { Note } from '../common/AppText';
@@ -48,7 +49,7 @@ export interface AddOnNumbersProps {
 export function AddOnNumbers({ game, draw, onOpen }: AddOnNumbersProps): ReactElement {
   const games = useGames();
   const withOneNumber = addOnsDrawnWith(game.id, games, { withdrawn: true }).filter(
-    (lottery) => lottery.rule === 'digits' && hasResult(lottery, draw)
+    (lottery) => RULES[lottery.rule].result === 'number' && hasResult(lottery, draw)
   );
   return (
     <>

@@ -5,18 +5,18 @@ import type { Draw, PayoutRow } from '../../domain/content/draw';
 import type { Game } from '../../domain/games/game';
 import { drawnResult } from '../../domain/games/hits';
 import {
+  bestClassFirst,
   classesOf,
   digitLengths,
-  digitsOfClass,
-  HIT_CLASSES,
   payoutTable,
   playsEndings,
-  splitKenoClass,
+  typeOfClass,
   type Lottery,
 } from '../../domain/games/lotteries';
 import { classChance } from '../../domain/games/odds';
+import { RULES } from '../../domain/games/tables';
 import { useI18n } from '../../hooks/useI18n';
-import { className, joinParts } from '../../i18n/phrases';
+import { className, conditionPhrase, joinParts } from '../../i18n/phrases';
 import { Heading, Note } from '../common/AppText';
 import { Chip, ChipGroup } from '../common/Chip';
 import { Row, Divider, AppCard } from '../common/layout';
@@ -42,27 +42,19 @@ function ClassLine({ lottery, draw, winClass, row }: ClassLineProps): ReactEleme
   const { t, format } = i18n;
   const { rule } = lottery;
   const lengths = digitLengths(lottery, draw);
-  const digits = digitsOfClass(rule, lengths, winClass);
+  const condition = RULES[rule].condition(winClass, lengths);
   const endings = playsEndings(rule) ? drawnResult(lottery, draw).digits : [];
-
-  function condition(): string {
-    if (rule === 'keno') return className(i18n, rule, winClass);
-    if (rule !== 'lotto' && rule !== 'jackpot') return t('annual.digits', { count: digits });
-    const [hits, extra] = HIT_CLASSES[rule][winClass - 1] ?? [];
-    if (rule === 'jackpot') return t('results.hitsExtra', { hits, extra });
-    return t(extra ? 'results.hitsSuper' : 'results.hits', { hits });
-  }
 
   const winners = row?.winners
     ? t('results.winners', { winners: format.count(row.winners) })
     : t('results.noWinner');
   return (
     <PrizeLine
-      label={condition()}
+      label={conditionPhrase(i18n, condition)}
       prize={row}
       withoutAmount={row?.winners ? t('results.noCash') : undefined}
       note={joinParts([
-        rule !== 'keno' && className(i18n, rule, winClass),
+        condition.by !== 'type' && className(i18n, rule, winClass),
         row && winners,
         format.odds(classChance(rule, winClass, lengths)),
       ])}
@@ -70,7 +62,7 @@ function ClassLine({ lottery, draw, winClass, row }: ClassLineProps): ReactEleme
       {endings.length > 0 && (
         <Row wrap gap="m" style={{ rowGap: 0 }}>
           {endings
-            .filter((ending) => ending.length === digits)
+            .filter((ending) => condition.by === 'digits' && ending.length === condition.digits)
             .map((ending, position) => (
               <Digits key={position} digits={ending} />
             ))}
@@ -85,12 +77,12 @@ export function LotteryResult({ game, lottery, draw, children }: LotteryResultPr
   const [chosenType, setChosenType] = useState<number>();
   const { rule } = lottery;
   const table = payoutTable(lottery, draw);
-  const bestIsHighest = rule === 'keno' || playsEndings(rule);
-  const classes = (
+  const classes = bestClassFirst(
+    rule,
     table.length > 0 ? table.map((row) => row.class) : classesOf(lottery, draw, game)
-  ).sort((a, b) => (bestIsHighest ? b - a : a - b));
+  );
   // Keno's table is shown one type at a time.
-  const types = rule === 'keno' ? [...new Set(classes.map((c) => splitKenoClass(c).type))] : [];
+  const types = [...new Set(classes.flatMap((winClass) => typeOfClass(rule, winClass) ?? []))];
   const type = types.find((each) => each === chosenType) ?? types.at(0);
 
   return (
@@ -125,7 +117,7 @@ export function LotteryResult({ game, lottery, draw, children }: LotteryResultPr
         </>
       )}
       {classes
-        .filter((winClass) => type === undefined || splitKenoClass(winClass).type === type)
+        .filter((winClass) => typeOfClass(rule, winClass) === type)
         .map((winClass) => (
           <ClassLine
             key={winClass}

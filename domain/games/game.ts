@@ -2,9 +2,9 @@
 import * as z from 'zod';
 
 import { weekdaySchema } from '../common/dates';
+import { GAME_KINDS, KINDS, type GameKind } from './tables';
 
-export const GAME_KINDS = ['lotto', 'jackpot', 'annuity', 'annuityYear', 'keno'] as const;
-export type GameKind = (typeof GAME_KINDS)[number];
+export type { GameKind };
 
 export const idSchema = z.string().regex(/^[\w.-]{1,80}$/, 'Use 1 to 80 letters, digits, . _ or -');
 export const centsSchema = z.int().nonnegative();
@@ -80,8 +80,8 @@ export function pricingFaults(game: Game): GameFault[] {
   for (const id of game.addOns) {
     if (!Object.hasOwn(game.addOnTerms, id)) fault(`addOnTerms.${id}`, 'The add-on has no terms');
   }
-  if (game.kind === 'keno' && !game.stakes?.length) fault('stakes', 'Keno needs its stakes');
-  if ((game.kind === 'annuityYear') !== Boolean(game.annual)) {
+  faults.push(...KINDS[game.kind].pricingFaults(game));
+  if (KINDS[game.kind].isAnnual !== Boolean(game.annual)) {
     fault('annual', 'An annual ticket needs it, and no other game may have it');
   }
   for (const share of game.annual?.shares ?? []) {

@@ -18,8 +18,3 @@ export function shareOfPrize(
     annuity: { ...annuity, monthlyCents: Math.floor(annuity.monthlyCents / share) },
   };
 }
-
-/** Keno's table gives each prize per euro staked. */
-export function atKenoStake(amountCents: number, stakeCents: number): number {
-  return Math.floor((amountCents * stakeCents) / 100);
-}

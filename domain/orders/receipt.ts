@@ -3,8 +3,8 @@ import * as z from 'zod';
 
 import { dateSchema, instantSchema } from '../common/dates';
 import { revisionSchema } from '../content/drawChanges';
-import { annuitySchema, centsSchema, GAME_KINDS } from '../games/game';
-import { WIN_RULES } from '../games/lotteries';
+import { annuitySchema, centsSchema } from '../games/game';
+import { GAME_KINDS, WIN_RULES } from '../games/tables';
 import { playSchema } from '../slips/slip';
 import { orderNumberSchema } from './orderNumber';
 

@@ -3,7 +3,7 @@ import { hasDuplicates, sumOf } from '../common/counting';
 import { datesOn, DAY_MS, weekdayOf } from '../common/dates';
 import { drawIdOf, type Draw, type KnownDraw } from '../content/draw';
 import { drawGameId, findGame, type Game } from '../games/game';
-import { GRID_NAMES, GRIDS, hasGrid, KENO_TYPES } from '../games/grids';
+import { GRID_NAMES, hasGrid } from '../games/grids';
 import { drawnResult, hasResult, slipHits } from '../games/hits';
 import {
   addOnLottery,
@@ -12,7 +12,8 @@ import {
   payoutTable,
   type Lottery,
 } from '../games/lotteries';
-import { atKenoStake, shareOfPrize } from '../games/prizes';
+import { shareOfPrize } from '../games/prizes';
+import { KINDS, RULES } from '../games/tables';
 import { isSlipNumber, shareOf, type Panel, type Play } from '../slips/slip';
 import { addOnDates, spanOf } from '../slips/term';
 import type { PlayedDraw, Prize, ReceiptAnswer, SoldOrder } from './receipt';
@@ -35,15 +36,12 @@ export interface OrderPlan {
 
 function isPlayable(panel: Panel, { kind }: Game): boolean {
   const gridsHold = GRID_NAMES.every((name) => {
-    const { highest, row } = GRIDS[kind][name];
+    const { highest, row } = KINDS[kind].grids[name];
     const picks = panel[name];
     const inRange = picks.every((number) => number >= 1 && number <= highest);
     return picks.length >= row && inRange && !hasDuplicates(picks);
   });
-  if (kind !== 'keno') return gridsHold;
-  const type = panel.numbers.length;
-  const typeHolds = KENO_TYPES.includes(type) && panel.kenoType === type;
-  return gridsHold && typeHolds && (panel.stakeCents ?? 0) > 0;
+  return gridsHold && KINDS[kind].couldBeSold(panel);
 }
 
 /** The first field that no operator could have sold like this. Today's prices and limits have no say. */
@@ -98,8 +96,8 @@ export function planOrder(
 function isFinal(lottery: Lottery, draw: Draw, game: Game): boolean {
   if (draw.status !== 'payoutsFinal') return false;
   const table = payoutTable(lottery, draw);
-  // Keno's classes are whatever its table held on the day, since the prize plan can change.
-  if (lottery.rule === 'keno') return table.length > 0;
+  // A prize plan can change, so its classes are whatever the table held on the day.
+  if (RULES[lottery.rule].followsPrizePlan) return table.length > 0;
   return classesOf(lottery, draw, game).every((c) => table.some((row) => row.class === c));
 }
 
@@ -150,8 +148,7 @@ function prizesOf(
       const count = sumOf(classes, (won) => (won.class === row.class ? won.count : 0));
       if (count === 0) return [];
       const { amountCents, ...annuity } = shareOfPrize(row, share);
-      const stake = lottery.rule === 'keno' ? slip.panels[position].stakeCents : null;
-      const each = stake ? atKenoStake(amountCents, stake) : amountCents;
+      const each = RULES[lottery.rule].amountAtStake(amountCents, slip.panels[position].stakeCents);
       const line = { lottery: lottery.id, date, class: row.class, count };
       return [{ ...line, amountCents: each * count, ...annuity }];
     })

@@ -2,6 +2,7 @@
 import { sumOf } from '../common/counting';
 import type { Game } from '../games/game';
 import { picksNeeded, rowCount } from '../games/grids';
+import { KINDS } from '../games/tables';
 import { shareOf, type Play } from './slip';
 import { spanOf } from './term';
 
@@ -29,10 +30,10 @@ export interface SlipCost {
 export function priceSlip(play: Play, game: Game): SlipCost {
   const { weeks, draws } = spanOf(play, game);
   const rowsPerPanel = rowCount(game.kind, picksNeeded(game, play.system, {}));
-  const perDrawCents = sumOf(play.panels, (panel) =>
-    game.kind === 'keno'
-      ? (panel.stakeCents ?? 0)
-      : (rowsPerPanel * game.panelPrice) / shareOf(play)
+  const { panelPrice } = KINDS[game.kind];
+  const perDrawCents = sumOf(
+    play.panels,
+    (panel) => panelPrice(game, panel, rowsPerPanel) / shareOf(play)
   );
   const addOns = game.addOns
     .filter((id) => play.addOns.includes(id))
@@ -50,8 +51,5 @@ export function priceSlip(play: Play, game: Game): SlipCost {
 
 /** One panel for one draw, or an annual ticket's smallest share for its term. Without the fee. */
 export function lowestPrice(game: Game): number {
-  const { annual, panelPrice, stakes } = game;
-  if (annual)
-    return (panelPrice / Math.max(...annual.shares)) * annual.draws * game.drawDays.length;
-  return game.kind === 'keno' ? Math.min(...(stakes ?? [])) : panelPrice;
+  return KINDS[game.kind].lowestPrice(game);
 }

@@ -2,26 +2,16 @@
 import { WEEKDAYS, weekdayOf, type Weekday } from '../common/dates';
 import { drawDate, type Draw } from '../content/draw';
 import type { Game } from '../games/game';
-import {
-  GRID_NAMES,
-  hasGrid,
-  isBlank,
-  isFilled,
-  KENO_TYPES,
-  picksNeeded,
-  type GridName,
-} from '../games/grids';
+import { GRID_NAMES, hasGrid, isBlank, isFilled, picksNeeded, type GridName } from '../games/grids';
+import { KINDS } from '../games/tables';
 import { priceSlip, type SlipCost } from './cost';
 import { ascending, quickTipPanel, randomSlipNumber, type RandomBytes } from './quickTip';
 import type { Panel, Play } from './slip';
 import { firstOpenDraw } from './term';
 
-/** A Keno panel starts with the type and stake of the one before it, or with the lowest stake. */
 export function blankPanel(game: Game, index: number, before?: Panel): Panel {
-  const panel = { index, numbers: [], extraNumbers: [], quickTip: false };
-  if (game.kind !== 'keno') return panel;
-  const kenoType = before?.kenoType ?? Math.max(...KENO_TYPES);
-  return { ...panel, kenoType, stakeCents: before?.stakeCents ?? Math.min(...(game.stakes ?? [])) };
+  const choices = KINDS[game.kind].firstChoices(game, before);
+  return { index, numbers: [], extraNumbers: [], quickTip: false, ...choices };
 }
 
 /** Nothing that costs extra is preselected, so an annual ticket starts at its smallest share. */

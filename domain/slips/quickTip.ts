@@ -1,7 +1,8 @@
 // Random picks and slip numbers, without modulo bias.
 import { range } from '../common/counting';
 import type { GameKind } from '../games/game';
-import { GRID_NAMES, GRIDS, type GridName, type PickCounts } from '../games/grids';
+import { GRID_NAMES, type GridName, type PickCounts } from '../games/grids';
+import { KINDS } from '../games/tables';
 import { SLIP_NUMBER_LENGTH, type Panel } from './slip';
 
 export type RandomBytes = (count: number) => Uint8Array;
@@ -47,7 +48,7 @@ export function quickTipPanel(
   const isFull = GRID_NAMES.every((grid) => panel[grid].length >= needed[grid]);
   const taken = new Set([panel, ...others].map(picksKey));
   const fill = (grid: GridName): number[] =>
-    fillGrid(isFull ? [] : panel[grid], needed[grid], GRIDS[kind][grid].highest, randomBytes);
+    fillGrid(isFull ? [] : panel[grid], needed[grid], KINDS[kind].grids[grid].highest, randomBytes);
   for (let tries = 0; tries < TRIES_WITH_KEPT_PICKS; tries += 1) {
     const picks = { numbers: fill('numbers'), extraNumbers: fill('extraNumbers') };
     if (!taken.has(picksKey(picks))) return { ...panel, ...picks, quickTip: true };

@@ -1,7 +1,8 @@
 // Whether a slip may be entered, and if not, why.
 import { hasDuplicates } from '../common/counting';
 import type { Game } from '../games/game';
-import { GRID_NAMES, GRIDS, hasGrid, KENO_TYPES, picksNeeded, type GridName } from '../games/grids';
+import { GRID_NAMES, hasGrid, picksNeeded, type GridName } from '../games/grids';
+import { KINDS } from '../games/tables';
 import { priceSlip } from './cost';
 import { isSlipNumber, MAX_WEEKS, type Panel, type Play } from './slip';
 
@@ -37,20 +38,18 @@ const COUNT_PROBLEM: Record<GridName, SlipProblem> = {
 
 function gridProblem(panel: Panel, grid: GridName, game: Game, needed: number): SlipProblem[] {
   const picks = panel[grid];
-  const { highest } = GRIDS[game.kind][grid];
+  const { highest } = KINDS[game.kind].grids[grid];
   if (picks.length !== needed) return [COUNT_PROBLEM[grid]];
   if (picks.some((number) => number < 1 || number > highest)) return ['numberRange'];
   return hasDuplicates(picks) ? ['duplicateNumber'] : [];
 }
 
 function panelProblems(panel: Panel, game: Game, system: Play['system']): SlipProblem[] {
-  const isKeno = game.kind === 'keno';
-  const { kenoType, stakeCents } = panel;
-  if (isKeno ? !KENO_TYPES.includes(kenoType ?? 0) : kenoType != null) return ['kenoType'];
+  const { hasValidType, hasValidStake } = KINDS[game.kind];
+  if (!hasValidType(panel)) return ['kenoType'];
   const needed = picksNeeded(game, system, panel);
   const problems = GRID_NAMES.flatMap((grid) => gridProblem(panel, grid, game, needed[grid]));
-  const stakeIsValid = isKeno ? game.stakes?.includes(stakeCents ?? 0) : stakeCents == null;
-  return stakeIsValid ? problems : [...problems, 'stake'];
+  return hasValidStake(panel, game) ? problems : [...problems, 'stake'];
 }
 
 function isSelectionOf(chosen: readonly string[], offered: readonly string[]): boolean {

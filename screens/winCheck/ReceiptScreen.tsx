@@ -11,6 +11,7 @@ import { Page, PAGE_SCROLL } from '../../components/common/Page';
 import { CheckNotices } from '../../components/receipt/CheckNotices';
 import { PlayedDrawCard } from '../../components/receipt/PlayedDrawCard';
 import { SlipVerdict } from '../../components/receipt/SlipVerdict';
+import { KINDS } from '../../domain/games/tables';
 import type { RouteProps } from '../../hooks/routes';
 import { useI18n } from '../../hooks/useI18n';
 import { useReceipt, type KnownReceipt } from '../../hooks/useReceipt';
@@ -80,7 +81,7 @@ export function ReceiptScreen({ route: { params } }: RouteProps<'Receipt'>): Rea
   }
 
   const { detail } = check;
-  const ticket = detail?.gameKind === 'annuityYear' && { check, detail };
+  const ticket = detail && KINDS[detail.gameKind].isAnnual && { check, detail };
   const checkedAt = Date.parse(check.checkedAt);
   const save = async (): Promise<void> => {
     if (await useChecks.getState().save([check]))

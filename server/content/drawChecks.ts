@@ -3,17 +3,19 @@ import { hasDuplicates } from '../../domain/common/counting';
 import { DAY_MS } from '../../domain/common/dates';
 import { drawDate, type Draw } from '../../domain/content/draw';
 import { findGame, type Game, type GameFault } from '../../domain/games/game';
-import { GRID_NAMES, GRIDS } from '../../domain/games/grids';
+import { GRID_NAMES } from '../../domain/games/grids';
 import {
   addOnsDrawnWith,
   classesOf,
   digitLengths,
   drawnDigits,
+  hasSuperNumber,
   mainLottery,
   payoutTable,
   playsEndings,
   type Lottery,
 } from '../../domain/games/lotteries';
+import { KINDS } from '../../domain/games/tables';
 import { hasEntries } from './drawMerge';
 import { faultList } from './gameChecks';
 
@@ -34,14 +36,15 @@ function upcomingFaults(draw: Draw): GameFault[] {
 function numberFaults(draw: Draw, { kind }: Game): GameFault[] {
   const { faults, expect } = faultList();
   for (const field of GRID_NAMES) {
-    const { drawn, highest } = GRIDS[kind][field];
+    const { drawn, highest } = KINDS[kind].grids[field];
     const numbers = draw[field];
     expect(numbers.length === drawn, field, `Needs ${drawn} numbers, has ${numbers.length}`);
     const inRange = numbers.every((number) => number >= 1 && number <= highest);
     expect(inRange, field, `A number is outside 1 to ${highest}`);
     expect(!hasDuplicates(numbers), field, 'A number stands twice');
   }
-  if (kind === 'lotto') expect(/^\d$/.test(`${draw.superNumber}`), 'superNumber', 'Needs 0 to 9');
+  if (hasSuperNumber(kind))
+    expect(/^\d$/.test(`${draw.superNumber}`), 'superNumber', 'Needs 0 to 9');
   else expect(draw.superNumber == null, 'superNumber', 'Only Lotto has one');
   return faults;
 }
@@ -85,7 +88,7 @@ function strayFaults(
   const addOns = lotteries.slice(1);
   const known = {
     addOnResults: addOns.filter(({ rule }) => !playsEndings(rule)).map(({ id }) => id),
-    endings: lotteries.map(({ rule }): string => rule).filter(playsEndings),
+    endings: lotteries.map(({ rule }) => rule).filter(playsEndings),
     addOnPayouts: addOns.map(({ id }) => id),
   };
   return (['addOnResults', 'endings', 'addOnPayouts'] as const).flatMap((part) =>

@@ -1,8 +1,9 @@
-// Holds a published Game record to the rules and to the rest of the offer.
+// Checks a published Game record against the rules and the rest of the offer.
 import { hasDuplicates } from '../../domain/common/counting';
 import { findGame, pricingFaults, type Game, type GameFault } from '../../domain/games/game';
-import { GRID_NAMES, GRIDS, hasGrid } from '../../domain/games/grids';
-import { addOnLottery, ENDING_LENGTHS, playsEndings } from '../../domain/games/lotteries';
+import { GRID_NAMES } from '../../domain/games/grids';
+import { addOnLottery, playsEndings } from '../../domain/games/lotteries';
+import { KINDS } from '../../domain/games/tables';
 
 /** Collects a fault for each expectation that does not hold. */
 export function faultList(): {
@@ -64,28 +65,11 @@ export function gameFaults(game: Game, offer: readonly Game[]): GameFault[] {
   }
   game.systems.forEach((system, position) => {
     const fits = GRID_NAMES.every((name) => {
-      const { row, highest } = GRIDS[kind][name];
+      const { row, highest } = KINDS[kind].grids[name];
       return system[name] >= row && system[name] <= highest;
     });
-    expect(
-      fits && hasGrid(kind) && kind !== 'keno',
-      `systems.${position}`,
-      'Does not fit the grids'
-    );
+    expect(fits && KINDS[kind].offers.systems, `systems.${position}`, 'Does not fit the grids');
   });
-  if (kind === 'keno') expect(plan.length > 0, 'prizePlan', 'Keno needs its prize plan');
-  if (kind === 'annuity') {
-    const lengths = plan.flatMap((prize) =>
-      Array<number>(Math.min(prize.numbersDrawn ?? 1, 10)).fill(prize.class)
-    );
-    const matches = lengths.sort().join() === ENDING_LENGTHS.annuity.join();
-    expect(matches, 'prizePlan', 'Needs classes 1 to 7, with numbersDrawn 2 in class 6');
-  }
-  if (annual) {
-    const weekly = findGame(offer, annual.drawsOf);
-    expect(weekly?.kind === 'annuity', 'annual.drawsOf', 'Not an annuity lottery on offer');
-    const drawn = !weekly || drawDays.every((day) => weekly.drawDays.includes(day));
-    expect(drawn, 'drawDays', `Not a draw day of ${annual.drawsOf}`);
-  }
+  faults.push(...KINDS[kind].offerFaults(game, offer));
   return [...pricingFaults(game), ...faults, ...addOnFaults(game, offer)];
 }
