@@ -23,6 +23,8 @@ export type StackRoutes = Record<
 > & {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Editor: EditorParams;
+  /** With `play`, the examples use the player's own ticket number, share and Keno type. */
+  HowToPlay: { gameId: string; play?: Play };
   News: { id: string };
   Results: { gameId?: string } | undefined;
   Receipt: { orderNumber: string; source: CheckSource };

@@ -8,6 +8,7 @@ import { enableScreens } from 'react-native-screens';
 import type { StackRoutes } from '../hooks/routes';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { EditorScreen } from '../screens/editor/EditorScreen';
+import { HowToPlayScreen } from '../screens/games/HowToPlayScreen';
 import { AccountScreen } from '../screens/home/AccountScreen';
 import { NewsScreen } from '../screens/home/NewsScreen';
 import { ResultsScreen } from '../screens/results/ResultsScreen';
@@ -56,6 +57,7 @@ export function Screens(): ReactElement {
       >
         <Screen name="Tabs" component={Tabs} />
         <Screen name="Editor" getComponent={() => EditorScreen} />
+        <Screen name="HowToPlay" getComponent={() => HowToPlayScreen} />
         <Screen name="News" getComponent={() => NewsScreen} />
         <Screen name="Results" getComponent={() => ResultsScreen} />
         <Screen name="Receipt" getComponent={() => ReceiptScreen} />

@@ -7,6 +7,7 @@ import * as editor from './editor';
 import * as favourites from './favourites';
 import * as help from './help';
 import * as home from './home';
+import * as howToPlay from './howToPlay';
 import * as results from './results';
 import * as settings from './settings';
 
@@ -19,6 +20,7 @@ export const en = {
   ...favourites.en,
   ...help.en,
   ...home.en,
+  ...howToPlay.en,
   ...results.en,
   ...settings.en,
 };
@@ -32,6 +34,7 @@ export const de: typeof en = {
   ...favourites.de,
   ...help.de,
   ...home.de,
+  ...howToPlay.de,
   ...results.de,
   ...settings.de,
 };
