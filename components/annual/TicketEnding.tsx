@@ -6,6 +6,7 @@ import type { Play } from '../../domain/slips/slip';
 import { startDates } from '../../domain/slips/term';
 import { useStack } from '../../hooks/routes';
 import { useI18n } from '../../hooks/useI18n';
+import { useKnownFollowOn } from '../../hooks/useKnownFollowOn';
 import { useDraws, useGame } from '../../hooks/useOffer';
 import { AppButton } from '../common/buttons';
 import { Notice } from '../common/messages';
@@ -25,7 +26,8 @@ export function TicketEnding({
   const stack = useStack();
   const game = useGame(slip.gameId);
   const draws = useDraws(game);
-  const offer = game && followOn(lastDate, game, startDates(game, draws, now));
+  const known = useKnownFollowOn(slip, lastDate, now);
+  const offer = !known && game && followOn(lastDate, game, startDates(game, draws, now));
 
   function offerText(): string {
     if (!offer) return '';
@@ -45,7 +47,7 @@ export function TicketEnding({
       tone="quiet"
       icon="calendar-outline"
       title={t(next ? 'annual.endingTitle' : 'annual.endedTitle', { date: format.date(lastDate) })}
-      text={`${t('annual.noRenewal')} ${offerText()}`}
+      text={known?.text ?? `${t('annual.noRenewal')} ${offerText()}`}
       testID="ticket-ending"
     >
       {offer && offer.kind !== 'notYet' && (

@@ -6,7 +6,7 @@ import { annualSlip, GAMES, NOW } from '../../testing/samples';
 import { datesOn, DAY_MS, shiftDate } from '../common/dates';
 import { nextCheckAt } from '../orders/orderWatch';
 import { withAnswer } from '../orders/receiptCheck';
-import { followOn, ticketProgress } from '../slips/annualTicket';
+import { followOn, knownFollowOn, ticketProgress } from '../slips/annualTicket';
 import { sharedDates } from '../slips/numbersInPlay';
 import { playedDates } from '../slips/term';
 
@@ -76,6 +76,41 @@ test('once the next draw has closed, the offer does not claim to be gapless', ()
   expect(followOn('2026-12-19', GAMES.annuityYear, ['2027-01-09'])).toEqual({
     kind: 'missed',
     firstDrawDate: '2027-01-09',
+  });
+});
+
+describe('a follow-on that the player has already', () => {
+  const ticket = annualSlip(5, '2026-01-31');
+  const order = (firstDrawDate, slip = ticket) => ({ running: { slip, firstDrawDate } });
+  const found = ({ items = [], orders = [] }) =>
+    knownFollowOn(ticket, '2027-01-23', { items, orders, draws: [] }, NOW);
+  const inBasket = { slip: annualSlip(1, '2027-01-30') };
+
+  test('is found in the basket, at any share', () => {
+    expect(found({ items: [inBasket] })).toEqual({ firstDrawDate: '2027-01-30', place: 'basket' });
+  });
+
+  test.each([
+    ['2027-01-02', true],
+    ['2027-01-30', false],
+    ['2027-06-05', false],
+  ])('is found once bought from %s', (first, hasStarted) => {
+    const orders = [order('2028-01-29'), order('2026-01-31'), order(first)];
+    expect(found({ items: [inBasket], orders })).toEqual({
+      firstDrawDate: first,
+      place: 'entered',
+      hasStarted,
+    });
+  });
+
+  test('is not the ticket itself, one that runs beside it, another number or a weekly slip', () => {
+    const orders = [
+      order('2026-01-31'),
+      order('2026-02-07'),
+      order('2027-01-30', { ...ticket, slipNumber: '7654321' }),
+      order('2027-01-30', { ...ticket, gameId: 'annuity', annual: null }),
+    ];
+    expect(found({ orders })).toBeUndefined();
   });
 });
 

@@ -1,8 +1,10 @@
 // An annual ticket's year: how far it is, what can follow it, and what it overlaps.
-import { datesOn, shiftDate } from '../common/dates';
+import { datesOn, DAY_MS, shiftDate } from '../common/dates';
 import type { Game } from '../games/game';
 import type { PlayedDraw } from '../orders/receipt';
+import type { KnownSlips } from './numbersInPlay';
 import type { Play } from './slip';
+import { firstDrawDateOf } from './term';
 
 /** From this many draws before its end, a ticket says when it ends. */
 const ENDING_WITHIN_DRAWS = 4;
@@ -49,6 +51,43 @@ export function followOn(
     if (entering >= firstDrawDate) return { kind: 'notYet', firstDrawDate, opensAfter };
     [opensAfter] = datesOn(game.drawDays, shiftDate(opensAfter, 1), 1);
   }
+}
+
+export interface KnownFollowOn {
+  firstDrawDate: string;
+  /** One in the basket plays only once it has been handed over and paid. */
+  place: 'entered' | 'basket';
+  /** The day of its first draw is over. */
+  hasStarted?: boolean;
+}
+
+/**
+ * The follow-on that the player has already: a ticket of the same game and number, at any share,
+ * that starts in this one's last weeks or later. A bought one counts before one in the basket.
+ */
+export function knownFollowOn(
+  ticket: Play,
+  lastDate: string,
+  { items, orders, draws }: Omit<KnownSlips, 'games'>,
+  now: number
+): KnownFollowOn | undefined {
+  const endingFrom = shiftDate(lastDate, -7 * (ENDING_WITHIN_DRAWS - 1));
+  const isAlike = ({ slip }: { slip: Play }): boolean =>
+    slip.gameId === ticket.gameId && slip.slipNumber === ticket.slipNumber;
+  const earliest = (starts: (string | undefined)[]): string | undefined =>
+    starts.filter((start) => start && start >= endingFrom).sort()[0];
+  const bought = orders.map(({ running }) => running).filter(isAlike);
+  const entered = earliest(bought.map(({ firstDrawDate }) => firstDrawDate));
+  if (entered) {
+    const hasStarted = Date.parse(entered) + DAY_MS <= now;
+    return { firstDrawDate: entered, place: 'entered', hasStarted };
+  }
+  const planned = earliest(
+    items
+      .filter(isAlike)
+      .map((item) => firstDrawDateOf(item.slip, draws, now) ?? item.firstDrawDate)
+  );
+  return planned ? { firstDrawDate: planned, place: 'basket' } : undefined;
 }
 
 /** The same number and share from `firstDrawDate` on. Add-ons are chosen anew. */

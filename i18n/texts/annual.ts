@@ -46,6 +46,12 @@ export const en = {
     followOnLater:
       'A ticket starting on {{date}} is on sale once entry has closed for the draw of {{opens}}.',
     followOnMissed: 'The same number and share can start again on {{date}}.',
+    hasFollowOn: {
+      entered: 'Your follow-on ticket starts on {{date}}.',
+      started: 'Your follow-on ticket started on {{date}}.',
+      basket:
+        'Your follow-on ticket starts on {{date}} if you hand it over. It is still in the basket.',
+    },
     prepare: 'Prepare a follow-on ticket',
   },
 };
@@ -99,6 +105,12 @@ export const de: typeof en = {
       'Ein Los mit Beginn am {{date}} ist nach dem Annahmeschluss für die Ziehung am {{opens}} erhältlich.',
     followOnMissed:
       'Ein Los mit derselben Nummer und demselben Anteil kann am {{date}} wieder beginnen.',
+    hasFollowOn: {
+      entered: 'Ihr Anschlusslos beginnt am {{date}}.',
+      started: 'Ihr Anschlusslos hat am {{date}} begonnen.',
+      basket:
+        'Ihr Anschlusslos beginnt am {{date}}, wenn Sie es abgeben. Es liegt noch im Warenkorb.',
+    },
     prepare: 'Anschlusslos vorbereiten',
   },
 };
