@@ -1,4 +1,6 @@
 // Bundling: leaves out what the app never runs, and refuses a release build without its backend.
+const http = require('node:http');
+
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
@@ -35,5 +37,20 @@ config.transformer.getTransformOptions = async () => ({
 
 // The address is compiled in, so a build for another one must not come from the cache.
 config.cacheVersion = backendUrl;
+
+// The web app calls the origin that served it. Under `npm run dev` that is Metro, which passes
+// those calls on to the demo.
+const demoUrl = process.env.DEV_BACKEND_URL;
+if (demoUrl) {
+  config.server.enhanceMiddleware = (metro) => (request, response, next) => {
+    const { url, method, headers } = request;
+    const forBackend = headers.accept?.startsWith('application/json') || url.endsWith('.wasm');
+    if (!forBackend) return metro(request, response, next);
+    const call = http.request(demoUrl, { path: url, method, headers }, (answer) =>
+      answer.pipe(response.writeHead(answer.statusCode, answer.headers))
+    );
+    return request.pipe(call).on('error', () => response.destroy());
+  };
+}
 
 module.exports = config;

@@ -1,10 +1,9 @@
 // Starts the demo backend on this machine's network address, and Expo against it.
-import { spawn } from 'node:child_process';
 import { networkInterfaces } from 'node:os';
 
 import { startDemo } from '../server/demo/start';
 import { demoSettingsSchema, readSettings } from '../server/settings';
-import { EXPO_CLI, EXPO_ENV, ROOT } from './expoCommand';
+import { EXPO_PORT, startExpo } from './expoCommand';
 
 function networkAddress(): string {
   const found = Object.values(networkInterfaces())
@@ -17,10 +16,9 @@ function networkAddress(): string {
 
 async function main(): Promise<void> {
   const host = process.env.PHONE_HOST ?? networkAddress();
-  const expoPort = process.env.EXPO_PORT ?? '8081';
   const scheme = process.env.APP_SCHEME ?? 'app';
   // Expo Go's return link, and a development build's.
-  const links = [`exp://${host}:${expoPort}/--/handover`, `${scheme}://handover`];
+  const links = [`exp://${host}:${EXPO_PORT}/--/handover`, `${scheme}://handover`];
   const settings = readSettings(demoSettingsSchema, {
     LOG_LEVEL: 'warn',
     ...process.env,
@@ -29,17 +27,7 @@ async function main(): Promise<void> {
   });
   const { router, origin } = await startDemo(settings);
   console.log(`The demo backend is running at ${origin}`);
-  const expo = spawn(process.execPath, [EXPO_CLI, 'start', '--port', expoPort], {
-    cwd: ROOT,
-    stdio: 'inherit',
-    env: {
-      ...process.env,
-      ...EXPO_ENV,
-      EXPO_PUBLIC_API_URL: origin,
-      REACT_NATIVE_PACKAGER_HOSTNAME: host,
-    },
-  });
-  process.once('SIGTERM', () => expo.kill());
+  const expo = startExpo([], { EXPO_PUBLIC_API_URL: origin, REACT_NATIVE_PACKAGER_HOSTNAME: host });
   expo.once('exit', () => void router.close());
 }
 
