@@ -9,13 +9,15 @@ const TRANSFORMED = [
   'standard-navigation',
 ];
 
+const QUIET_LOG = '<rootDir>/testing/quietLog.ts';
+
 function phone(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/__tests__/*.test.tsx'],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/testing/phoneMocks.tsx'],
+    setupFilesAfterEnv: [QUIET_LOG, '<rootDir>/testing/phoneMocks.tsx'],
     resolver: 'react-native-worklets/jest/resolver.js',
     transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED.join('|')}))`],
     moduleNameMapper: {
@@ -32,6 +34,7 @@ module.exports = {
       displayName: 'node',
       preset: 'jest-expo/node',
       testMatch: ['<rootDir>/**/__tests__/*.test.ts'],
+      setupFilesAfterEnv: [QUIET_LOG],
     },
     phone('ios'),
     phone('android'),

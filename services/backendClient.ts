@@ -1,4 +1,4 @@
-// The app's calls to its backend. Every answer is checked before anyone believes it.
+// The app's calls to its backend. Every answer is validated before it is used.
 import {
   create as createAxios,
   type AxiosAdapter,
@@ -24,6 +24,7 @@ import {
   type CheckSource,
   type ReceiptAnswer,
 } from '../domain/orders/receipt';
+import { logFailure, type FailureEvent } from './log';
 
 const DEADLINE_MS = 10_000;
 /** A full round of slips is over a megabyte, which a slow uplink needs longer for. */
@@ -53,6 +54,8 @@ interface Reply {
   status: number;
   data?: unknown;
   headers?: Record<string, unknown>;
+  /** Why nothing came back. */
+  error?: unknown;
 }
 
 /** The wait that a busy backend asks for. A proxy in front of it may give a date instead of seconds. */
@@ -61,6 +64,32 @@ function retryAfterMs({ status, headers }: Reply): number | undefined {
   if ((status !== 429 && status !== 503) || typeof value !== 'string') return undefined;
   const wait = /^\d+$/.test(value) ? Number(value) * 1000 : Date.parse(value) - Date.now();
   return wait > 0 ? wait : 0;
+}
+
+/** For a refusal that the caller expects. Undefined if the reply is anything else. */
+function refusalIn<T>(
+  { status, data }: Reply,
+  expected: number,
+  schema: z.ZodType<T>
+): T | undefined {
+  return status === expected ? schema.safeParse(data).data : undefined;
+}
+
+/** The body of a successful reply. For any other it logs the cause, and gives undefined. */
+function read<T>(
+  event: FailureEvent,
+  reply: Reply,
+  expected: number,
+  schema: z.ZodType<T>
+): T | undefined {
+  const { status, data, error } = reply;
+  if (status !== expected) {
+    logFailure(event, error ?? { status, code: errorBodySchema.safeParse(data).data?.code });
+    return undefined;
+  }
+  const body = schema.safeParse(data);
+  if (!body.success) logFailure(event, body.error);
+  return body.data;
 }
 
 export function backendClient(baseURL: string, adapter?: AxiosAdapter): BackendClient {
@@ -77,24 +106,20 @@ export function backendClient(baseURL: string, adapter?: AxiosAdapter): BackendC
     try {
       http ??= createAxios({ baseURL, validateStatus: null, ...(adapter && { adapter }) });
       return await http.request({ ...request, signal: abort.signal });
-    } catch {
-      return { status: 0 };
+    } catch (error) {
+      return { status: 0, error };
     } finally {
       clearTimeout(timer);
     }
   }
 
-  function read<T>({ status, data }: Reply, expected: number, schema: z.ZodType<T>): T | undefined {
-    return status === expected ? schema.safeParse(data).data : undefined;
-  }
-
   return {
-    fetchFeed: async (url, schema) => read(await send({ url }), 200, schema),
+    fetchFeed: async (url, schema) => read('backend.feed', await send({ url }), 200, schema),
 
     async fetchTime() {
       const askedAt = Date.now();
-      const answer = read(await send({ url: '/time' }), 200, backendTimeSchema);
-      // An answer that waited while the app was suspended tells a time long past.
+      const answer = read('backend.time', await send({ url: '/time' }), 200, backendTimeSchema);
+      // An answer that waited while the app was suspended is out of date.
       return answer && Date.now() - askedAt <= DEADLINE_MS ? Date.parse(answer.now) : undefined;
     },
 
@@ -104,8 +129,9 @@ export function backendClient(baseURL: string, adapter?: AxiosAdapter): BackendC
         url: '/receipt-checks',
         data: { orderNumber, source },
       });
-      const answer = read(reply, 200, receiptAnswerSchema);
+      const answer = read('backend.checkReceipt', reply, 200, receiptAnswerSchema);
       if (answer && isConsistent(answer)) return { kind: 'answered', answer };
+      if (answer) logFailure('backend.checkReceipt', { code: 'inconsistentAnswer' });
       const wait = retryAfterMs(reply);
       return wait === undefined ? { kind: 'failed' } : { kind: 'busy', retryAfterMs: wait };
     },
@@ -115,10 +141,10 @@ export function backendClient(baseURL: string, adapter?: AxiosAdapter): BackendC
         { method: 'POST', url: '/handovers', headers: { 'Idempotency-Key': key }, data },
         DEADLINE_MS + data.items.length * EXTRA_MS_PER_SLIP
       );
-      const handover = read(reply, 201, handoverCreatedSchema);
-      if (handover) return { kind: 'created', handover };
-      const refusal = read(reply, 422, handoverRefusalSchema);
+      const refusal = refusalIn(reply, 422, handoverRefusalSchema);
       if (refusal) return { kind: 'problems', problems: refusal.problems };
+      const handover = read('backend.createHandover', reply, 201, handoverCreatedSchema);
+      if (handover) return { kind: 'created', handover };
       if (reply.status === 429) return { kind: 'failed', reason: 'busy' };
       return { kind: 'failed', reason: reply.status >= 400 ? 'rejected' : 'noAnswer' };
     },
@@ -129,9 +155,9 @@ export function backendClient(baseURL: string, adapter?: AxiosAdapter): BackendC
         cancel ? { method: 'POST', url: `${url}/cancel`, data: {} } : { url }
       );
       // A proxy's or a hotspot's 404 says nothing about the handover.
-      if (read(reply, 404, errorBodySchema)?.code === 'unknownHandover')
+      if (refusalIn(reply, 404, errorBodySchema)?.code === 'unknownHandover')
         return { status: 'unknown' };
-      return read(reply, 200, handoverStateSchema) ?? { status: 'noAnswer' };
+      return read('backend.askHandover', reply, 200, handoverStateSchema) ?? { status: 'noAnswer' };
     },
   };
 }

@@ -1,6 +1,7 @@
 // Builds every store on one set of dependencies. The app does so once; tests do it for each start they play.
 import { create } from 'zustand';
 
+import { logFailure } from '../services/log';
 import type { KeyValue } from '../services/storage/keyValue';
 import { openLocalData, type StorageFault } from '../services/storage/localData';
 import { createBasketStore, type BasketState } from './basketStore';
@@ -90,7 +91,8 @@ export function createStores(keyValue: KeyValue, outside: Omit<StoreDeps, 'data'
       try {
         await handover.getState().runExclusive(wipe);
         return true;
-      } catch {
+      } catch (error) {
+        logFailure('storage.wipe', error);
         return false;
       }
     },

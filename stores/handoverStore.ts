@@ -14,6 +14,7 @@ import {
   type HandoverRecord,
 } from '../domain/basket/settlement';
 import type { Language } from '../domain/common/language';
+import { logFailure } from '../services/log';
 import { taskQueue } from '../utils/taskQueue';
 import { basketViewOf, isOfferCurrent } from './basketFacts';
 import type { BasketState } from './basketStore';
@@ -187,7 +188,10 @@ export function createHandoverStore(
         const timer = setTimeout(opened, DOUBLE_TAP_MS);
         browser
           .open(url)
-          .then(get().settle, () => set({ failure: { reason: 'browser', url, items } }))
+          .then(get().settle, (error) => {
+            logFailure('browser.open', error);
+            set({ failure: { reason: 'browser', url, items } });
+          })
           .finally(opened);
       },
 

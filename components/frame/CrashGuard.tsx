@@ -3,6 +3,7 @@ import { Component, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useI18n } from '../../hooks/useI18n';
+import { logFailure } from '../../services/log';
 import { SPACING } from '../../theme/tokens';
 import { AppButton } from '../common/buttons';
 import { EmptyState } from '../common/messages';
@@ -33,6 +34,10 @@ export class CrashGuard extends Component<CrashGuardProps, { crashed: boolean }>
 
   static getDerivedStateFromError(): { crashed: boolean } {
     return { crashed: true };
+  }
+
+  componentDidCatch(error: unknown): void {
+    logFailure('screen.render', error);
   }
 
   leave = (): void => {

@@ -1,6 +1,7 @@
 // An ordered list of records, read page by page. An edit is stored whole or not at all: it either
 // rewrites one page in place, or writes fresh pages and then switches the index to them.
 import { taskQueue } from '../../utils/taskQueue';
+import { logFailure } from '../log';
 import { changedSpan } from './changedSpan';
 import {
   decodeIndex,
@@ -65,8 +66,10 @@ export function openPagedList<T>(
   let pages: Page<T>[] | undefined;
   let retired: number[] = [];
 
-  const reportRead = (error: unknown): void =>
+  function reportRead(error: unknown): void {
+    logFailure('storage.read', error);
     report(error instanceof NewerFormat ? 'newer' : 'unreadable');
+  }
 
   async function keepDamagedIndex(text: string): Promise<void> {
     let copy = 1;
@@ -226,6 +229,7 @@ export function openPagedList<T>(
           if (!pages) throw new Error(`The list ${name} cannot be read, so it is not written`);
           await commit(pages, edit(view()));
         } catch (error) {
+          logFailure('storage.write', error);
           report('writeFailed');
           throw error;
         }
