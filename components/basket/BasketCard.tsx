@@ -29,7 +29,7 @@ export function BasketCard({ line, locked }: BasketLineProps): ReactElement {
   return (
     <AppCard testID="basket-item">
       <GameLine
-        kind={game?.kind}
+        game={game}
         title={name}
         notes={slip.annual ? notes : [joinParts(notes)]}
         end={<AppText weight="bold">{format.money(costCents)}</AppText>}

@@ -33,7 +33,7 @@ export const FavouriteCard = memo(function FavouriteCard({
   return (
     <AppCard style={styles.card} testID="favourite">
       <GameLine
-        kind={game?.kind}
+        game={game}
         title={name}
         notes={[
           joinParts([game?.name, slipOutline(i18n, slip, game)]),

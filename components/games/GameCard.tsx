@@ -47,7 +47,7 @@ export function GameCard({ game }: { game: Game }): ReactElement {
       <Row gap="none">
         <Column grow>
           <GameLine
-            kind={game.kind}
+            game={game}
             title={game.name}
             notes={[
               price,

@@ -38,7 +38,7 @@ export function JackpotCard({ game }: { game: Game }): ReactElement {
       testID={`jackpot-${game.id}`}
     >
       <GameLine
-        kind={game.kind}
+        game={game}
         title={game.name}
         end={
           amount ? (

@@ -2,13 +2,17 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { GameKind } from '../../domain/games/game';
+import type { Game } from '../../domain/games/game';
+import type { ReceiptDetail } from '../../domain/orders/receipt';
+import { spanOf } from '../../domain/slips/term';
 import { RADIUS, GAME_LOOK, PALETTE, SPACING } from '../../theme/tokens';
 import { Note, AppText } from '../common/AppText';
 import { Column, Row } from '../common/layout';
 
 export interface GameLineProps {
-  kind: GameKind | undefined;
+  game: Game | undefined;
+  /** A checked order, which says what was sold whatever is on offer today. */
+  sold?: ReceiptDetail | null;
   title: string;
   notes?: readonly (string | false | undefined)[];
   /** Stands beside the title, or under it where there is no room. */
@@ -16,13 +20,26 @@ export interface GameLineProps {
   children?: ReactNode;
 }
 
-export function GameLine({ kind, title, notes = [], end, children }: GameLineProps): ReactElement {
+function drawCount(game: Game | undefined, sold: GameLineProps['sold']): number | undefined {
+  if (sold) return sold.draws.filter(({ lottery }) => lottery === sold.lotteries[0].id).length;
+  return game && spanOf({ drawDays: game.drawDays, weeks: 1 }, game).draws;
+}
+
+export function GameLine({
+  game,
+  sold,
+  title,
+  notes = [],
+  end,
+  children,
+}: GameLineProps): ReactElement {
+  const kind = sold?.gameKind ?? game?.kind;
   const { color, mark } = kind ? GAME_LOOK[kind] : { color: PALETTE.quiet, mark: '?' };
   return (
     <Row style={styles.line}>
       <View aria-hidden style={[styles.badge, { backgroundColor: color }]}>
         <AppText size="small" weight="bold" tone="page" maxFontScale={1}>
-          {mark}
+          {mark ?? drawCount(game, sold)}
         </AppText>
       </View>
       <Column gap="none" grow>

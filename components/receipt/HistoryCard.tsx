@@ -64,7 +64,8 @@ export const HistoryCard = memo(function HistoryCard({
         testID="history-open"
       >
         <GameLine
-          kind={detail?.gameKind ?? game?.kind}
+          game={game}
+          sold={detail}
           title={detail?.gameName ?? game?.name ?? t('check.yourSlip')}
           notes={[
             order,
