@@ -16,8 +16,10 @@ import { recentStart, type ArchivePage } from '../domain/content/pastDraws';
 import { drawGameId, type Game } from '../domain/games/game';
 import type { BackendClient } from '../services/backendClient';
 import type { StoredValue } from '../services/storage/localData';
+import type { MigrationStep } from '../services/storage/migrate';
 import { memoize } from '../utils/memoize';
 import type { BoundStore } from './listState';
+import { OFFER_MIGRATIONS } from './offerMigrations';
 import type { StoreDeps } from './storeDeps';
 
 /** A screen that is opened with a copy older than this asks again. */
@@ -26,6 +28,8 @@ const FRESH_MS = MINUTE_MS;
 export interface Feed<T> {
   key: string;
   schema: z.ZodType<T>;
+  /** For the cached copy. */
+  migrations?: readonly MigrationStep[];
   fetch: (backend: BackendClient, now: number) => Promise<T | undefined>;
 }
 
@@ -57,7 +61,7 @@ function archivePage(gameId: string, { from, to }: ArchivePage): Feed<Draw[]> {
 }
 
 export const FEEDS = {
-  games: feedAt<Game[]>('games', '/games', offerSchema),
+  games: { ...feedAt<Game[]>('games', '/games', offerSchema), migrations: OFFER_MIGRATIONS },
   news: feedAt<NewsItem[]>('news', '/news', newsFeedSchema),
   site: feedAt<Site>('site', '/site', siteSchema),
   draws: memoize(recentDraws),
@@ -119,10 +123,11 @@ export function createContentStore({ data, backend, clock }: StoreDeps): BoundSt
   function cacheOf({
     key,
     schema,
+    migrations,
   }: Feed<unknown>): StoredValue<{ data: unknown; fetchedAt: number }> {
     const cache =
       caches.get(key) ??
-      data.value(`cache.${key}`, z.object({ data: schema, fetchedAt: z.number() }));
+      data.value(`cache.${key}`, z.object({ data: schema, fetchedAt: z.number() }), migrations);
     caches.set(key, cache);
     return cache;
   }

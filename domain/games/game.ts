@@ -2,7 +2,8 @@
 import * as z from 'zod';
 
 import { weekdaySchema } from '../common/dates';
-import { GAME_KINDS, KINDS, type GameKind } from './tables';
+import { addOnRule } from './addOns';
+import { ADD_ON_RULES, GAME_KINDS, KINDS, type GameKind } from './tables';
 
 export type { GameKind };
 
@@ -19,6 +20,8 @@ export const addOnTermsSchema = z.object({
   per: z.enum(['draw', 'week']),
   drawnWith: idSchema,
   requires: idSchema.nullish(),
+  rule: z.enum(ADD_ON_RULES).nullish(),
+  digits: z.literal([1, 2, 3, 4, 5, 6, 7, 'any']).nullish(),
 });
 export type AddOnTerms = z.infer<typeof addOnTermsSchema>;
 
@@ -73,12 +76,16 @@ export interface GameFault {
   message: string;
 }
 
-/** Why a well-typed Game record cannot be priced. Empty when it can. */
+/** Why a well-typed Game record cannot be priced or paid out. Empty when it can. */
 export function pricingFaults(game: Game): GameFault[] {
   const faults: GameFault[] = [];
   const fault = (field: string, message: string): number => faults.push({ field, message });
   for (const id of game.addOns) {
     if (!Object.hasOwn(game.addOnTerms, id)) fault(`addOnTerms.${id}`, 'The add-on has no terms');
+  }
+  for (const [id, terms] of Object.entries(game.addOnTerms)) {
+    if (!addOnRule(id, terms))
+      fault(`addOnTerms.${id}.rule`, `Needs one of ${ADD_ON_RULES.join(', ')}`);
   }
   faults.push(...KINDS[game.kind].pricingFaults(game));
   if (KINDS[game.kind].isAnnual !== Boolean(game.annual)) {

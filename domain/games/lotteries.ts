@@ -1,18 +1,11 @@
 // The lotteries that a slip can take part in, their classes, and where a draw holds their results.
 import type { Draw, PayoutRow } from '../content/draw';
+import { addOnRule } from './addOns';
 import { drawGameId, findGame, type AddOnTerms, type Game } from './game';
 import type { Lottery } from './specs';
 import { KINDS, RULES, type GameKind, type WinRule } from './tables';
 
 export type { Lottery };
-
-const NAMED_ADD_ONS = new Map<string, Pick<Lottery, 'rule' | 'digits'>>([
-  ['game77', { rule: 'digits', digits: 7 }],
-  ['super6', { rule: 'digits', digits: 6 }],
-  ['plus5', { rule: 'digits', digits: 5 }],
-  ['annuity', { rule: 'annuity' }],
-  ['winnersChance', { rule: 'winnersChance' }],
-]);
 
 export function mainLottery(game: Game, games: readonly Game[] = []): Lottery {
   const id = drawGameId(game);
@@ -20,8 +13,11 @@ export function mainLottery(game: Game, games: readonly Game[] = []): Lottery {
   return { id, name, rule: KINDS[game.kind].rule, drawnWith: id };
 }
 
-export function addOnLottery(id: string, { name, drawnWith }: AddOnTerms): Lottery {
-  return { id, name, drawnWith, rule: 'digits', ...NAMED_ADD_ONS.get(id) };
+/** For the terms of a game without `pricingFaults`. */
+export function addOnLottery(id: string, terms: AddOnTerms): Lottery {
+  const rule = addOnRule(id, terms);
+  if (!rule) throw new Error(`The add-on ${id} has no rule`);
+  return { id, name: terms.name, drawnWith: terms.drawnWith, ...rule };
 }
 
 export function playsEndings(rule: WinRule): boolean {

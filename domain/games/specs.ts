@@ -48,8 +48,8 @@ export interface Lottery {
   rule: WinRule;
   /** The game whose draws carry the result. */
   drawnWith: string;
-  /** The length of the number drawn, under the rule `digits`. Without it, any length counts. */
-  digits?: number | null;
+  /** The length of the number drawn, under the rule `digits`. */
+  digits?: number | 'any';
 }
 
 export interface ClassCount {

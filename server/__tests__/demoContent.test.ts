@@ -30,7 +30,7 @@ test('the demo keeps what was published to it, over a restart and as its clock m
     panelPrice: 150,
     drawDays: ['sat'],
     addOns: ['bonus'],
-    addOnTerms: { bonus },
+    addOnTerms: { bonus: { ...bonus, rule: 'digits', digits: 4 } },
   };
 
   try {

@@ -1,8 +1,8 @@
 // Checks a published Game record against the rules and the rest of the offer.
 import { hasDuplicates } from '../../domain/common/counting';
+import { addOnRuleFaults } from '../../domain/games/addOns';
 import { findGame, pricingFaults, type Game, type GameFault } from '../../domain/games/game';
 import { GRID_NAMES } from '../../domain/games/grids';
-import { addOnLottery, playsEndings } from '../../domain/games/lotteries';
 import { KINDS } from '../../domain/games/tables';
 
 /** Collects a fault for each expectation that does not hold. */
@@ -33,12 +33,7 @@ function addOnFaults(game: Game, offer: readonly Game[]): GameFault[] {
     const carrier = findGame(offer, terms.drawnWith);
     const field = `addOnTerms.${id}`;
     expect(carrier && !carrier.annual, `${field}.drawnWith`, 'No such game with draws of its own');
-    const needsAnnuity = carrier && playsEndings(addOnLottery(id, terms).rule);
-    expect(
-      !needsAnnuity || carrier.kind === 'annuity',
-      `${field}.drawnWith`,
-      'Not an annuity lottery'
-    );
+    faults.push(...addOnRuleFaults(id, terms, offer));
     const offered = !game.addOns.includes(id) || game.addOns.includes(terms.requires ?? id);
     expect(offered, `${field}.requires`, "Not among this game's add-ons");
   }

@@ -1,6 +1,7 @@
 // The schema's history. A released migration never changes: add the next one.
 import type { Kysely, Migration } from 'kysely';
 
+import { addAddOnRules } from './addOnRules';
 import { addContentHistory } from './contentHistory';
 import { addRunningTime } from './runningTime';
 
@@ -71,5 +72,6 @@ export const MIGRATIONS: Record<string, Migration> = {
   '002-content-history': allOrNothing(async (db) => {
     await addContentHistory(db);
     await addRunningTime(db);
+    await addAddOnRules(db);
   }),
 };

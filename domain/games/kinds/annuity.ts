@@ -1,7 +1,7 @@
 // The annuity lottery: the slip number plays eight endings, and the longest pays an annuity.
-import { endingsRule } from '../rules/slipNumber';
+import { faultUnless, NO_GRID, plainKind } from '../shared/plainKind';
+import { endingsRule } from '../shared/slipNumber';
 import type { KindSpec, RuleSpec } from '../specs';
-import { faultUnless, NO_GRID, plainKind } from './plainKind';
 
 /** A class is the length of its ending. */
 const ENDING_LENGTHS = [1, 2, 3, 4, 5, 6, 6, 7];

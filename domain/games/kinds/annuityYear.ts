@@ -1,7 +1,7 @@
 // The annual ticket: a whole ticket or a share, for a fixed run of an annuity lottery's draws.
+import { faultUnless } from '../shared/plainKind';
 import type { KindSpec } from '../specs';
 import { annuityKind } from './annuity';
-import { faultUnless } from './plainKind';
 
 export const annuityYearKind: KindSpec = {
   ...annuityKind,

@@ -1,8 +1,8 @@
 // The jackpot lottery: 5 from 50, and 2 extra numbers from 12.
 import { range } from '../../common/counting';
-import { ballsRule, hitChance, matchedBalls, rowsWithHits, wonClasses } from '../rules/balls';
+import { ballsRule, hitChance, matchedBalls, rowsWithHits, wonClasses } from '../shared/balls';
+import { plainKind } from '../shared/plainKind';
 import type { Grids, KindSpec, RuleSpec } from '../specs';
-import { plainKind } from './plainKind';
 
 const GRIDS: Grids = {
   numbers: { highest: 50, row: 5, drawn: 5 },

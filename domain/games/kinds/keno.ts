@@ -1,9 +1,9 @@
 // Keno: each panel has its own type (2 to 10 picks from 70) and its own stake.
 import { range } from '../../common/counting';
 import type { Game } from '../game';
-import { ballsRule, hitChance, matchedBalls } from '../rules/balls';
+import { ballsRule, hitChance, matchedBalls } from '../shared/balls';
+import { faultUnless, NO_GRID, plainKind } from '../shared/plainKind';
 import type { Grids, KindSpec, RuleSpec } from '../specs';
-import { faultUnless, NO_GRID, plainKind } from './plainKind';
 
 const GRIDS: Grids = { numbers: { highest: 70, row: 0, drawn: 20 }, extraNumbers: NO_GRID };
 const HIGHEST_TYPE = 10;

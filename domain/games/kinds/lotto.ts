@@ -1,8 +1,8 @@
 // Lotto: 6 from 49, with the slip number's last digit as the super number.
 import { range } from '../../common/counting';
-import { ballsRule, hitChance, matchedBalls, rowsWithHits, wonClasses } from '../rules/balls';
+import { ballsRule, hitChance, matchedBalls, rowsWithHits, wonClasses } from '../shared/balls';
+import { NO_GRID, plainKind } from '../shared/plainKind';
 import type { Grids, KindSpec, RuleSpec } from '../specs';
-import { NO_GRID, plainKind } from './plainKind';
 
 const GRIDS: Grids = { numbers: { highest: 49, row: 6, drawn: 6 }, extraNumbers: NO_GRID };
 

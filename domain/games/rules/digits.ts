@@ -1,11 +1,11 @@
 // Add-ons such as game 77: one number is drawn and matched from the right. Class 1 is a full match.
 import { range } from '../../common/counting';
 import type { Draw } from '../../content/draw';
+import { digitHits, SLIP_NUMBER_RULE } from '../shared/slipNumber';
 import type { Lottery, RuleSpec } from '../specs';
-import { digitHits, SLIP_NUMBER_RULE } from './slipNumber';
 
 function lengthOf({ id, digits }: Lottery, draw: Draw): number {
-  return digits ?? draw.addOnResults[id]?.length ?? 1;
+  return typeof digits === 'number' ? digits : (draw.addOnResults[id]?.length ?? 1);
 }
 
 export const digitsRule: RuleSpec = {
