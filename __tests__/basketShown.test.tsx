@@ -2,6 +2,7 @@
 import { screen, within } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 
+import { OPERATOR } from '../operator';
 import { completed } from '../testing/backend';
 import { app, setUpPhoneApp } from '../testing/phoneApp';
 import { phone } from '../testing/phoneState';
@@ -282,7 +283,7 @@ test.each([true, false])(
     phone.online = online;
     await app.launch();
     await app.tap('tab-basket');
-    shows('contact the operator');
+    shows(`contact ${OPERATOR.name}`);
   }
 );
 

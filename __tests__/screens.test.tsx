@@ -6,6 +6,7 @@ import * as gameCard from '../components/games/GameCard';
 import winCases from '../domain/__tests__/cases/wins.json';
 import { evaluateOrder, planOrder } from '../domain/orders/wins';
 import * as i18n from '../hooks/useI18n';
+import { OPERATOR } from '../operator';
 import { deviceKeyValue } from '../services/storage/device';
 import { app, setUpPhoneApp } from '../testing/phoneApp';
 import { phone } from '../testing/phoneState';
@@ -271,7 +272,7 @@ describe('the win check', () => {
     [
       'annual ticket with one draw to go',
       '€10.00',
-      ['Won so far', 'Result not available, ask the operator'],
+      ['Won so far', `Result not available, ask ${OPERATOR.name}`],
     ],
     ['a whole year without a win', 'No win', ['Ended']],
   ])('"%s" reads %s', async (name, verdict, details) => {

@@ -1,6 +1,7 @@
 // A verdict on the phone follows the backend, and says so whenever it may not.
 import { screen } from '@testing-library/react-native';
 
+import { OPERATOR } from '../operator';
 import * as operator from '../server/receipts/operator';
 import { app, setUpPhoneApp } from '../testing/phoneApp';
 import {
@@ -77,7 +78,7 @@ test('a correction of any age reaches the history, marked, and costs other order
   has('history-item', /€10\.50.*WinCorrected/);
   await app.tap('history-open');
   has('verdict', '€10.50');
-  has('corrected-notice', 'The operator has corrected the result of a draw');
+  has('corrected-notice', `${OPERATOR.name} has corrected the result of a draw`);
   has('played-draw', 'Sat 1 Mar 2025 · Corrected');
 });
 

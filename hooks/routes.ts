@@ -18,7 +18,7 @@ export interface EditorParams {
 }
 
 export type StackRoutes = Record<
-  'History' | 'Account' | 'Settings' | 'Reminders' | 'ResponsiblePlay',
+  'History' | 'Account' | 'Settings' | 'Reminders' | 'ResponsiblePlay' | 'About',
   undefined
 > & {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;

@@ -14,6 +14,7 @@ const FORMS = {
     locale: de,
     day: 'EEEEEE, dd.MM.',
     date: 'EEEEEE, dd.MM.yyyy',
+    longDate: 'd. MMMM yyyy',
     stamp: 'dd.MM.yyyy, HH:mm',
   },
   en: {
@@ -21,6 +22,7 @@ const FORMS = {
     locale: enGB,
     day: 'EEE d MMM',
     date: 'EEE d MMM yyyy',
+    longDate: 'd MMMM yyyy',
     stamp: 'd MMM yyyy, HH:mm',
   },
 };
@@ -38,6 +40,7 @@ export interface Formats {
   shortOdds: (chance: number) => string;
   day: (date: string) => string;
   date: (date: string) => string;
+  longDate: (date: string) => string;
   /** The operator's clock time, marked as such when the phone's differs. */
   clock: (instant: string) => string;
   /** A moment on the phone's own clock. */
@@ -80,6 +83,7 @@ export function formatsFor(language: Language, t: TFunction): Formats {
     },
     day: memoize(calendar(patterns.day)),
     date: memoize(calendar(patterns.date)),
+    longDate: calendar(patterns.longDate),
     clock(instant) {
       const phoneOffset = -new Date(instant).getTimezoneOffset() * MINUTE_MS;
       const form = phoneOffset === offsetOf(instant) ? 'format.clock' : 'format.operatorClock';

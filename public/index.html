@@ -11,7 +11,6 @@
       #root {
         height: 100%;
         margin: 0;
-        background: #111015;
       }
       body {
         overflow: hidden;
@@ -21,7 +20,7 @@
         flex: 1;
       }
       :focus-visible {
-        outline: 2px solid #7fa6ff;
+        outline: 2px solid CanvasText;
         outline-offset: -2px;
       }
     </style>

@@ -162,6 +162,7 @@ export function setUpPhoneApp() {
     jest
       .spyOn(Linking, 'addEventListener')
       .mockImplementation((_, listener) => phone.listen('url', listener));
+    jest.spyOn(Linking, 'openURL').mockImplementation(async (url) => phone.openedLinks.push(url));
     jest.spyOn(AccessibilityInfo, 'isReduceMotionEnabled').mockResolvedValue(true);
     jest.spyOn(AccessibilityInfo, 'addEventListener').mockReturnValue({ remove: () => undefined });
     AccessibilityInfo.announceForAccessibilityWithOptions = (text) => app.spoken.push(text);

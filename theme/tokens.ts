@@ -1,21 +1,18 @@
 // Every colour, size and typeface. LOOK.md explains them.
 import type { GameKind } from '../domain/games/game';
+import { OPERATOR } from '../operator';
 
 export const PALETTE = {
-  page: '#111015',
+  ...OPERATOR.colors,
   card: '#1D1C21',
   input: '#28272C',
   outline: '#6E6D74',
   text: '#E6E6E9',
   quiet: '#A3A2A8',
-  action: '#1858E4',
-  onAction: '#F4F4F6',
-  link: '#7FA6FF',
   good: '#63B896',
   waiting: '#F5A623',
   error: '#F0788F',
   demo: '#B9A2F9',
-  news: '#162E6E',
   scrim: '#000000B3',
 } as const;
 

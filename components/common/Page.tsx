@@ -16,6 +16,8 @@ import { Toasts } from './Toasts';
 
 export interface PageProps {
   title: string;
+  /** The way back from a page that is outside the navigator. */
+  onBack?: () => void;
   actions?: ReactNode;
   footer?: ReactNode;
   /** For a child that is a list and scrolls by itself. It takes `PAGE_SCROLL` as its props. */
@@ -28,6 +30,7 @@ export interface PageProps {
 
 export function Page({
   title,
+  onBack,
   actions,
   footer,
   list,
@@ -39,14 +42,15 @@ export function Page({
   const navigation = useContext(NavigationContext);
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const { bottom } = useSafeAreaInsets();
+  const goBack = onBack ?? (navigation && !isTab && (() => navigation.goBack()));
   return (
     <View style={[styles.page, !isTab && { paddingBottom: bottom }]}>
       <Row gap="xs" style={styles.header}>
-        {navigation && !isTab && (
+        {goBack && (
           <IconButton
             icon="arrow-back"
             label={t('common.back')}
-            onPress={() => navigation.goBack()}
+            onPress={goBack}
             style={styles.back}
             testID="back"
           />

@@ -1,4 +1,4 @@
-// The notice at the foot of a screen, with its way to Responsible play.
+// The notice at the foot of a screen, with its ways to Responsible play and About.
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -7,7 +7,7 @@ import { useI18n } from '../../hooks/useI18n';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { AppButton } from '../common/buttons';
-import { Column } from '../common/layout';
+import { Column, Row } from '../common/layout';
 
 export function FooterNotice(): ReactElement {
   const { t } = useI18n();
@@ -17,18 +17,25 @@ export function FooterNotice(): ReactElement {
       <AppText size="small" tone="quiet" align="center">
         {t('common.footer')}
       </AppText>
-      <AppButton
-        kind="link"
-        label={t('help.title')}
-        onPress={() => stack.navigate('ResponsiblePlay')}
-        style={styles.link}
-        testID="footer-help"
-      />
+      <Row wrap gap="none" style={styles.links}>
+        <AppButton
+          kind="link"
+          label={t('help.title')}
+          onPress={() => stack.navigate('ResponsiblePlay')}
+          testID="footer-help"
+        />
+        <AppButton
+          kind="link"
+          label={t('about.link')}
+          onPress={() => stack.navigate('About')}
+          testID="footer-about"
+        />
+      </Row>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   footer: { paddingTop: SPACING.s },
-  link: { alignSelf: 'center' },
+  links: { justifyContent: 'center', columnGap: SPACING.l },
 });

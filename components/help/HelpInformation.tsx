@@ -1,16 +1,14 @@
 // The addiction warning, the way to counselling, and how exclusion works.
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { useI18n } from '../../hooks/useI18n';
-import { callHelpLine, HELP_LINE, openHelpSite } from '../../services/helpLine';
+import { HELP_LINE, phoneLink } from '../../services/outsideLinks';
 import { Heading, Note, AppText } from '../common/AppText';
-import { AppButton } from '../common/buttons';
 import { AppCard } from '../common/layout';
-import { ErrorLine } from '../common/messages';
+import { OutsideLink } from '../common/OutsideLink';
 
 export function HelpInformation(): ReactElement {
   const { t } = useI18n();
-  const [unopened, setUnopened] = useState<string>();
   const { number, site } = HELP_LINE;
   return (
     <>
@@ -18,19 +16,14 @@ export function HelpInformation(): ReactElement {
       <AppCard>
         <Heading>{t('help.counselling')}</Heading>
         <Note>{t('help.counsellingText')}</Note>
-        <AppButton
+        <OutsideLink
           kind="main"
           icon="call-outline"
           label={t('help.call', { number })}
-          onPress={() => callHelpLine().catch(() => setUnopened(number))}
+          url={phoneLink(number)}
           testID="call-help"
         />
-        <AppButton
-          icon="open-outline"
-          label={site}
-          onPress={() => openHelpSite().catch(() => setUnopened(site))}
-        />
-        <ErrorLine text={unopened && t('help.cannotOpen', { address: unopened })} />
+        <OutsideLink label={site} url={`https://www.${site}`} />
       </AppCard>
       <AppCard>
         <Heading>{t('help.exclusion')}</Heading>

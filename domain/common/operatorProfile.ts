@@ -1,38 +1,55 @@
 // What the app knows about the lottery company that runs it. The values are in operator.ts.
-import type { Language } from './language';
+import * as z from 'zod';
+
+import { languageSchema } from './language';
 
 export const LEGAL_PAGES = ['imprint', 'privacy', 'terms', 'accessibility'] as const;
 
-export interface OperatorTexts {
-  /** Under the icon, and on the age gate. */
-  appName: string;
-  /** Where players must live. It follows the word "in". */
-  state: string;
-  complaints: string;
-  /** How a win is paid out or collected. It is shown with every win. */
-  collectHow: string;
-  /** By when a win must be claimed. It is shown with every win. */
-  collectBy: string;
-  /** How an annuity is paid. */
-  annuity: string;
-}
+/** Every made-up name, address and number of the sample has one of these in it. */
+const SAMPLE_MARKS = /\bMuster|\.example\b|^0000/;
+const isOwn = z.refine<string>((value) => !SAMPLE_MARKS.test(value), 'Still the sample');
+const text = z.string().regex(/\S/, 'Blank').check(isOwn);
+const link = z.url({ protocol: /^https$/, error: 'Not an https address' }).check(isOwn);
+const color = z.string().regex(/^#[\da-f]{6}$/i, 'Not #RRGGBB');
 
-export interface OperatorProfile {
+const textsSchema = z.object({
+  /** Under the icon, and on the age gate. */
+  appName: text,
+  /** Where players must live. It follows the word "in". */
+  state: text,
+  complaints: text,
+  /** How a win is paid out or collected. */
+  collectHow: text,
+  /** By when a win must be claimed. */
+  collectBy: text,
+  /** How an annuity is paid. */
+  annuity: text,
+});
+
+const profileSchema = z.object({
   /** While true, the app says that these details are made up. */
-  sample: boolean;
-  /** The short name that players know. */
-  name: string;
+  sample: z.boolean().refine((sample) => !sample, 'Still true'),
+  /** The short name that players know. Sentences use it without an article. */
+  name: text,
   /** The licence holder's full name. */
-  company: string;
-  contact: { address: string; phone: string; email: string };
+  company: text,
+  contact: z.object({ address: text, phone: text, email: z.email().check(isOwn) }),
   /** The register court and number. */
-  register: string;
-  /** The "Erlaubnis": who granted it, and on which day (YYYY-MM-DD). */
-  licence: { authority: string; date: string };
+  register: text,
+  /** The "Erlaubnis": who granted it, and on which day. */
+  licence: z.object({ authority: text, date: z.iso.date('Not a date as YYYY-MM-DD') }),
   /** The part of the stakes that each lottery pays out. */
-  payoutRates: { lottery: string; percent: number }[];
-  links: Record<(typeof LEGAL_PAGES)[number], string>;
-  /** As #RRGGBB. LOOK.md says where each is used. */
-  colors: Record<'page' | 'action' | 'onAction' | 'link' | 'news', string>;
-  texts: Record<Language, OperatorTexts>;
+  payoutRates: z.array(z.object({ lottery: text, percent: z.number().min(1).max(100) })).min(1),
+  links: z.record(z.enum(LEGAL_PAGES), link),
+  /** LOOK.md says where each is used. */
+  colors: z.object({ page: color, action: color, onAction: color, link: color, news: color }),
+  texts: z.record(languageSchema, textsSchema),
+});
+
+export type OperatorProfile = z.infer<typeof profileSchema>;
+
+/** What keeps these details from being shown to real players, one line for each field. */
+export function releaseFaults(profile: OperatorProfile): string[] {
+  const issues = profileSchema.safeParse(profile).error?.issues ?? [];
+  return issues.map(({ path, message }) => `${path.join('.')}: ${message}`);
 }

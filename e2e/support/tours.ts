@@ -4,7 +4,9 @@ import { expect } from '@playwright/test';
 async function gateAndHome(player, look) {
   await player.page.goto(player.origin);
   await look('age-gate', 'age-no');
-  await player.tap('age-no');
+  await player.tap('gate-about');
+  await look('age-about', 'app-version');
+  await player.tap('back', 'age-no');
   await look('age-declined', 'call-help');
   await player.start();
   await look('home', 'latest-keno');
@@ -26,6 +28,9 @@ async function gateAndHome(player, look) {
   await look('reminders', 'reminder-lotto');
   await player.tap('back', 'open-help');
   await look('responsible-play', 'call-help');
+  await player.tap('back', 'open-about');
+  await player.id('payout-rates').scrollIntoViewIfNeeded();
+  await look('about', 'payout-rates');
   await player.tap('back', 'back');
   await player.context.setOffline(true);
   await look('home-offline', 'stale-notice');

@@ -1,4 +1,6 @@
 // Texts of the basket and the handover.
+import { OPERATOR } from '../../operator';
+
 export const en = {
   basket: {
     title: 'Basket',
@@ -6,7 +8,7 @@ export const en = {
     emptyText: 'Choose a game and fill in a slip.',
     addAnother: 'Add another slip',
     handOver: 'Hand over to website',
-    hint: 'You sign in and pay on the operator’s website. Nothing is entered before that.',
+    hint: `You sign in and pay on the ${OPERATOR.name} website. Nothing is entered before that.`,
     offlineText: 'You can edit the basket, and hand it over later.',
     removed: 'Slip removed',
     notRemoved: 'This slip stays until its handover is settled.',
@@ -73,8 +75,7 @@ export const en = {
       away: 'The result shows here when you are back.',
       unfinished: 'Nothing has been paid so far. You can open the website afresh.',
       paying: 'Please don’t buy these slips again.',
-      overdue:
-        'This is taking over 30 minutes. Please look in your account, or contact the operator.',
+      overdue: `This is taking over 30 minutes. Please look in your account, or contact ${OPERATOR.name}.`,
       unconfirmed: 'There is no answer yet. The app asks again by itself.',
       unknown:
         'The service does not know this handover. Please look in your account whether the slips were entered.',
@@ -85,7 +86,7 @@ export const en = {
       sent: 'Basket handed over',
       paymentStarted: 'Payment started',
       tooLateToCancel: 'It could no longer be cancelled.',
-      onWebsite: 'On the operator’s website',
+      onWebsite: `On the ${OPERATOR.name} website`,
       unconfirmed: 'Entry not confirmed yet',
     },
     continue: 'Continue',
@@ -123,7 +124,7 @@ export const de: typeof en = {
     emptyText: 'Wählen Sie ein Spiel und füllen Sie einen Spielschein aus.',
     addAnother: 'Weiteren Spielschein hinzufügen',
     handOver: 'An die Website übergeben',
-    hint: 'Anmeldung und Zahlung erfolgen auf der Website des Anbieters. Vorher wird nichts abgegeben.',
+    hint: `Anmeldung und Zahlung erfolgen auf der Website von ${OPERATOR.name}. Vorher wird nichts abgegeben.`,
     offlineText: 'Sie können den Warenkorb bearbeiten und später übergeben.',
     removed: 'Spielschein entfernt',
     notRemoved: 'Der Spielschein bleibt, bis seine Übergabe geklärt ist.',
@@ -194,8 +195,7 @@ export const de: typeof en = {
       away: 'Das Ergebnis sehen Sie hier, sobald Sie zurück sind.',
       unfinished: 'Bisher wurde nichts bezahlt. Sie können die Website neu öffnen.',
       paying: 'Bitte kaufen Sie diese Spielscheine nicht noch einmal.',
-      overdue:
-        'Es dauert schon über 30 Minuten. Bitte sehen Sie in Ihrem Konto nach oder wenden Sie sich an den Anbieter.',
+      overdue: `Es dauert schon über 30 Minuten. Bitte sehen Sie in Ihrem Konto nach oder wenden Sie sich an ${OPERATOR.name}.`,
       unconfirmed: 'Es gibt noch keine Antwort. Die App fragt von selbst wieder nach.',
       unknown:
         'Der Dienst kennt diese Übergabe nicht. Bitte sehen Sie in Ihrem Konto nach, ob die Spielscheine abgegeben wurden.',
@@ -207,7 +207,7 @@ export const de: typeof en = {
       sent: 'Warenkorb übergeben',
       paymentStarted: 'Zahlung begonnen',
       tooLateToCancel: 'Ein Abbruch war nicht mehr möglich.',
-      onWebsite: 'Auf der Website des Anbieters',
+      onWebsite: `Auf der Website von ${OPERATOR.name}`,
       unconfirmed: 'Abgabe noch nicht bestätigt',
     },
     continue: 'Fortsetzen',

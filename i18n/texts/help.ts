@@ -2,7 +2,8 @@
 export const en = {
   gate: {
     title: 'Are you 18 or older?',
-    text: 'This app is for adults who live in the operator’s state.',
+    text: 'This app is for adults who live in {{state}}.',
+    helpLine: 'Free advice: {{number}}',
     yes: 'Yes',
     no: 'No',
     declinedTitle: 'Help and advice',
@@ -25,7 +26,8 @@ export const en = {
 export const de: typeof en = {
   gate: {
     title: 'Sind Sie mindestens 18 Jahre alt?',
-    text: 'Diese App ist für Erwachsene mit Wohnsitz im Bundesland des Anbieters.',
+    text: 'Diese App ist für Erwachsene mit Wohnsitz in {{state}}.',
+    helpLine: 'Beratung: {{number}}',
     yes: 'Ja',
     no: 'Nein',
     declinedTitle: 'Hilfe und Beratung',

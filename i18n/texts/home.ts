@@ -1,4 +1,6 @@
 // Texts of Home, the game overview and My account.
+import { OPERATOR } from '../../operator';
+
 export const en = {
   home: {
     title: 'Today',
@@ -36,11 +38,10 @@ export const en = {
   },
   account: {
     title: 'My account',
-    text: 'You sign in, pay and change your data on the operator’s website. This app stores none of it.',
+    text: `You sign in, pay and change your data on the ${OPERATOR.name} website. This app stores none of it.`,
     open: 'Open my account',
     newTitle: 'No account yet?',
-    newText:
-      'You must be 18 or older, live in the operator’s state, and pass the age and identity check.',
+    newText: `You must be 18 or older, live in ${OPERATOR.texts.en.state}, and pass the age and identity check.`,
     register: 'Register',
     cannotOpen: 'The website could not be opened. Check your connection and try again.',
   },
@@ -83,11 +84,10 @@ export const de: typeof en = {
   },
   account: {
     title: 'Mein Konto',
-    text: 'Anmeldung, Zahlung und Änderungen Ihrer Daten erfolgen auf der Website des Anbieters. Diese App speichert nichts davon.',
+    text: `Anmeldung, Zahlung und Änderungen Ihrer Daten erfolgen auf der Website von ${OPERATOR.name}. Diese App speichert nichts davon.`,
     open: 'Mein Konto öffnen',
     newTitle: 'Noch kein Konto?',
-    newText:
-      'Sie müssen mindestens 18 Jahre alt sein, im Bundesland des Anbieters wohnen und die Alters- und Identitätsprüfung bestehen.',
+    newText: `Sie müssen mindestens 18 Jahre alt sein, in ${OPERATOR.texts.de.state} wohnen und die Alters- und Identitätsprüfung bestehen.`,
     register: 'Registrieren',
     cannotOpen:
       'Die Website konnte nicht geöffnet werden. Prüfen Sie Ihre Verbindung und versuchen Sie es erneut.',

@@ -1,4 +1,5 @@
 // Every text, by language. The shape of the English ones is the type of the others.
+import * as about from './about';
 import * as annual from './annual';
 import * as basket from './basket';
 import * as check from './check';
@@ -12,6 +13,7 @@ import * as results from './results';
 import * as settings from './settings';
 
 export const en = {
+  ...about.en,
   ...annual.en,
   ...basket.en,
   ...check.en,
@@ -26,6 +28,7 @@ export const en = {
 };
 
 export const de: typeof en = {
+  ...about.de,
   ...annual.de,
   ...basket.de,
   ...check.de,

@@ -1,18 +1,31 @@
-// The age gate, and the help-only view behind "No".
-import { useState, type ReactElement } from 'react';
+// The age gate, with About before it is answered, and the help-only view behind "No".
+import { useEffect, useState, type ReactElement } from 'react';
+import { BackHandler, Platform } from 'react-native';
 
-import { Note, AppText } from '../../components/common/AppText';
-import { AppButton } from '../../components/common/buttons';
-import { Row } from '../../components/common/layout';
+import { AppText } from '../../components/common/AppText';
 import { Page } from '../../components/common/Page';
+import { AgeQuestion } from '../../components/help/AgeQuestion';
 import { HelpInformation } from '../../components/help/HelpInformation';
 import { useI18n } from '../../hooks/useI18n';
 import { usePreferences } from '../../stores/appStores';
+import { AboutScreen } from '../settings/AboutScreen';
 
 export function AgeGateScreen(): ReactElement {
   const { t } = useI18n();
-  const [declined, setDeclined] = useState(false);
-  if (declined) {
+  const [view, setView] = useState<'question' | 'about' | 'declined'>('question');
+
+  // There is no navigator yet, so Android's back button would close the app.
+  useEffect(() => {
+    if (view !== 'about' || Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      setView('question');
+      return true;
+    });
+    return () => subscription.remove();
+  }, [view]);
+
+  if (view === 'about') return <AboutScreen onBack={() => setView('question')} />;
+  if (view === 'declined') {
     return (
       <Page title={t('gate.declinedTitle')}>
         <AppText weight="medium" role="alert">
@@ -22,25 +35,11 @@ export function AgeGateScreen(): ReactElement {
       </Page>
     );
   }
-  const answers = (
-    <Row>
-      <AppButton grow label={t('gate.no')} onPress={() => setDeclined(true)} testID="age-no" />
-      <AppButton
-        grow
-        kind="main"
-        label={t('gate.yes')}
-        onPress={() => usePreferences.getState().choose({ ageConfirmed: true })}
-        testID="age-yes"
-      />
-    </Row>
-  );
   return (
-    <Page title={t('gate.title')} footer={answers}>
-      <AppText>{t('gate.text')}</AppText>
-      <HelpInformation />
-      <Note size="small" align="center">
-        {t('common.footer')}
-      </Note>
-    </Page>
+    <AgeQuestion
+      onYes={() => usePreferences.getState().choose({ ageConfirmed: true })}
+      onNo={() => setView('declined')}
+      onAbout={() => setView('about')}
+    />
   );
 }

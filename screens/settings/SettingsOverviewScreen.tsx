@@ -1,22 +1,19 @@
-// Settings: reminders, language, the camera's status, and deleting local data.
+// Settings: reminders, language, the camera's status, help, About, and deleting local data.
 import { useState, type ReactElement } from 'react';
 
 import { Heading, AppText } from '../../components/common/AppText';
 import { AppButton } from '../../components/common/buttons';
-import { Chip, ChipGroup } from '../../components/common/Chip';
+import { LanguageChoice } from '../../components/common/LanguageChoice';
 import { AppCard } from '../../components/common/layout';
 import { ErrorLine, Notice } from '../../components/common/messages';
 import { Page } from '../../components/common/Page';
 import { LinkRow } from '../../components/common/rows';
 import { Sheet } from '../../components/common/Sheet';
 import { isUnsettled } from '../../domain/basket/settlement';
-import { languageSchema } from '../../domain/common/language';
 import type { RouteProps } from '../../hooks/routes';
 import { useCameraAccess } from '../../hooks/useCameraAccess';
 import { useI18n } from '../../hooks/useI18n';
-import { stores, useHandover, usePreferences } from '../../stores/appStores';
-
-const LANGUAGE_NAMES = { de: 'Deutsch', en: 'English' };
+import { stores, useHandover } from '../../stores/appStores';
 
 function DeleteSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useI18n();
@@ -39,7 +36,7 @@ function DeleteSheet({ onClose }: { onClose: () => void }): ReactElement {
 }
 
 export function SettingsOverviewScreen({ navigation }: RouteProps<'Settings'>): ReactElement {
-  const { t, language: current } = useI18n();
+  const { t } = useI18n();
   const { status, request, openSettings } = useCameraAccess();
   const [deleting, setDeleting] = useState(false);
   return (
@@ -60,21 +57,15 @@ export function SettingsOverviewScreen({ navigation }: RouteProps<'Settings'>): 
           onPress={() => navigation.navigate('ResponsiblePlay')}
           testID="open-help"
         />
+        <LinkRow
+          label={t('about.link')}
+          onPress={() => navigation.navigate('About')}
+          testID="open-about"
+        />
       </AppCard>
       <AppCard>
         <Heading>{t('settings.language')}</Heading>
-        <ChipGroup label={t('settings.language')}>
-          {languageSchema.options.map((language) => (
-            <Chip
-              key={language}
-              grow
-              label={LANGUAGE_NAMES[language]}
-              chosen={language === current}
-              onPress={() => usePreferences.getState().choose({ language })}
-              testID={`language-${language}`}
-            />
-          ))}
-        </ChipGroup>
+        <LanguageChoice />
       </AppCard>
       <AppButton
         kind="danger"
