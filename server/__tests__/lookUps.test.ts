@@ -102,7 +102,7 @@ test('every failure is a 502 whose cause is logged, without the number or the se
   };
   const failures = [
     [() => undefined, { cause: 'timeout' }],
-    [(r) => r.destroy(), { cause: 'unreachable', code: 'UND_ERR_SOCKET' }],
+    [(r) => r.destroy(), { cause: 'unreachable', code: 'ECONNRESET' }],
     [(r) => r.writeHead(401).end(), { cause: 'secretRefused', status: 401 }],
     [(r) => r.writeHead(302, { location: '/' }).end(), { cause: 'unexpectedStatus', status: 302 }],
     [(r, url) => r.writeHead(404).end(`<h1>${url}</h1>`), { cause: 'foreignNotFound' }],
@@ -118,6 +118,35 @@ test('every failure is a 502 whose cause is logged, without the number or the se
   }
   expect(log.filter(({ cause }) => cause)).toMatchObject(failures.map(([, logged]) => logged));
   expect(JSON.stringify(log)).not.toMatch(new RegExp(`77000000|${ENV.OPERATOR_SECRET}`));
+});
+
+test('a look-up outlives a kept connection that the operator closes as it is used', async () => {
+  await start();
+  const used = new Set();
+  respond = (response) => {
+    if (used.has(response.socket)) return response.destroy();
+    used.add(response.socket);
+    json(ORDER)(response);
+  };
+  for (const number of [1, 2, 3]) {
+    expect((await check(number)).status).toBe(200);
+    await sleep(20);
+  }
+  expect(asked).toHaveLength(5);
+});
+
+test('a kept connection that breaks in mid-answer fails that look-up alone', async () => {
+  await start();
+  respond = json(ORDER);
+  await check(1);
+  await sleep(20);
+  respond = (response) => {
+    response.write('{');
+    setTimeout(() => response.socket.resetAndDestroy(), 20);
+  };
+  expect((await check(2)).status).toBe(502);
+  await sleep(50);
+  expect(asked).toHaveLength(2);
 });
 
 test('the website may leave out what only the app needs', async () => {

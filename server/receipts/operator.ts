@@ -1,4 +1,7 @@
 // One look-up of a play order at the operator, and the ways in which it can fail.
+import http, { type IncomingMessage, type RequestOptions } from 'node:http';
+import https from 'node:https';
+
 import type { SoldOrder } from '../../domain/orders/receipt';
 import { HttpError } from '../http/httpError';
 import type { BackendSettings } from '../settings';
@@ -35,13 +38,30 @@ export function operatorFailure(cause: keyof typeof FAILURES, detail?: FailureDe
 
 export type OperatorAccess = Pick<BackendSettings, 'OPERATOR_API_URL' | 'OPERATOR_SECRET'>;
 
-async function readText(response: Response): Promise<string> {
-  const chunks: Uint8Array[] = [];
+/** Not `fetch`, whose streams outlive each slow look-up and fill the heap on a draw night. */
+function responseTo(url: URL, options: RequestOptions): Promise<IncomingMessage> {
+  return new Promise((resolve, reject) => {
+    options.signal?.throwIfAborted();
+    const request = (url.protocol === 'https:' ? https : http).get(url, options, resolve);
+    let isAnswered = false;
+    request.once('response', () => (isAnswered = true));
+    request.on('error', (error: NodeJS.ErrnoException) => {
+      // The operator closed an idle connection just as it was used again.
+      const wasStale = request.reusedSocket && !isAnswered && error.code === 'ECONNRESET';
+      if (wasStale) resolve(responseTo(url, options));
+      else reject(error);
+    });
+  });
+}
+
+async function readText(response: IncomingMessage): Promise<string> {
+  const chunks: Buffer[] = [];
   let bytes = 0;
   // Leaving the loop early cancels the download.
-  for await (const chunk of response.body ?? []) {
+  for await (const chunk of response as AsyncIterable<Buffer>) {
     bytes += chunk.length;
-    if (bytes > MAX_ANSWER_BYTES) throw operatorFailure('tooLarge', { status: response.status });
+    if (bytes > MAX_ANSWER_BYTES)
+      throw operatorFailure('tooLarge', { status: response.statusCode });
     chunks.push(chunk);
   }
   return new TextDecoder().decode(Buffer.concat(chunks));
@@ -53,18 +73,22 @@ async function ask(
   signal: AbortSignal
 ): Promise<{ status: number; text: string }> {
   try {
-    const response = await fetch(`${access.OPERATOR_API_URL}/orders/${orderNumber}`, {
-      headers: { authorization: `Bearer ${access.OPERATOR_SECRET}` },
-      redirect: 'manual',
+    const url = new URL(`${access.OPERATOR_API_URL}/orders/${orderNumber}`);
+    const response = await responseTo(url, {
+      headers: {
+        authorization: `Bearer ${access.OPERATOR_SECRET}`,
+        accept: 'application/json',
+        'accept-encoding': 'identity',
+        'user-agent': 'lottery-companion',
+      },
       signal,
     });
-    return { status: response.status, text: await readText(response) };
+    return { status: response.statusCode as number, text: await readText(response) };
   } catch (error) {
     if (error instanceof HttpError) throw error;
     if (signal.aborted)
       throw operatorFailure(signal.reason === 'abandoned' ? 'abandoned' : 'timeout');
-    const { cause } = error as { cause?: NodeJS.ErrnoException };
-    throw operatorFailure('unreachable', { code: cause?.code });
+    throw operatorFailure('unreachable', { code: (error as NodeJS.ErrnoException).code });
   }
 }
 
