@@ -17,10 +17,10 @@ const USAGE = `Usage: lottery-companion <command>
   demo                 The sample offer, the demo website and the app's web build
   serve                The backend alone, for production
   publish <file.json>  Send games, draws and news to a running backend
+    --dry-run          Print what would change, and change nothing
+    --correct <id>     Let the file replace a draw's results or a game's past. May be repeated.
   try-handover         Hand a test basket to a running backend, and follow it
   try-order <number>   Look an order up at the website, and name what is at fault
-    --dry-run            Print what would change, and change nothing
-    --correct <draw id>  Let the file replace this draw's results. May be repeated.
 
 Settings come from the environment: see docs/operating.md.`;
 

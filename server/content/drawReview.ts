@@ -32,6 +32,8 @@ export interface DrawChange {
   /** Whether that correction can change a prize. */
   changesPrizes: boolean;
   hasOwnTimes: boolean;
+  /** A new draw on a day that the schedule has dropped. Add-ons of other games move to it. */
+  isExtra: boolean;
 }
 
 /** Whether the difference takes back something published, and does not just move the draw on. */
@@ -123,6 +125,7 @@ export function reviewDraw(
       replaced: replacing.length > 0 ? old : undefined,
       changesPrizes: replacing.some(({ path }) => !LABELS.includes(path[path.length - 1])),
       hasOwnTimes: draw.status !== 'upcoming' || !isOnSchedule,
+      isExtra: !scheduled && !context.stored.has(sent.id),
     },
   };
 }

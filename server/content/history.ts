@@ -10,7 +10,7 @@ const DEADLINE_REACH_MS = 9 * DAY_MS;
 const ZONE_REACH_MS = 2 * DAY_MS;
 
 export interface GameVersion {
-  /** When it was published. A game's first version also holds for all earlier times. */
+  /** When it was published, or a correction's `since`. A game's first version also holds for all earlier times. */
   from: number;
   game: Game;
 }
@@ -21,7 +21,7 @@ export type OfferHistory = ReadonlyMap<string, readonly GameVersion[]>;
 export function withVersions(history: OfferHistory, added: readonly GameVersion[]): OfferHistory {
   const next = new Map(history);
   for (const version of added) {
-    // After a clock was set back, a later version overrules those dated ahead of it.
+    // A correction, or a version after a clock was set back, overrules those dated ahead of it.
     const earlier = (next.get(version.game.id) ?? []).map(({ from, game }) => ({
       game,
       from: Math.min(from, version.from),

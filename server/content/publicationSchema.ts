@@ -73,7 +73,11 @@ const sentGameSchema = z.strictObject({
     .extend({ shares: listOf(z.int().positive()).min(1) })
     .strict()
     .nullish(),
+  since: timeSchema(false)
+    .optional()
+    .describe('For a correction: the past time from which this record replaces what was published'),
 });
+export type SentGame = z.infer<typeof sentGameSchema>;
 
 const tableSchema = listOf(
   payoutRowSchema.extend({ description: z.string().max(1000).nullish(), annuity }).strict()
@@ -123,8 +127,8 @@ export const publicationSchema = z.strictObject({
   games: records(sentGameSchema, MAX_GAMES),
   draws: records(sentDrawSchema, MAX_DRAWS),
   news: records(sentNewsSchema, MAX_NEWS),
-  corrections: records(sentDrawSchema.shape.id, MAX_DRAWS).describe(
-    'The draws whose published results may be replaced'
+  corrections: records(sentDrawSchema.shape.id.or(idSchema), MAX_DRAWS).describe(
+    'The draws whose published results, and the games whose past versions, may be replaced'
   ),
   dryRun: z.boolean().default(false).describe('Check and list the changes, but make none'),
 });

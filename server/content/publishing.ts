@@ -5,11 +5,12 @@ import { sql, type InsertObject } from 'kysely';
 
 import { drawDate } from '../../domain/content/draw';
 import type { NewsItem } from '../../domain/content/feed';
-import { findGame, type Game, type GameFault } from '../../domain/games/game';
+import { findGame, type GameFault } from '../../domain/games/game';
 import type { Database, DrawRow, Tables } from '../database/tables';
 import { differences, shown, type Difference } from './differences';
 import { reviewDraw, type DrawChange, type DrawContext } from './drawReview';
 import { gameFaults } from './gameChecks';
+import { correctionFaults, gameChange, type GameChange } from './gameReview';
 import { currentGames, readHistory, standingDraw, withVersions } from './history';
 import { newsFaults, newsItemOf } from './newsReview';
 import { faultsIn, refuseAny, type ContentFault } from './publication';
@@ -24,7 +25,7 @@ interface Change<T> {
 }
 
 interface Changes {
-  games: Change<Game>[];
+  games: GameChange[];
   draws: DrawChange[];
   news: Change<NewsItem>[];
   /** The games' ids, in the order of the offer. */
@@ -71,19 +72,19 @@ async function reviewDraws(
 
 async function review(db: Database, publication: Publication, now: number): Promise<Changes> {
   const before = await readHistory(db);
-  const changedGames = changesAmong(publication.games, currentGames(before));
-  const history = withVersions(
-    before,
-    changedGames.map(({ record }) => ({ from: now, game: record }))
-  );
+  const corrections = new Set(publication.corrections);
+  const changedGames = publication.games.flatMap((game) => gameChange(game, before, now) ?? []);
+  const history = withVersions(before, changedGames);
   const games = currentGames(history);
   const untouched = games.filter((game) => !findGame(publication.games, game.id));
   refuseAny([
-    ...faultsIn('games', publication.games, (game) => gameFaults(game, games)),
+    ...faultsIn('games', publication.games, (game) => [
+      ...gameFaults(game, games),
+      ...correctionFaults(game, { history: before, isNamed: corrections.has(game.id), now }),
+    ]),
     ...faultsIn('published games', untouched, (game) => gameFaults(game, games)),
   ]);
 
-  const corrections = new Set(publication.corrections);
   const { faults, ...draws } = await reviewDraws(db, publication.draws, {
     history,
     games,
@@ -109,7 +110,9 @@ function describe({ games, draws, news }: Changes): string[] {
       `${name}: new`,
     ];
   return [
-    ...games.flatMap((change) => lines(`game ${change.record.id}`, change.differences)),
+    ...games.flatMap((change) =>
+      lines(`${change.isCorrection ? 'correction' : 'game'} ${change.game.id}`, change.differences)
+    ),
     ...draws.flatMap((change) =>
       lines(`${change.replaced ? 'correction' : 'draw'} ${change.draw.id}`, change.differences)
     ),
@@ -136,15 +139,22 @@ async function insert<T extends keyof Tables>(
   }
 }
 
+/** Whether an order may now play other draws than its saved answer lists, so that no news reaches it. */
+function changesPastDates({ games, draws }: Changes): boolean {
+  return games.some(({ isCorrection }) => isCorrection) || draws.some(({ isExtra }) => isExtra);
+}
+
 async function write(db: Database, changes: Changes, revision: number, now: number): Promise<void> {
   await db.updateTable('content_revision').set({ revision }).execute();
+  // A phone whose revision is not listed checks all of its orders again.
+  if (changesPastDates(changes)) await db.deleteFrom('publications').execute();
   await insert(db, 'publications', [{ revision }]);
-  const games = changes.games.map(({ record }) => ({
-    id: record.id,
-    position: changes.order.indexOf(record.id),
+  const games = changes.games.map(({ game, from }) => ({
+    id: game.id,
+    position: changes.order.indexOf(game.id),
     revision,
-    published_at: now,
-    record: JSON.stringify(record),
+    published_at: from,
+    record: JSON.stringify(game),
   }));
   const draws = changes.draws.map(({ draw, ...change }) => {
     const old = changes.storedDraws.get(draw.id);

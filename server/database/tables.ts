@@ -42,6 +42,7 @@ export interface Tables {
   game_versions: {
     id: string;
     revision: number;
+    /** For a correction: the earlier time from which it holds. */
     published_at: number;
     position: number;
     record: string;
@@ -52,7 +53,7 @@ export interface Tables {
   news: { id: string; record: string };
   /** One row. It rises with each publication, which tells other instances to reload. */
   content_revision: { revision: number };
-  /** Every revision that this database has had. */
+  /** The revisions after which the draws' news says all that can have changed a verdict. */
   publications: { revision: number };
   handovers: HandoverRow;
   /** Item ids that are being paid or were entered. */
