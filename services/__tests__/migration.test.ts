@@ -58,6 +58,27 @@ test('a migration reads only the pages that are asked for, and writes nothing', 
   expect(disk.writes).toBe(writes);
 });
 
+test.each([
+  ['grows its pages', 10],
+  ['makes its pages overflow', 3000],
+])('on a full disk, deleting works in a list whose migration %s', async (_, growth) => {
+  const disk = fakeDisk();
+  await open(disk, V1).update(() => many(900, (n) => ({ n, text: '' })));
+  disk.capBytes = 0;
+  const grow = (old) => (old.n === 1 ? null : { ...old, text: old.text + 'x'.repeat(growth) });
+  const type = { ...V1, migrations: [grow] };
+  const list = open(disk, type);
+  const before = (await list.read()).records;
+  const gone = [5, 0, 899, 6];
+  for (const n of gone) await list.update(without(n));
+  const left = before.filter(({ n }) => !gone.includes(n));
+  expect([(await list.read()).records, list.faults]).toEqual([left, []]);
+  expect((await open(disk, type).read()).records).toEqual(left);
+
+  await expect(list.update(({ records }) => records.slice(1).reverse())).rejects.toThrow('full');
+  expect((await open(disk, type).read()).records).toEqual(left);
+});
+
 test('a step can drop a record, which is no damage', async () => {
   const list = open(await filled(4), { ...V1, migrations: [(old) => (old.n % 2 ? old : null)] });
   expect([numbers(await list.read()), list.faults]).toEqual([[1, 3], []]);

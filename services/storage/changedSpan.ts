@@ -25,3 +25,12 @@ export function changedSpan<T>(
   }
   return { start, end, records: next.slice(from, to) };
 }
+
+/** The places of the records that `after` lacks. Undefined if the edit did more than delete. */
+export function deletedPlaces<T>(before: readonly T[], after: readonly T[]): number[] | undefined {
+  const places: number[] = [];
+  before.forEach((record, place) => {
+    if (record !== after[place - places.length]) places.push(place);
+  });
+  return before.length - places.length === after.length ? places : undefined;
+}

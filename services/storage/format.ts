@@ -97,6 +97,17 @@ export function decodePage<T>(
   return { ...content, damaged };
 }
 
+/** Cuts the records at `places` out of a stored page. Every other line stays as it was written. */
+export function withoutRecords<T>(page: string, type: RecordType<T>, places: number[]): string {
+  const lines = page.split('\n');
+  const version = versionIn(parseLine(lines[0]), versionOf(type));
+  const recordLines = [...lines.keys()]
+    .slice(version === undefined ? 0 : 1)
+    .filter((line) => readRecord(parseLine(lines[line]), version, type) != null);
+  const cut = new Set(places.map((place) => recordLines[place]));
+  return lines.filter((_, line) => !cut.has(line)).join('\n');
+}
+
 /** Splits evenly, so that a page that has just overflowed leaves room on both halves. */
 export function intoPages<T>(records: readonly T[]): T[][] {
   const sizes = records.map((record) => JSON.stringify(record).length + 1);

@@ -2,7 +2,7 @@
 // rewrites one page in place, or writes fresh pages and then switches the index to them.
 import { taskQueue } from '../../utils/taskQueue';
 import { logFailure } from '../log';
-import { changedSpan } from './changedSpan';
+import { changedSpan, deletedPlaces } from './changedSpan';
 import {
   decodeIndex,
   decodePage,
@@ -10,6 +10,7 @@ import {
   encodePage,
   intoPages,
   NewerFormat,
+  withoutRecords,
   type QuarantinedLine,
   type PageContent,
 } from './format';
@@ -40,7 +41,7 @@ export interface PagedList<T> {
   read: (count?: number) => Promise<ListView<T>>;
   /** Edits what has been read, at least `count` records. Throws if the edit was not stored. */
   update: (edit: (view: ListView<T>) => T[], count?: number) => Promise<ListView<T>>;
-  /** Holds this list's work back while `wipe` runs, and forgets what it had read. */
+  /** Queues this list's reads and writes behind `wipe`, and forgets what it had read. */
   pauseFor: (wipe: () => Promise<void>) => Promise<void>;
 }
 
@@ -49,7 +50,7 @@ interface Page<T> {
   /** Undefined until it has been read. */
   records?: T[];
   tried?: boolean;
-  /** Stored in the page, so that one write both brings a record back and ends its time aside. */
+  /** Stored in the page, so that one write both restores a record and removes its line. */
   quarantine?: QuarantinedLine[];
 }
 
@@ -199,6 +200,22 @@ export function openPagedList<T>(
     retired = (await discard(stale)) ? [] : stale;
   }
 
+  async function rewrite(all: Page<T>[], replaced: Page<T>[], records: T[]): Promise<void> {
+    const chunks = intoPages(records);
+    const quarantine = replaced[0]?.quarantine ?? [];
+    const staysEmpty = chunks.length === 0 && (all.length === 1 || quarantine.length > 0);
+    const inPlace = replaced.length === 1 && (chunks.length === 1 || staysEmpty);
+    if (!inPlace) return switchPages(all, replaced, chunks);
+    await writePage(replaced[0], { records, quarantine });
+  }
+
+  /** Needs no free space, unlike a rewrite: migrated records may be larger than the stored ones. */
+  async function deleteLines(page: Page<T>, places: number[], records: T[]): Promise<void> {
+    const text = await store.get(pageKey(page.id));
+    await store.set(pageKey(page.id), withoutRecords(text ?? '', options, places));
+    page.records = records;
+  }
+
   async function commit(all: Page<T>[], next: T[]): Promise<void> {
     const readable = all.filter((page) => page.records);
     const span = changedSpan(
@@ -207,12 +224,14 @@ export function openPagedList<T>(
     );
     if (!span) return;
     const replaced = readable.slice(span.start, span.end);
-    const chunks = intoPages(span.records);
-    const quarantine = replaced[0]?.quarantine ?? [];
-    const staysEmpty = chunks.length === 0 && (all.length === 1 || quarantine.length > 0);
-    const inPlace = replaced.length === 1 && (chunks.length === 1 || staysEmpty);
-    if (!inPlace) return switchPages(all, replaced, chunks);
-    await writePage(replaced[0], { records: span.records, quarantine });
+    try {
+      await rewrite(all, replaced, span.records);
+    } catch (error) {
+      const [page, ...others] = replaced;
+      const places = others.length === 0 && deletedPlaces(page?.records ?? [], span.records);
+      if (!places) throw error;
+      await deleteLines(page, places, span.records);
+    }
   }
 
   return {
