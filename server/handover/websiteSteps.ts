@@ -138,14 +138,14 @@ async function checkOrders(
 ): Promise<void> {
   const entered = (outcome.orders ?? []).map((order) => order.itemId);
   const sent = new Set((await basketOf(parts, id)).items.map((item) => item.id));
-  // Without items the handover has just ended, and the comparison of outcomes answers.
+  // The handover has just ended and dropped its items. The caller compares the two outcomes.
   if (sent.size === 0) return;
   const refuse = (message: string): never => {
     throw new HttpError(422, 'invalidOrders', message);
   };
-  if ((outcome.status === 'completed') !== entered.length > 0) {
-    refuse('A completed outcome needs at least one order, and no other outcome has any');
-  }
+  const isCompleted = outcome.status === 'completed';
+  if (isCompleted && entered.length === 0) refuse('A completed outcome needs at least one order');
+  if (!isCompleted && entered.length > 0) refuse('Only a completed outcome has orders');
   if (hasDuplicates(entered)) refuse('Two orders name the same item');
   if (!entered.every((itemId) => sent.has(itemId))) refuse('An order names an unknown item');
 }
