@@ -1,28 +1,44 @@
 // What the phone builds are made from.
+// Expo compiles only this file, so tsx loads the TypeScript that it imports.
+import 'tsx/cjs';
+
 import type { ExpoConfig } from 'expo/config';
 import { withGradleProperties } from 'expo/config-plugins';
 
-const APP_ID = process.env.APP_ID ?? 'example.lottery.companion';
-const PAGE_COLOR = '#111015';
+import type { Language } from './domain/common/language';
+import { releaseFaults } from './domain/common/operatorProfile';
+import { OPERATOR } from './operator';
+import { version } from './package.json';
+
+const SAMPLE_APP_ID = 'example.lottery.companion';
+const APP_ID = process.env.APP_ID ?? SAMPLE_APP_ID;
+const PAGE_COLOR = OPERATOR.colors.page;
 const STORAGE_CAP = { type: 'property', key: 'AsyncStorage_db_size_in_MB', value: '512' } as const;
 
-const NAMES = { de: 'Lotto-Begleiter', en: 'Lottery Companion' };
+const faults = APP_ID === SAMPLE_APP_ID ? [] : releaseFaults(OPERATOR);
+if (faults.length > 0) {
+  throw new Error(
+    [`A build as ${APP_ID} needs your own details in operator.ts.`, ...faults].join('\n  ')
+  );
+}
+
 const CAMERA_TEXTS = {
   de: 'Die Kamera liest den Barcode auf Ihrer Spielquittung.',
   en: 'The camera reads the barcode on your receipt.',
 };
 
-function localeOf(language: 'de' | 'en'): NonNullable<ExpoConfig['locales']>[string] {
+function localeOf(language: Language): NonNullable<ExpoConfig['locales']>[string] {
+  const { appName } = OPERATOR.texts[language];
   return {
-    ios: { CFBundleDisplayName: NAMES[language], NSCameraUsageDescription: CAMERA_TEXTS[language] },
-    android: { app_name: NAMES[language] },
+    ios: { CFBundleDisplayName: appName, NSCameraUsageDescription: CAMERA_TEXTS[language] },
+    android: { app_name: appName },
   };
 }
 
 const config: ExpoConfig = {
-  name: NAMES.de,
+  name: OPERATOR.texts.de.appName,
   slug: 'lottery-companion',
-  version: '1.0.0',
+  version,
   // The return link is `<scheme>://handover`. The backend's RETURN_URLS must list it.
   scheme: process.env.APP_SCHEME ?? 'app',
   orientation: 'portrait',
@@ -55,7 +71,7 @@ const config: ExpoConfig = {
       'expo-camera',
       { cameraPermission: CAMERA_TEXTS.de, microphonePermission: false, recordAudioAndroid: false },
     ],
-    ['expo-notifications', { icon: './assets/notification.png', color: '#1858E4' }],
+    ['expo-notifications', { icon: './assets/notification.png', color: OPERATOR.colors.action }],
     [
       'expo-splash-screen',
       { image: './assets/mark.png', imageWidth: 200, backgroundColor: PAGE_COLOR },

@@ -6,20 +6,27 @@ import {
   readFileSync,
   rmSync,
   symlinkSync,
+  writeFileSync,
 } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { OPERATOR } from '../../testing/secondOperator';
 import { ROOT, runExpo } from '../expoCommand';
 
+const APP_ID = 'test.nord.tipp';
 let folder;
+
+const fillIn = (operator) =>
+  writeFileSync(join(folder, 'operator.ts'), `export const OPERATOR = ${JSON.stringify(operator)}`);
 
 beforeAll(() => {
   folder = mkdtempSync(join(tmpdir(), 'lottery-prebuild-'));
-  for (const name of ['app.config.ts', 'package.json', 'assets'])
+  for (const name of ['app.config.ts', 'package.json', 'assets', 'domain/common'])
     cpSync(join(ROOT, name), join(folder, name), { recursive: true });
   symlinkSync(join(ROOT, 'node_modules'), join(folder, 'node_modules'));
-  runExpo(['prebuild', '--no-install'], { cwd: folder });
+  fillIn(OPERATOR);
+  runExpo(['prebuild', '--no-install'], { cwd: folder, env: { APP_ID } });
 });
 
 afterAll(() => rmSync(folder, { recursive: true }));
@@ -51,7 +58,11 @@ test('Android: the scheme, only the permissions needed, the raised storage cap, 
   ]);
   expect(manifest).toContain('android:scheme="app"');
   expect(read('android/gradle.properties')).toContain('AsyncStorage_db_size_in_MB=512');
-  expect(read('android/app/src/main/res/values-b+en/strings.xml')).toContain('Lottery Companion');
+  expect(read('android/app/src/main/res/values-b+en/strings.xml')).toContain('North Tips');
+  const colors = read('android/app/src/main/res/values/colors.xml');
+  expect(new Set(colors.match(/#\w{6}/g))).toEqual(
+    new Set([OPERATOR.colors.page, OPERATOR.colors.action, '#023c69'])
+  );
   for (const image of [
     'mipmap-xxhdpi/ic_launcher_foreground.webp',
     'drawable-xxhdpi/splashscreen_logo.png',
@@ -73,6 +84,15 @@ test('iOS: the scheme, the camera text in both languages, no microphone, icon an
   expect(read(`${project}/Supporting/en.lproj/InfoPlist.strings`)).toContain('The camera reads');
   expect(read(`${project}/Images.xcassets/AppIcon.appiconset/Contents.json`)).toContain('.png');
   expect(read(`${project}/SplashScreen.storyboard`)).toContain('SplashScreenLogo');
+});
+
+test('a build under a real APP_ID names what is left of the sample, and any other takes it', () => {
+  const links = { ...OPERATOR.links, privacy: 'https://lotto.example/datenschutz' };
+  fillIn({ ...OPERATOR, sample: true, links });
+  expect(() => runExpo(['config'], { cwd: folder, env: { APP_ID } })).toThrow(
+    /operator\.ts\.\s+sample: Still true\s+links\.privacy: Still the sample/
+  );
+  expect(() => runExpo(['config'], { cwd: folder, env: { APP_ID: undefined } })).not.toThrow();
 });
 
 test.each(['', 'http://127.0.0.1:8080'])(
