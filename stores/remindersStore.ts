@@ -4,6 +4,7 @@ import { create } from 'zustand';
 import { planReminders, reminderFor, type ReminderSetting } from '../domain/content/reminders';
 import { findGame } from '../domain/games/game';
 import { i18nFor } from '../i18n/i18n';
+import { logFailure } from '../services/log';
 import type { ReminderPermission } from '../services/reminders/reminderService';
 import { taskQueue } from '../utils/taskQueue';
 import type { ClockState } from './clockStore';
@@ -16,6 +17,8 @@ export interface RemindersState {
   permission: ReminderPermission;
   /** The phone refused to schedule. */
   failed: boolean;
+  /** Games that are switched on, but for which the phone holds no reminder. */
+  unscheduled: string[];
   /** With `always`, also where nothing changed: a newly allowed exact alarm needs scheduling anew. */
   sync: (options?: { always: boolean }) => Promise<void>;
   choose: (gameId: string, change: Partial<ReminderSetting>) => Promise<void>;
@@ -41,20 +44,33 @@ export function createRemindersStore(
     const gameOf = (id: string): ReturnType<typeof findGame> => findGame(gamesOf(feed), id);
     const { now, offsetMs } = clock.getState();
     const plan = planReminders(settings, (id) => drawsOf(feed, gameOf(id)), now());
-    for (const { gameId, enabled } of settings) {
-      const game = gameOf(gameId);
+    const changed = settings
       // Without the feed, what is scheduled is the best that is known.
-      if (enabled && drawsOf(feed, game).length === 0) continue;
-      const own = plan.filter((reminder) => reminder.gameId === gameId);
-      const fingerprint = JSON.stringify([language, game?.name, own, offsetMs]);
-      if (!always && scheduled.get(gameId) === fingerprint) continue;
+      .filter(({ gameId, enabled }) => !enabled || drawsOf(feed, gameOf(gameId)).length > 0)
+      .map(({ gameId }) => {
+        const title = gameOf(gameId)?.name ?? gameId;
+        const own = plan.filter((reminder) => reminder.gameId === gameId);
+        return {
+          gameId,
+          title,
+          own,
+          fingerprint: JSON.stringify([language, title, own, offsetMs]),
+        };
+      })
+      .filter(({ gameId, fingerprint }) => always || scheduled.get(gameId) !== fingerprint);
+    // Cancel all before adding any: iOS drops whatever exceeds its limit, even for a moment.
+    for (const { gameId } of changed) {
       scheduled.delete(gameId);
       await reminders.cancel(gameId);
-      for (const { fireAt, deadlineAt } of own) {
+    }
+    for (const { gameId, title, own, fingerprint } of changed) {
+      for (const { fireAt, deadlineAt, last } of own) {
         // The phone fires by its own clock.
         await reminders.schedule(gameId, new Date(fireAt - offsetMs), {
-          title: game?.name ?? gameId,
-          body: t('reminders.notification', { time: format.clock(deadlineAt) }),
+          title,
+          body: t(last ? 'reminders.lastNotification' : 'reminders.notification', {
+            time: format.clock(deadlineAt),
+          }),
           channel: t('reminders.title'),
         });
       }
@@ -62,9 +78,18 @@ export function createRemindersStore(
     }
   }
 
+  async function unscheduledGames(): Promise<string[]> {
+    const waiting = await reminders.waitingGames();
+    return preferences
+      .getState()
+      .reminders.filter(({ gameId, enabled }) => enabled && !waiting.includes(gameId))
+      .map(({ gameId }) => gameId);
+  }
+
   return create<RemindersState>((set, get) => ({
     permission: 'undetermined',
     failed: false,
+    unscheduled: [],
 
     sync: ({ always } = { always: false }) =>
       queue(async () => {
@@ -72,8 +97,9 @@ export function createRemindersStore(
           const permission = await reminders.permission();
           set({ permission });
           if (permission === 'granted') await reschedule(always);
-          set({ failed: false });
-        } catch {
+          set({ failed: false, unscheduled: await unscheduledGames() });
+        } catch (error) {
+          logFailure('reminders.sync', error);
           set({ failed: true });
         }
       }),

@@ -67,15 +67,24 @@ jest.mock('expo-camera', () => {
 });
 
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: { HIGH: 6 },
+  AndroidImportance: { NONE: 2, HIGH: 6 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
   setNotificationHandler: (handler) => (mockPhone().lasting.notificationHandler = handler),
   setNotificationChannelAsync: async (id) => mockPhone().lasting.channels.add(id),
+  getNotificationChannelAsync: async (id) =>
+    mockPhone().lasting.channels.has(id)
+      ? { id, importance: mockPhone().channelOff ? 2 : 6 }
+      : null,
   getPermissionsAsync: async () => mockPhone().notificationPermission,
   requestPermissionsAsync: async () =>
     (mockPhone().notificationPermission = mockPhone().notificationAnswer),
-  scheduleNotificationAsync: async (request) =>
-    mockPhone().notifications.set(request.identifier, request),
+  async scheduleNotificationAsync(request) {
+    const waiting = mockPhone().notifications.set(request.identifier, request);
+    if (process.env.EXPO_OS !== 'ios') return;
+    // iOS silently drops all but the soonest 64.
+    const soonestFirst = [...waiting.values()].sort((a, b) => a.trigger.date - b.trigger.date);
+    soonestFirst.slice(64).forEach(({ identifier }) => waiting.delete(identifier));
+  },
   getAllScheduledNotificationsAsync: async () => [...mockPhone().notifications.values()],
   cancelScheduledNotificationAsync: async (id) => mockPhone().notifications.delete(id),
   cancelAllScheduledNotificationsAsync: async () => mockPhone().notifications.clear(),

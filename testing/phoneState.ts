@@ -16,6 +16,8 @@ export const phone = {
       // What a fresh Android 13 install reports.
       notificationPermission: { status: 'denied', granted: false, canAskAgain: true },
       notificationAnswer: { status: 'granted', granted: true, canAskAgain: true },
+      // Android lets the player switch off one channel, which leaves the permission granted.
+      channelOff: false,
       notifications: new Map(),
       tappedNotification: null,
     });

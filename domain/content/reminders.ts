@@ -26,6 +26,8 @@ export interface PlannedReminder {
   gameId: string;
   fireAt: number;
   deadlineAt: string;
+  /** No other follows for this game until the app is opened again. */
+  last: boolean;
 }
 
 export function planReminders(
@@ -33,7 +35,7 @@ export function planReminders(
   drawsOf: (gameId: string) => readonly Draw[],
   now: number
 ): PlannedReminder[] {
-  return settings
+  const soonest = settings
     .filter((setting) => setting.enabled)
     .flatMap(({ gameId, leadMin }) =>
       drawsOf(gameId)
@@ -47,4 +49,9 @@ export function planReminders(
     .filter(({ fireAt }) => fireAt > now)
     .sort((a, b) => a.fireAt - b.fireAt)
     .slice(0, MAX_REMINDERS);
+  const lastOf = new Map(soonest.map((reminder) => [reminder.gameId, reminder]));
+  return soonest.map((reminder) => ({
+    ...reminder,
+    last: lastOf.get(reminder.gameId) === reminder,
+  }));
 }

@@ -7,7 +7,9 @@ export const en = {
     minutes: '{{count}} min',
     alsoAnnual: 'Also for the annual ticket',
     notification: 'Entry closes at {{time}}.',
-    denied: 'Notifications are switched off for this app. Allow them in the settings.',
+    lastNotification: 'Entry closes at {{time}}. Open the app to keep getting reminders.',
+    noDraws: 'No reminder until the next draws are loaded',
+    denied: 'Notifications are switched off for reminders. Allow them in the settings.',
     unsupported: 'Reminders need the phone app.',
     failed: 'The reminders could not be scheduled.',
     exact:
@@ -36,7 +38,11 @@ export const de: typeof en = {
     minutes: '{{count}} Min.',
     alsoAnnual: 'Gilt auch für das Jahreslos',
     notification: 'Annahmeschluss ist um {{time}}.',
-    denied: 'Mitteilungen sind für diese App ausgeschaltet. Erlauben Sie sie in den Einstellungen.',
+    lastNotification:
+      'Annahmeschluss ist um {{time}}. Öffnen Sie die App, um weiter erinnert zu werden.',
+    noDraws: 'Keine Erinnerung, bis die nächsten Ziehungen geladen sind',
+    denied:
+      'Mitteilungen sind für Erinnerungen ausgeschaltet. Erlauben Sie sie in den Einstellungen.',
     unsupported: 'Erinnerungen gibt es nur in der App auf dem Handy.',
     failed: 'Die Erinnerungen konnten nicht eingerichtet werden.',
     exact:

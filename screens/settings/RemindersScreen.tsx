@@ -11,20 +11,70 @@ import { Notice } from '../../components/common/messages';
 import { Page } from '../../components/common/Page';
 import { SwitchRow } from '../../components/common/rows';
 import { LEAD_MINUTES, reminderFor } from '../../domain/content/reminders';
+import type { Game } from '../../domain/games/game';
+import { isOpen } from '../../domain/slips/term';
 import { useI18n } from '../../hooks/useI18n';
 import { useGames } from '../../hooks/useOffer';
 import { onForeground } from '../../services/deviceEvents';
-import { usePreferences, useReminders } from '../../stores/appStores';
-import { FEEDS } from '../../stores/contentStore';
+import { useClock, useContent, usePreferences, useReminders } from '../../stores/appStores';
+import { drawFeedsOf, drawsOf, FEEDS } from '../../stores/contentStore';
 
 /** Android 12 brought the exact-alarm setting. */
 const HAS_EXACT_SETTING = Platform.OS === 'android' && Platform.Version >= 31;
+
+interface GameReminderProps {
+  game: Game;
+  blocked: boolean;
+  alsoAnnual: boolean;
+}
+
+/** The switch is on only while a reminder will really come. */
+function GameReminder({ game, blocked, alsoAnnual }: GameReminderProps): ReactElement {
+  const { t } = useI18n();
+  const { id, name } = game;
+  const { enabled, leadMin } = reminderFor(
+    usePreferences((state) => state.reminders),
+    id
+  );
+  const { permission, unscheduled, choose } = useReminders();
+  const now = useClock((state) => state.now);
+  const hasDraws = useContent((state) => drawsOf(state, game).some((draw) => isOpen(draw, now())));
+  const on = enabled && permission === 'granted' && !unscheduled.includes(id);
+  const lacksDraws = !on && !hasDraws;
+  const annualNote = alsoAnnual ? t('reminders.alsoAnnual') : undefined;
+  return (
+    <AppCard>
+      <SwitchRow
+        label={name}
+        note={lacksDraws ? t('reminders.noDraws') : annualNote}
+        on={on}
+        disabled={blocked || lacksDraws}
+        onPress={() => choose(id, { enabled: !on })}
+        testID={`reminder-${id}`}
+      />
+      {on && (
+        <ChipGroup label={t('reminders.lead', { game: name })}>
+          {LEAD_MINUTES.map((count) => (
+            <Chip
+              key={count}
+              grow
+              label={t('reminders.minutes', { count })}
+              chosen={count === leadMin}
+              onPress={() => choose(id, { leadMin: count })}
+              testID={`lead-${id}-${count}`}
+            />
+          ))}
+        </ChipGroup>
+      )}
+    </AppCard>
+  );
+}
 
 export function RemindersScreen(): ReactElement {
   const { t } = useI18n();
   const games = useGames();
   const settings = usePreferences((state) => state.reminders);
-  const { permission, failed, sync, choose } = useReminders();
+  const { permission, failed, sync } = useReminders();
   const blocked = permission === 'denied' || permission === 'unsupported';
   useEffect(() => {
     void sync();
@@ -49,42 +99,17 @@ export function RemindersScreen(): ReactElement {
           <AppButton kind="link" label={t('common.retry')} onPress={() => sync()} />
         </Notice>
       )}
-      <FeedState feed={FEEDS.games}>
+      <FeedState feed={FEEDS.games} also={drawFeedsOf(games)}>
         {games
           .filter(({ annual }) => !annual)
-          .map(({ id, name }) => {
-            const { enabled, leadMin } = reminderFor(settings, id);
-            const on = enabled && permission === 'granted';
-            const note = games.some(({ annual }) => annual?.drawsOf === id)
-              ? t('reminders.alsoAnnual')
-              : undefined;
-            return (
-              <AppCard key={id}>
-                <SwitchRow
-                  label={name}
-                  note={note}
-                  on={on}
-                  disabled={blocked}
-                  onPress={() => choose(id, { enabled: !on })}
-                  testID={`reminder-${id}`}
-                />
-                {on && (
-                  <ChipGroup label={t('reminders.lead', { game: name })}>
-                    {LEAD_MINUTES.map((count) => (
-                      <Chip
-                        key={count}
-                        grow
-                        label={t('reminders.minutes', { count })}
-                        chosen={count === leadMin}
-                        onPress={() => choose(id, { leadMin: count })}
-                        testID={`lead-${id}-${count}`}
-                      />
-                    ))}
-                  </ChipGroup>
-                )}
-              </AppCard>
-            );
-          })}
+          .map((game) => (
+            <GameReminder
+              key={game.id}
+              game={game}
+              blocked={blocked}
+              alsoAnnual={games.some(({ annual }) => annual?.drawsOf === game.id)}
+            />
+          ))}
       </FeedState>
       {HAS_EXACT_SETTING && settings.some(({ enabled }) => enabled) && (
         <Notice silent tone="quiet" text={t('reminders.exact')}>

@@ -16,13 +16,21 @@ Notifications.setNotificationHandler({
   }),
 });
 
-/** A fresh Android 13 install reports `denied` before it has ever asked. */
-function permissionOf({
+async function channelIsOff(): Promise<boolean> {
+  if (Platform.OS !== 'android') return false;
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+  return channel?.importance === Notifications.AndroidImportance.NONE;
+}
+
+async function permissionOf({
+  status,
   granted,
   canAskAgain,
-}: Notifications.NotificationPermissionsStatus): ReminderPermission {
-  if (granted) return 'granted';
-  return canAskAgain ? 'undetermined' : 'denied';
+}: Notifications.NotificationPermissionsStatus): Promise<ReminderPermission> {
+  // A fresh Android 13 install reports `denied` before it has ever asked.
+  if (!granted) return canAskAgain ? 'undetermined' : 'denied';
+  // Android still reports `granted` when the app or its channel is silenced in the settings.
+  return status === 'denied' || (await channelIsOff()) ? 'denied' : 'granted';
 }
 
 let channelName: string | undefined;
@@ -55,6 +63,11 @@ export const deviceReminders: ReminderService = {
         await Notifications.cancelScheduledNotificationAsync(identifier);
       }
     }
+  },
+
+  async waitingGames() {
+    const waiting = await Notifications.getAllScheduledNotificationsAsync();
+    return waiting.map(({ content }) => String(content.data?.gameId));
   },
 
   permission: async () => permissionOf(await Notifications.getPermissionsAsync()),

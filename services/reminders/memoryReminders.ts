@@ -15,6 +15,7 @@ export function memoryReminders(permission: ReminderPermission): MemoryReminders
     async cancel(gameId) {
       scheduled = scheduled.filter((reminder) => reminder.gameId !== (gameId ?? reminder.gameId));
     },
+    waitingGames: async () => scheduled.map(({ gameId }) => gameId),
     permission: async () => permission,
     requestPermission: async () => permission,
     onTap: () => () => undefined,

@@ -15,6 +15,8 @@ export interface ReminderService {
   schedule: (gameId: string, fireAt: Date, text: ReminderText) => Promise<void>;
   /** Removes every reminder of the game, or without one all reminders. */
   cancel: (gameId?: string) => Promise<void>;
+  /** The games for which the phone holds a reminder. */
+  waitingGames: () => Promise<string[]>;
   permission: () => Promise<ReminderPermission>;
   requestPermission: (channel: string) => Promise<ReminderPermission>;
   /** Calls back for each tapped reminder, the one that started the app included. */
