@@ -18,9 +18,19 @@ export function shareName({ t }: I18n, share: number): string {
   return named ? t(`slip.share.${named}`) : t('slip.share.other', { share });
 }
 
-export function drawMoment({ t, format }: I18n, { drawAt }: Draw, now: number): string {
-  const isToday = drawAt.startsWith(todayInZoneOf(drawAt, now));
-  return `${isToday ? t('common.today') : format.day(drawAt)} ${format.clock(drawAt)}`;
+function moment({ t, format }: I18n, instant: string, now: number): string {
+  const isToday = instant.startsWith(todayInZoneOf(instant, now));
+  return `${isToday ? t('common.today') : format.day(instant)} ${format.clock(instant)}`;
+}
+
+export function drawMoment(i18n: I18n, { drawAt }: Draw, now: number): string {
+  return moment(i18n, drawAt, now);
+}
+
+/** Names the day only where it is not the draw's. */
+export function closingMoment(i18n: I18n, { drawAt, deadlineAt }: Draw, now: number): string {
+  const onDrawDay = deadlineAt.slice(0, 10) === drawAt.slice(0, 10);
+  return onDrawDay ? i18n.format.clock(deadlineAt) : moment(i18n, deadlineAt, now);
 }
 
 export function firstDrawPhrase({ t, format }: I18n, date: string | undefined): string {

@@ -12,6 +12,7 @@ import { SPACING } from '../../theme/tokens';
 import { AppPressable } from '../common/AppPressable';
 import { Note } from '../common/AppText';
 import { CARD_STYLE } from '../common/layout';
+import { AddOnDigits } from '../numbers/AddOnDigits';
 import { DrawnNumbers } from '../numbers/DrawnNumbers';
 
 export function LatestNumbers({ game }: { game: Game }): ReactElement | null {
@@ -30,6 +31,7 @@ export function LatestNumbers({ game }: { game: Game }): ReactElement | null {
     >
       <Note>{joinParts([game.name, format.day(draw.drawAt)])}</Note>
       <DrawnNumbers rule={lottery.rule} result={drawnResult(lottery, draw)} />
+      <AddOnDigits draw={draw} />
     </AppPressable>
   );
 }

@@ -10,15 +10,10 @@ import {
   type DateSpan,
 } from '../../domain/content/pastDraws';
 import type { Game } from '../../domain/games/game';
-import { hasResult } from '../../domain/games/hits';
-import { addOnsDrawnWith, drawnDigits } from '../../domain/games/lotteries';
-import { RULES } from '../../domain/games/tables';
 import { useI18n } from '../../hooks/useI18n';
 import { useDraws, useGames } from '../../hooks/useOffer';
-import { Note } from '../common/AppText';
-import { Row } from '../common/layout';
 import { LinkRow } from '../common/rows';
-import { Digits } from '../numbers/Digits';
+import { AddOnDigits } from '../numbers/AddOnDigits';
 
 export type OpenDraw = (gameId: string, span: DateSpan | undefined) => void;
 
@@ -48,17 +43,9 @@ export interface AddOnNumbersProps {
 
 export function AddOnNumbers({ game, draw, onOpen }: AddOnNumbersProps): ReactElement {
   const games = useGames();
-  const withOneNumber = addOnsDrawnWith(game.id, games, { withdrawn: true }).filter(
-    (lottery) => RULES[lottery.rule].result === 'number' && hasResult(lottery, draw)
-  );
   return (
     <>
-      {withOneNumber.map((lottery) => (
-        <Row key={lottery.id} spread testID={`numbers-${lottery.id}`}>
-          <Note>{lottery.name}</Note>
-          <Digits digits={drawnDigits(lottery, draw)[0]} />
-        </Row>
-      ))}
+      <AddOnDigits draw={draw} />
       {addOnsElsewhere(game, games, drawDate(draw)).map((addOns) => (
         <OtherDraw key={addOns.carrier.id} {...addOns} onOpen={onOpen} />
       ))}

@@ -24,14 +24,22 @@ export function topChance(game: Game): number {
   return classChance(rule, RULES[rule].bestClass);
 }
 
+export interface TopPrize extends PrizeAmount {
+  /** A jackpot is known only once the draw's stakes are counted. */
+  estimated?: boolean;
+  /** Set where the amount depends on the stake. */
+  stakeCents?: number;
+}
+
 /** The draw's jackpot, or else the plan's top prize (at the highest stake), where known. */
-export function topPrize(game: Game, draw: Draw | undefined): PrizeAmount | undefined {
-  if (draw?.jackpotCents) return { amountCents: draw.jackpotCents };
+export function topPrize(game: Game, draw: Draw | undefined): TopPrize | undefined {
+  if (draw?.jackpotCents) return { amountCents: draw.jackpotCents, estimated: true };
   const { rule, offers } = KINDS[game.kind];
   const { bestClass, amountAtStake } = RULES[rule];
   const planned = game.prizePlan?.find((prize) => prize.class === bestClass);
   if (!planned || !offers.stakes) return planned;
-  return { amountCents: amountAtStake(planned.amountCents, Math.max(...(game.stakes ?? []))) };
+  const stakeCents = Math.max(...(game.stakes ?? []));
+  return { amountCents: amountAtStake(planned.amountCents, stakeCents), stakeCents };
 }
 
 /** The part of the annuity lottery's stake that comes back on average, annuities counted in full. */
