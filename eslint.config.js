@@ -1,4 +1,6 @@
-// Lint, with the import rules that keep the layers apart and the APIs that Hermes lacks.
+// Lint, with the rules that keep the layers and the games apart, and the APIs that Hermes lacks.
+const { readdirSync } = require('node:fs');
+const { join, parse } = require('node:path');
 const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
@@ -47,6 +49,19 @@ const IMPURE = [
   { object: 'Math', property: 'random', message: 'Randomness is passed in.' },
 ];
 
+/** Each game kind and win rule has a module of its name. */
+const GAME_NAMES = ['kinds', 'rules']
+  .flatMap((folder) => readdirSync(join(__dirname, 'domain/games', folder)))
+  .map((file) => parse(file).name);
+const GAME_NAME = `Literal[value=/^(${GAME_NAMES.join('|')})$/]`;
+
+// A class condition's `by` has a value `digits` too.
+const GAME_COMPARISONS = [
+  `BinaryExpression[operator=/^[!=]==?$/][left.property.name!='by'] > ${GAME_NAME}`,
+  `SwitchStatement[discriminant.property.name!='by'] > SwitchCase > ${GAME_NAME}`,
+  `MemberExpression[property.name='includes'] > ArrayExpression > ${GAME_NAME}`,
+].map((selector) => ({ selector, message: 'Ask KINDS or RULES in domain/games/tables.ts.' }));
+
 module.exports = defineConfig([
   { ignores: ['dist', 'android', 'ios', '.expo'] },
   expo,
@@ -71,6 +86,11 @@ module.exports = defineConfig([
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: [...TESTS, 'domain/games/**', 'server/demo/**'],
+    rules: { 'no-restricted-syntax': ['error', ...GAME_COMPARISONS] },
   },
   {
     files: LAYERS.map((layer) => `${layer}/**`),
