@@ -24,11 +24,12 @@ export function tint(tone: Tone): string {
   return `${PALETTE[tone]}1F`;
 }
 
-export const GAME_LOOK: Record<GameKind, { color: string; mark: string }> = {
+/** A badge without a `mark` shows the ticket's number of draws. */
+export const GAME_LOOK: Record<GameKind, { color: string; mark?: string }> = {
   lotto: { color: '#FFD23F', mark: '6/49' },
   jackpot: { color: '#F0A35E', mark: '5+2' },
   annuity: { color: '#5CC8E8', mark: '7' },
-  annuityYear: { color: '#8FD6A8', mark: '52' },
+  annuityYear: { color: '#8FD6A8' },
   keno: { color: '#D98BE0', mark: '70' },
 };
 

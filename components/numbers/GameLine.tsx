@@ -37,7 +37,7 @@ export function GameLine({
   const { color, mark } = kind ? GAME_LOOK[kind] : { color: PALETTE.quiet, mark: '?' };
   return (
     <Row style={styles.line}>
-      <View aria-hidden style={[styles.badge, { backgroundColor: color }]}>
+      <View aria-hidden style={[styles.badge, { backgroundColor: color }]} testID="game-badge">
         <AppText size="small" weight="bold" tone="page" maxFontScale={1}>
           {mark ?? drawCount(game, sold)}
         </AppText>
