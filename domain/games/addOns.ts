@@ -2,6 +2,7 @@
 import type { AddOnTerms, Game, GameFault } from './game';
 import { faultUnless } from './shared/plainKind';
 import type { Lottery } from './specs';
+import { RULES } from './tables';
 
 type AddOnRule = Pick<Lottery, 'rule' | 'digits'>;
 
@@ -36,7 +37,7 @@ export function addOnRuleFaults(
   const own = addOnRule(id, terms);
   if (!own) return [];
   const field = `addOnTerms.${id}`;
-  const isDigits = own.rule === 'digits';
+  const isDigits = RULES[own.rule].result === 'number';
   if (isDigits !== Boolean(own.digits)) {
     const message = isDigits
       ? 'Needs the length of its number, 1 to 7'
