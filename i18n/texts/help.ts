@@ -25,7 +25,7 @@ export const en = {
 
 export const de: typeof en = {
   gate: {
-    title: 'Sind Sie mindestens 18 Jahre alt?',
+    title: 'Sind Sie mindestens 18\u00a0Jahre alt?',
     text: 'Diese App ist für Erwachsene mit Wohnsitz in {{state}}.',
     helpLine: 'Beratung: {{number}}',
     yes: 'Ja',
