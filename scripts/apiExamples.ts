@@ -28,6 +28,28 @@ export const EXAMPLE_ORDERS = {
     firstDrawDate: DATE,
     soldAt: AT,
   },
+  eurojackpotSystem: {
+    slip: {
+      gameId: 'jackpot',
+      system: '5/3',
+      panels: [{ numbers: [7, 20, 31, 35, 38], extraNumbers: [1, 4, 9] }],
+      ...TERM,
+      drawDays: ['tue', 'fri'],
+      weeks: 2,
+      addOns: ['game77'],
+    },
+    firstDrawDate: '2027-01-08',
+    soldAt: AT,
+  },
+  keno: {
+    slip: {
+      gameId: 'keno',
+      panels: [{ numbers: NUMBERS, kenoType: NUMBERS.length, stakeCents: 200 }],
+      ...TERM,
+    },
+    firstDrawDate: DATE,
+    soldAt: AT,
+  },
   annualTicket: {
     slip: { gameId: 'annuityYear', annual: { share: 5 }, ...TERM },
     firstDrawDate: DATE,

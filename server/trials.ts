@@ -57,7 +57,7 @@ export async function tryHandover(env: Env): Promise<void> {
   const games = await askBackend<Game[]>(settings, '/games');
   if (games.length === 0) throw new Error('The backend offers no game. Publish the offer first.');
   const { id, url } = await askBackend<HandoverCreated>(settings, '/handovers', {
-    items: games.slice(0, 2).map(quickTipItem),
+    items: games.map(quickTipItem),
     returnUrl: settings.RETURN_URLS[0],
     language: 'de',
   });

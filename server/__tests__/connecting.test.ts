@@ -5,12 +5,13 @@ import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { MINUTE_MS } from '../../domain/common/dates';
+import { fieldAtFault } from '../../domain/orders/wins';
 import { EXAMPLE_ORDERS } from '../../scripts/apiExamples';
 import { describeWebsiteApi } from '../../scripts/describeApi';
 import { completed, ENV, testBackend } from '../../testing/backend';
 import { annualSlip, fullSlip, GAMES, itemOf } from '../../testing/samples';
 import { startDemo } from '../demo/start';
-import { orderAnswerSchema } from '../receipts/orderAnswer';
+import { orderAnswerSchema, soldOrderOf } from '../receipts/orderAnswer';
 import { demoSettingsSchema, readSettings } from '../settings';
 import { tryHandover, tryOrder } from '../trials';
 
@@ -18,8 +19,10 @@ const described = (name) => JSON.parse(readFileSync(`docs/${name}`, 'utf8'));
 
 test('the order look-up is described, and every call has an example', () => {
   expect(described('website-openapi.json')).toEqual(describeWebsiteApi());
-  for (const order of Object.values(EXAMPLE_ORDERS))
+  for (const order of Object.values(EXAMPLE_ORDERS)) {
     expect(orderAnswerSchema.parse(order)).toEqual(order);
+    expect(fieldAtFault(soldOrderOf(order), Object.values(GAMES))).toBeUndefined();
+  }
   const withoutExample = Object.entries(described('openapi.json').paths).filter(([, calls]) =>
     Object.values(calls).some(({ responses }) => !JSON.stringify(responses).includes('"example"'))
   );
@@ -111,11 +114,13 @@ describe('against the demo', () => {
     for (const text of pages) expect(text).toMatch(/<a [^>]*href="app:\/\/handover/);
     await following;
     const { status, orders } = JSON.parse(printed.at(-1));
-    expect([status, orders.length]).toEqual(['completed', 2]);
+    expect([status, orders.length]).toEqual(['completed', Object.keys(GAMES).length]);
 
     const [{ orderNumber }] = orders;
-    await tryOrder(env, ` ${orderNumber.replace(/\d{4}/, '$&-')}`);
-    expect(printed.at(-1)).toContain('The order can be evaluated');
+    for (const order of orders) {
+      await tryOrder(env, ` ${order.orderNumber.replace(/\d{4}/, '$&-')}`);
+      expect(printed.at(-1)).toContain('The order can be evaluated');
+    }
     await expect(tryOrder(env, '99999999')).rejects.toThrow('does not know');
     await expect(
       tryOrder({ ...env, OPERATOR_SECRET: 'x'.repeat(32) }, orderNumber)
