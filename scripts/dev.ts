@@ -17,7 +17,9 @@ async function main(): Promise<void> {
   const decoderDir = dirname(require.resolve('zxing-wasm/reader/zxing_reader.wasm'));
   const { router, origin } = await startDemo(settings, decoderDir);
   console.log(`Open http://localhost:${EXPO_PORT}. The demo backend is running at ${origin}`);
-  startExpo(['--localhost'], { DEV_BACKEND_URL: origin }).once('exit', () => void router.close());
+  // Headless, or Expo would download React Native's desktop debugger. The browser has its own.
+  const env = { DEV_BACKEND_URL: origin, EXPO_UNSTABLE_HEADLESS: '1' };
+  startExpo(['--localhost'], env).once('exit', () => void router.close());
 }
 
 main().catch((error: Error) => {

@@ -1,6 +1,8 @@
 // Keeps two browser windows from writing over each other's stored data.
 import * as WebBrowser from 'expo-web-browser';
 
+let latestClaim = 0;
+
 function isReturningPopUp(): boolean {
   try {
     return window.opener != null && WebBrowser.maybeCompleteAuthSession().type === 'success';
@@ -20,7 +22,11 @@ export async function claimStorage(onLost: () => void): Promise<boolean> {
     return false;
   }
   const holdForGood = (): Promise<never> => new Promise(() => undefined);
+  const claim = (latestClaim += 1);
   // Browsers offer locks on https and loopback only.
-  navigator.locks?.request('local-data', { steal: true }, holdForGood).catch(onLost);
+  navigator.locks?.request('local-data', { steal: true }, holdForGood).catch(() => {
+    // After a hot reload this window claims again, and takes the lock from itself.
+    if (claim === latestClaim) onLost();
+  });
   return true;
 }
