@@ -156,6 +156,18 @@ test('21: a changed price opens nothing until it is accepted', async ({ player }
   await expect((await player.handOver()).getByTestId('demo-total')).toHaveText('€3.60');
 });
 
+test('while a change waits, the button brings it into view', async ({ player }) => {
+  const change = player.id('slip-changes').first();
+  await player.changeGame('lotto', { feeCents: 60 });
+  await player.comeToForeground();
+  await expect(player.id('hand-over')).toContainText('Review the changes');
+  await player.id('add-another').evaluate((button) => button.scrollIntoView());
+  await expect(change).not.toBeInViewport();
+  await player.tap('hand-over');
+  await expect(change).toBeInViewport({ ratio: 1 });
+  expect(player.context.pages()).toHaveLength(1);
+});
+
 test('23: the one-time URL is opened twice', async ({ player }) => {
   const created = player.page.waitForResponse('**/handovers');
   const website = await player.handOver();
