@@ -1,4 +1,4 @@
-// The camera permission, looked at again whenever the player comes back from the system's settings.
+// The camera permission, checked again whenever the player comes back from the system's settings.
 import { useCameraPermissions } from 'expo-camera';
 import { useEffect, useState } from 'react';
 import { Linking, Platform } from 'react-native';

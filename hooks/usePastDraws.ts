@@ -44,7 +44,7 @@ export function usePastDraws(gameId: string, wanted: DateSpan | undefined): Past
   const draws = useMemo(() => pastDrawsIn(lists.map((list) => list ?? [])), [lists]);
   const draw = drawWithin(draws, wanted);
 
-  // Of the other years only the dates show, so they are not asked for again until one is chosen.
+  // Other years only fill the date picker, so they are not refreshed until one is chosen.
   const shownDate = wanted?.from ?? (draw ? drawDate(draw) : '');
   const pages = listed
     .filter(({ from, to }) => !to || (from <= (wanted?.to ?? shownDate) && shownDate <= to))

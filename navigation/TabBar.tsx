@@ -65,7 +65,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', backgroundColor: PALETTE.card, paddingHorizontal: SPACING.xs },
-  // Each takes what its label needs, and they share the rest.
+  // Each tab is as wide as its label, plus an equal share of the spare width.
   tab: {
     flexGrow: 1,
     minWidth: TOUCH_TARGET.button,

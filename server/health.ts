@@ -10,12 +10,12 @@ import { randomToken } from './handover/appSteps';
 import { loggable, HttpError } from './http/httpError';
 import type { Clock, Router } from './http/routing';
 
-/** Anyone may ask, so the answer is kept for a moment. */
+/** The route is public, so its answer is cached briefly. */
 const KEPT_MS = 1000;
-/** More than an ordinary basket, so that a nearly full disk cannot take the trial and refuse those. */
+/** Larger than an ordinary basket, so that the check fails before real handovers do on a full disk. */
 const TRIAL_BYTES = 16 * 1024;
 
-/** Stores a handover and removes it. Should that stop halfway, the clean-up takes it in time. */
+/** Stores a handover and removes it. If that stops halfway, the clean-up deletes it later. */
 async function tryWriting(db: Database, now: number): Promise<void> {
   const id = randomToken();
   await db

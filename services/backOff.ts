@@ -6,7 +6,7 @@ export interface BackOff {
   isPausing: () => boolean;
   /** Resolves once requests may be sent again. */
   over: () => Promise<void>;
-  /** Pauses for one to two times the wait. Its least length doubles with each refusal in a row. */
+  /** Pauses for one to two times the wait. The minimum doubles with each refusal in a row. */
   refused: (retryAfterMs: number) => void;
   served: () => void;
 }

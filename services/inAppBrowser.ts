@@ -11,7 +11,7 @@ const returnUrl = (): string => Linking.createURL('handover');
 export const inAppBrowser: WebsiteBrowser = {
   returnUrl,
 
-  // My account takes this way too, since on iOS only the auth session holds the sign-in's cookies.
+  // The account page opens this way too, since on iOS only the auth session holds the sign-in's cookies.
   async open(url) {
     const { type } = await WebBrowser.openAuthSessionAsync(url, returnUrl());
     if (type === WebBrowser.WebBrowserResultType.LOCKED) throw new Error('A browser is open');

@@ -1,4 +1,4 @@
-// Gathers what the basket's view rests on. The screen and the handover both take it from here.
+// Collects the inputs of the basket's view from the stores, for the screen and the handover alike.
 import { basketView, type BasketFacts, type BasketView } from '../domain/basket/basketView';
 import { drawGameId } from '../domain/games/game';
 import { drawsOf, entryOf, FEEDS, gamesOf, type ContentState } from './contentStore';
@@ -10,7 +10,7 @@ export interface BasketSources extends Pick<
   content: Pick<ContentState, 'entries'>;
 }
 
-/** These add notes or hold the button back, and have no say in what is sent. */
+/** These add notes or disable the button. They never change what is sent. */
 type Circumstances = Pick<BasketFacts, 'orders' | 'online' | 'busy'>;
 
 const UNHINDERED: Circumstances = { orders: [], online: true, busy: false };

@@ -77,7 +77,7 @@ export interface FeedEntry<T> {
 
 export interface ContentState {
   entries: Record<string, FeedEntry<unknown> | undefined>;
-  /** Counts the calls of `refreshAll`, which the archive's pages on screen follow. */
+  /** Rises with each `refreshAll`, so that older results on screen are fetched again too. */
   round: number;
   /** Per game, the date back to which the player has loaded older draws. */
   archiveReach: Record<string, string | undefined>;
@@ -197,7 +197,7 @@ export function createContentStore({ data, backend, clock }: StoreDeps): BoundSt
       },
 
       async refreshIfOld() {
-        // The first refresh is the app's own, and waits for the first paint.
+        // The first refresh comes from the app's start, after the first paint.
         if (refreshedAt === undefined) return;
         const failed = Object.values(get().entries).some((entry) => entry?.failed);
         if (failed || Math.abs(clock() - refreshedAt) >= FRESH_MS) await get().refreshAll();

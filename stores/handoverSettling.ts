@@ -45,7 +45,7 @@ async function storeOutcome(
   return true;
 }
 
-/** Gives the waits of those that remain unsettled. Those that `cancel` names are cancelled. */
+/** Cancels the handovers that `cancel` picks. Gives the phase of each that remains unsettled. */
 export async function settleAll(
   parts: SettlingParts,
   cancel: (record: HandoverRecord) => boolean

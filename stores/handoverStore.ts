@@ -25,7 +25,7 @@ import { settleAll, updateRecord, type Waits } from './handoverSettling';
 import { listState, type BoundStore, type ListState } from './listState';
 import type { StoreDeps } from './storeDeps';
 
-/** A key serves only an immediate retry of the same basket. */
+/** An idempotency key is reused only for an immediate retry of the same basket. */
 const KEY_REUSE_MS = 60_000;
 /** The second tap of a double tap can land after a quick POST, while the browser is opening. */
 const DOUBLE_TAP_MS = 1500;
@@ -57,7 +57,7 @@ export interface HandoverStoreState extends ListState<HandoverRecord> {
   cancel: (key: string) => Promise<void>;
   /** Cancels any handover that holds the item. False if the website may still take money for it. */
   withdraw: (item: BasketItem) => Promise<boolean>;
-  /** Ends the wait for a handover that the backend does not know, on the player's word. */
+  /** Settles a handover that the backend does not know: the player says whether it was entered. */
   decide: (key: string, entered: boolean) => Promise<void>;
   dismiss: (key: string) => Promise<boolean>;
   /** Stops a handover that is being sent, and runs `task` once no step can write after it. */
@@ -122,7 +122,7 @@ export function createHandoverStore(
       return unanswered ?? { key: deps.newId(), startedAt: clock(), items: [...items] };
     }
 
-    /** Gives the one-time URL, once a record that leads back to it is stored. */
+    /** Gives the one-time URL, but only once the handover's id is stored. */
     async function post(record: HandoverRecord, language: Language): Promise<string | void> {
       const { key, items } = record;
       if (!(await get().change((all) => [record, ...all.filter(isUnsettled)])))
@@ -206,7 +206,7 @@ export function createHandoverStore(
           set({ refusal: { ...refusal, superseded: true } });
       },
 
-      // Prompts that arrive together share one run.
+      // Calls that arrive together share one run.
       settle: () =>
         (waitingSettle ??= queue(async () => {
           waitingSettle = undefined;

@@ -16,7 +16,7 @@ type Preferences = z.infer<typeof preferencesSchema>;
 
 export interface PreferencesState extends Preferences {
   load: () => Promise<void>;
-  /** Holds at once, so that a full disk cannot keep anyone at the gate. A failed write is reported. */
+  /** Applies before it is stored, so a full disk cannot block the age gate. A failure is reported. */
   choose: (change: Partial<Preferences>) => Promise<void>;
 }
 

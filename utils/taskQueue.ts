@@ -1,4 +1,4 @@
-// Runs tasks one after another, whatever became of the one before.
+// Runs tasks one after another, even if the one before failed.
 export type TaskQueue = <T>(task: () => Promise<T>) => Promise<T>;
 
 export function taskQueue(): TaskQueue {

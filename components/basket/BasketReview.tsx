@@ -1,4 +1,4 @@
-// Above the slips: how many are held back or need a look, and whether the basket goes in rounds.
+// Above the slips: how many are held back or have changed, and whether it takes several handovers.
 import type { ReactElement } from 'react';
 
 import { isAcceptable } from '../../domain/basket/basket';

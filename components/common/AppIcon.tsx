@@ -13,7 +13,7 @@ export interface AppIconProps {
   size?: number;
 }
 
-/** The font is loaded at start, so one text does what the library's component takes three for. */
+/** The font is loaded at start, so a plain Text is enough, and cheaper than the library's component. */
 export function AppIcon({ name, tone = 'text', size = 24 }: AppIconProps): ReactElement {
   const look = { width: size, fontSize: size, lineHeight: size, color: PALETTE[tone] };
   return (

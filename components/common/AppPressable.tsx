@@ -36,7 +36,7 @@ export function AppPressable({
 }: AppPressableProps): ReactElement {
   const busy = useRef(false);
   const id = useId();
-  // When the pressed control goes, or takes on another job, something else lies under the finger.
+  // If the pressed control unmounts or changes its test id, a second tap would hit something else.
   useLayoutEffect(() => () => void (lastPressedId === id && holdSecondTap()), [id, props.testID]);
 
   async function press(): Promise<void> {

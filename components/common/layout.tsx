@@ -13,7 +13,7 @@ export interface BoxProps extends ViewProps {
 export interface RowProps extends BoxProps {
   /** Breaks into lines where large text needs it. */
   wrap?: boolean;
-  /** Pushes its ends apart. It wraps too. */
+  /** Spreads its children with `space-between`, and wraps. */
   spread?: boolean;
 }
 

@@ -1,4 +1,4 @@
-// Sees every touch first, also in a sheet, and takes those that land on a held place.
+// Sees every touch first, also in a sheet, and swallows those on a blocked place.
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 

@@ -1,4 +1,4 @@
-// Lays an invisible patch over a held place. A browser's click does not go through the responder
+// Lays an invisible patch over a blocked place. A browser's click does not go through the responder
 // system, and a test driver waits for a covered control where it would lose a swallowed click.
 import { useEffect, type ReactNode } from 'react';
 

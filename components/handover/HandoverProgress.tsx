@@ -43,7 +43,7 @@ export function HandoverProgress({ view, onContinue }: HandoverProgressProps): R
   const { records, waits, failure, visit } = useHandover();
   const neverOpened = failure?.reason === 'browser';
   const canContinue = view.action === 'send' || view.action === 'review';
-  // Slips that need a look say themselves what has changed.
+  // A changed slip shows the change on its own card.
   const isExplained = failure?.reason === 'changed' && view.action === 'review';
   return (
     <>

@@ -1,4 +1,4 @@
-// The news that is valid now, turning by itself unless it is touched, hidden or asked to keep still.
+// The news that is valid now, turning by itself unless it is touched or hidden, or motion is reduced.
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { AppState, StyleSheet, View } from 'react-native';

@@ -1,4 +1,4 @@
-// A news item's image, over a drawn ground that shows when there is none.
+// A news item's image, over a drawn background that shows when there is none.
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 

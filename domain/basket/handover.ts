@@ -1,4 +1,4 @@
-// The handover on the wire, between the app and the backend.
+// The handover's requests and answers between the app and the backend.
 import * as z from 'zod';
 
 import { dateSchema, instantSchema } from '../common/dates';
@@ -13,7 +13,7 @@ import { firstDrawDateOf, startDates } from '../slips/term';
 import { SLIP_PROBLEMS, slipFaults } from '../slips/validation';
 
 export const MAX_HANDOVER_SLIPS = 1000;
-/** The website owes an outcome this long after it starts a payment. */
+/** The website must report an outcome within this time of starting a payment. */
 export const PAYMENT_OVERDUE_MS = 30 * 60_000;
 
 export const handoverItemSchema = z.object({
@@ -69,7 +69,7 @@ export const handoverRefusalSchema = errorBodySchema.extend({
 });
 
 /**
- * What stands between a slip and its entry today: faults, or else a price or first draw other than
+ * Why a slip cannot be entered today as it is: its faults, or else a price or first draw other than
  * the player saw. `draws` are those that the game plays. Only the backend knows `alreadySent`.
  */
 export function itemProblems(

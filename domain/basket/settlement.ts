@@ -38,7 +38,7 @@ export const handoverRecordSchema = z.object({
   items: z.array(handoverItemSchema),
   id: z.string().optional(),
   payingSince: z.number().optional(),
-  /** The player cancelled it. Every ask repeats that until the backend has answered. */
+  /** The player cancelled it. Each request repeats the cancel until the backend has answered. */
   cancelAsked: z.boolean().optional(),
   outcome: outcomeSchema.optional(),
 });
@@ -98,7 +98,7 @@ export function nextStep(record: HandoverRecord, answer: BackendAnswer, now: num
   };
 }
 
-/** When to ask again unprompted. An unfinished handover waits for the player. */
+/** The pause before the next poll. An unfinished handover is not polled: it waits for the player. */
 export function pauseAfter({ phase, asks }: Wait): number | undefined {
   if (phase === 'unfinished' || phase === 'unknown') return undefined;
   return Math.min(FIRST_PAUSE_MS * 2 ** (asks - 1), LONGEST_PAUSE_MS);
@@ -107,7 +107,7 @@ export function pauseAfter({ phase, asks }: Wait): number | undefined {
 /** `away`: the player is on the website, and the backend has not been asked yet. */
 export type HandoverPhase = Wait['phase'] | 'away' | 'overdue' | 'cancelling';
 
-/** Where an unsettled handover stands. What the record knows holds without an answer too. */
+/** The phase of an unsettled handover. Without an answer, it comes from the stored record. */
 export function phaseOf(
   record: HandoverRecord,
   wait: Wait | undefined,
@@ -122,7 +122,7 @@ export function phaseOf(
   return phase === 'unconfirmed' ? phase : 'paying';
 }
 
-/** Whether a new handover can hope to cancel this one and take over its slips. */
+/** Whether a new handover may try to cancel this one and take over its slips. */
 export function mayBeCancelled(record: HandoverRecord, wait: Wait | undefined): boolean {
   return record.payingSince === undefined && (!wait || wait.phase === 'unfinished');
 }
@@ -147,7 +147,7 @@ function notEnteredCount({ sentCount, orders }: HandoverOutcome): number {
   return sentCount - orders.length;
 }
 
-/** How many slips were not entered although the player may think so, not having cancelled here. */
+/** How many slips the player may wrongly think entered. None if they cancelled in the app. */
 export function unexpectedlyLeft(records: readonly HandoverRecord[]): number {
   return sumOf(records, ({ outcome, cancelAsked }) =>
     outcome && !(cancelAsked && outcome.status === 'cancelled') ? notEnteredCount(outcome) : 0

@@ -1,4 +1,4 @@
-// The backend's time on the wire.
+// The answer of `GET /time`.
 import * as z from 'zod';
 
 import { instantSchema } from './dates';

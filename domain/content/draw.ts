@@ -7,7 +7,7 @@ import { annuitySchema, centsSchema, idSchema } from '../games/game';
 /** The most past days that one answer of the draws feed spans. */
 export const MAX_PAST_DAYS = 400;
 
-/** In the order in which a draw passes them. */
+/** A draw's statuses, earliest first. */
 export const DRAW_STATUSES = ['upcoming', 'drawn', 'payoutsFinal'] as const;
 
 const digitsSchema = z.string().regex(/^\d{1,7}$/, 'Use 1 to 7 digits, as text');
@@ -45,7 +45,7 @@ export function drawIdOf(gameId: string, date: string): string {
   return `${gameId}-${date}`;
 }
 
-/** The date that slips know a draw by. A draw that is moved keeps it. */
+/** The date by which slips refer to a draw. It stays the same when the draw is moved. */
 export function drawDate(draw: Pick<Draw, 'id'>): string {
   return draw.id.slice(-10);
 }

@@ -1,4 +1,4 @@
-// The feed that tells a phone which draws had news since it last asked.
+// The feed that tells a phone which draws have changed since it last asked.
 import * as z from 'zod';
 
 /** The state of the backend's content. It only rises, unless a backup is restored. */

@@ -36,7 +36,7 @@ export type Site = z.infer<typeof siteSchema>;
 
 /**
  * A list without the records that this version cannot read, such as a game of a new kind. A list in
- * which none can be read is no answer.
+ * which none can be read is invalid.
  */
 function readableOf<T>(record: z.ZodType<T>): z.ZodType<T[]> {
   return z.array(z.unknown()).transform((all, context) => {

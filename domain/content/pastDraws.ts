@@ -53,7 +53,7 @@ export function drawWithin(past: readonly Draw[], span: DateSpan | undefined): D
 export interface AddOnsElsewhere {
   carrier: Game;
   lotteries: Lottery[];
-  /** The carrier's first draw within this counts. An earlier schedule may have had one before `to`. */
+  /** The other game's first draw in this span counts. An earlier schedule may have had one before `to`. */
   span: DateSpan;
 }
 

@@ -7,7 +7,7 @@ import { SLIP_NUMBER_LENGTH, type Panel } from './slip';
 
 export type RandomBytes = (count: number) => Uint8Array;
 
-/** An even choice from 0 to `bound - 1`, for a bound of at most 256. */
+/** A uniform random integer from 0 to `bound - 1`, for a bound of at most 256. */
 function randomBelow(bound: number, randomBytes: RandomBytes): number {
   const limit = 256 - (256 % bound);
   for (;;) {
@@ -31,7 +31,7 @@ function picksKey(panel: Pick<Panel, GridName>): string {
   return GRID_NAMES.map((grid) => ascending(panel[grid]).join()).join('+');
 }
 
-/** The kept picks can leave only repeats: eleven of twelve extra numbers have one completion. */
+/** Limits the tries, since the kept picks may allow no panel that differs from the others. */
 const TRIES_WITH_KEPT_PICKS = 200;
 
 /**

@@ -21,7 +21,7 @@ export interface SlipToday {
   problem: SlipProblem | 'unknownGame' | undefined;
 }
 
-/** A stored slip against today's offer. Without any offer, it stays as it was stored. */
+/** A stored slip, priced and validated by today's offer. Without any offer, it stays as it was stored. */
 export function slipToday(slip: Slip, game: Game | undefined, offerIsKnown: boolean): SlipToday {
   const stored = slip.costCents;
   if (!game) return { costCents: stored, problem: offerIsKnown ? 'unknownGame' : undefined };

@@ -13,16 +13,16 @@ import { writePublication } from './publishing';
 import { readSnapshot, type Offer } from './snapshot';
 import { zonedTime } from './times';
 
-/** How long an instance trusts its snapshot before it looks for another instance's publication. */
+/** How long an instance uses its snapshot before it checks the database for a newer revision. */
 const SNAPSHOT_TRUST_MS = 1000;
-/** How long a feed waits for that look before it makes do with the snapshot. */
+/** How long a feed waits for that check before it falls back to the snapshot. */
 const FEED_PATIENCE_MS = 500;
 
 export interface Catalogue {
-  /** The snapshot, while it needs no look at the database. */
+  /** The snapshot, unless a check of the database is due. */
   trustedOffer: () => Offer | undefined;
   offer: () => Promise<Offer>;
-  /** Looks at the database even while the snapshot is trusted. */
+  /** Checks the database even if no check is due. */
   freshOffer: () => Promise<Offer>;
   /** As `offer`, but gives the last snapshot while the database is down or silent. */
   lastKnownOffer: () => Promise<Offer>;
@@ -77,7 +77,7 @@ export function openCatalogue(db: Database, clock: Clock): Catalogue {
   const offer = async (): Promise<Offer> => trustedOffer() ?? look().offer;
 
   async function freshOffer(): Promise<Offer> {
-    // A look that is under way may have read the revision before the latest.
+    // A check that is already running may have read an older revision.
     await Promise.allSettled([loading?.offer]);
     return look().offer;
   }

@@ -1,4 +1,4 @@
-// Holds a published draw to its game. A mistake here would tell winners that they lost.
+// Validates a published draw against its game's rules. A mistake here would tell winners that they lost.
 import { hasDuplicates } from '../../domain/common/counting';
 import { DAY_MS } from '../../domain/common/dates';
 import { drawDate, type Draw } from '../../domain/content/draw';
@@ -111,7 +111,7 @@ export function drawFaults(draw: Draw, old: Draw, offer: readonly Game[]): GameF
   );
   if (draw.status === 'upcoming') return [...faults, ...upcomingFaults(draw)];
 
-  // Only a draw's first results need every add-on on offer, but what it says of one must be whole.
+  // A draw's first results must cover every add-on on offer. Any add-on's result must be complete.
   const needed = old.status === 'upcoming' ? addOnsDrawnWith(game.id, offer) : [];
   const main = mainLottery(game);
   const addOns = addOnsDrawnWith(game.id, offer, { withdrawn: true });

@@ -1,4 +1,4 @@
-// Completes a draw record that holds only what is new.
+// Merges a partial draw record into the stored or scheduled draw.
 import { MINUTE_MS } from '../../domain/common/dates';
 import { DRAW_STATUSES, type Draw, type PayoutRow } from '../../domain/content/draw';
 import type { Game } from '../../domain/games/game';
@@ -14,7 +14,7 @@ export function hasEntries(part: object | null | undefined): boolean {
   return Object.values(part ?? {}).flat().length > 0;
 }
 
-/** Without a status, a draw goes as far as the record's content takes it, and never back. */
+/** Without a status, the record's content implies one, never earlier than the draw's own. */
 function statusOf(sent: SentDraw, base: Draw): Draw['status'] {
   if (sent.status) return sent.status;
   if ([sent.payouts, sent.addOnPayouts].some(hasEntries)) return 'payoutsFinal';
@@ -24,7 +24,7 @@ function statusOf(sent: SentDraw, base: Draw): Draw['status'] {
   return hasResults && base.status === 'upcoming' ? 'drawn' : base.status;
 }
 
-/** What remains of a draw at a status. */
+/** The draw without the fields that belong to later statuses. */
 function keptAt(status: Draw['status'], draw: Draw): Draw {
   if (stageOf(status) >= stageOf(draw.status)) return draw;
   const unpaid = { ...draw, payouts: [], addOnPayouts: undefined };

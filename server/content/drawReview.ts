@@ -36,7 +36,7 @@ export interface DrawChange {
   isExtra: boolean;
 }
 
-/** Whether the difference takes back something published, and does not just move the draw on. */
+/** Whether the difference changes something published, rather than adding to it. */
 function replaces({ path, before }: Difference, old: Draw, draw: Draw): boolean {
   if (old.status === 'upcoming') return false;
   const step = stageOf(draw.status) - stageOf(old.status);

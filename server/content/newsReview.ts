@@ -1,4 +1,4 @@
-// Turns a sent news item into the stored one, and holds it to the offer.
+// Turns a sent news item into the stored one, and validates it against the offer.
 import { shiftDate } from '../../domain/common/dates';
 import type { NewsItem } from '../../domain/content/feed';
 import { findGame, type Game, type GameFault } from '../../domain/games/game';

@@ -43,7 +43,7 @@ function changesAmong<T extends { id: string }>(sent: T[], stored: readonly T[])
     .filter((change) => change.differences?.length !== 0);
 }
 
-/** In batches: a long silence would hold up every other request, and PostgreSQL would end the transaction. */
+/** In batches: a long computation would block other requests, and PostgreSQL ends an idle transaction. */
 async function reviewDraws(
   db: Database,
   sent: readonly SentDraw[],
@@ -197,7 +197,7 @@ export async function writePublication(
   const changes = await review(db, publication, now);
   if (publication.dryRun) return describe(changes);
   const isNew = [changes.games, changes.draws, changes.news].some(({ length }) => length > 0);
-  // It follows the clock, so that a restored backup never gives a lost revision a second meaning.
+  // It follows the clock, so that a restored backup never reuses a revision.
   const revision = Math.max(last.revision + 1, Math.floor(now));
   if (isNew) await write(db, changes, revision, now);
   return undefined;

@@ -1,4 +1,4 @@
-// What an instance keeps in memory of the content: enough for every feed that the app asks unprompted.
+// What an instance keeps in memory of the content: enough for every feed but older results.
 import { DAY_MS } from '../../domain/common/dates';
 import type { Draw } from '../../domain/content/draw';
 import type { DrawChanges } from '../../domain/content/drawChanges';
@@ -19,7 +19,7 @@ export interface Offer {
   news: NewsItem[];
   /** Every published draw from the date `since` on. */
   recent: { since: string; draws: Draw[] };
-  /** The draws that stand whatever the schedule says: those with results or times set by hand. */
+  /** The draws that no longer follow the schedule: those with results or times set by hand. */
   fixedDrawIds: ReadonlySet<string>;
   revisions: ReadonlySet<number>;
   /** Oldest first. One more than an answer may list, which shows when there are too many. */

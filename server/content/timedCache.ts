@@ -1,10 +1,10 @@
-// Keeps what was derived from an offer until the offer changes or the value's own time is up.
+// Keeps what was derived from an offer until the offer changes or the value expires.
 import { LRUCache } from 'lru-cache';
 
 import { MINUTE_MS } from '../../domain/common/dates';
 import type { Offer } from './snapshot';
 
-/** Callers choose dates and revisions, and with them the keys. */
+/** Bounded, since the keys hold dates and revisions that callers choose. */
 const MAX_ENTRIES = 2000;
 const MAX_BYTES = 16 * 2 ** 20;
 
@@ -18,7 +18,7 @@ export interface TimedCache<T> {
   peek: (offer: Offer | undefined, key: string, now: number) => T | undefined;
   /** Callers who miss the same key at once share one build. */
   get: (offer: Offer, key: string, now: number, build: () => Promise<Timed<T>>) => Promise<T>;
-  /** The value that was built last for this offer, even if its time is up. */
+  /** The value that was built last for this offer, even if it has expired. */
   outdated: (offer: Offer, key: string) => T | undefined;
 }
 
@@ -48,7 +48,7 @@ export function timedCache<T>(bytesOf: (value: T) => number = () => 1): TimedCac
 
   const buildAndKeep: TimedCache<T>['get'] = async ({ revision }, key, now, build) => {
     const { value, changesAt = [] } = await build();
-    // The full minute covers the change of day in every zone.
+    // Expires at the next full minute at the latest, which covers midnight in every zone.
     const nextMinute = now - (now % MINUTE_MS) + MINUTE_MS;
     const coming = changesAt.map(Date.parse).filter((moment) => moment > now);
     const until = coming.reduce((a, b) => Math.min(a, b), nextMinute);

@@ -24,7 +24,7 @@ export function openSqlite(file: string): Sqlite.Database {
   return sqlite;
 }
 
-/** PostgreSQL ends a statement or an idle transaction after `deadlineMs`, and we a silent connection. */
+/** After `deadlineMs`, PostgreSQL ends a statement or idle transaction, and we close a silent connection. */
 function connectPostgres(connectionString: string, deadlineMs: number): Database {
   const pool = new Pool({
     connectionString,
@@ -45,7 +45,7 @@ function connectPostgres(connectionString: string, deadlineMs: number): Database
         `set statement_timeout = ${deadlineMs}; set idle_in_transaction_session_timeout = ${deadlineMs}`
       ),
   });
-  // A connection that the server drops raises an event, which would end the process unheard. The
+  // A connection that the server drops raises an event, which ends the process if unhandled. The
   // query in flight still fails, and the pool replaces the connection.
   const ignore = (): void => undefined;
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));

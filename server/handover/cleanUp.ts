@@ -6,7 +6,7 @@ import type { Database } from '../database/tables';
 import { changeAt, FINAL, LIFETIME_MS } from './ledger';
 
 const KEPT_MS = 400 * DAY_MS;
-/** A longer step between two clean-ups is a pause or a wrong clock, and nothing can tell which. */
+/** A longer gap between two clean-ups is downtime or a wrong clock, so it is not counted. */
 const LONGEST_STEP_MS = DAY_MS;
 
 /** Adds the time since the last clean-up of any instance, unless the clock has jumped. */
@@ -40,7 +40,7 @@ export async function cleanUp(db: Database, now: number): Promise<void> {
     .where('kept_since', 'is', null)
     .where('status', 'in', FINAL)
     .execute();
-  // By the clock as well, since instances whose clocks differ make the running time run fast.
+  // Also checks the age by the clock, since instances whose clocks differ make the running time run fast.
   await db
     .deleteFrom('handovers')
     .where('kept_since', '<', running - KEPT_MS)

@@ -16,7 +16,7 @@ export function changeAt(change: Change, now: number): Partial<HandoverRow> {
   return { ...change, changed_at: now, ...(FINAL.includes(change.status) && { items: '[]' }) };
 }
 
-/** True for the one caller whose step was taken. */
+/** True only for the caller whose update changed the row. */
 export async function advance(
   db: Database,
   id: string,

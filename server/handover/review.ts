@@ -1,4 +1,4 @@
-// Judges a basket against today's offer and deadlines.
+// Validates a basket against today's offer and deadlines.
 import { itemProblems, type HandoverItem, type ItemProblem } from '../../domain/basket/handover';
 import type { Draw } from '../../domain/content/draw';
 import { findGame } from '../../domain/games/game';

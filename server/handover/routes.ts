@@ -143,7 +143,7 @@ export function websiteHandoverRoutes(router: Router, parts: HandoverParts): voi
     },
     async (request) => {
       const state = await recordOutcome(parts, request.params.id, request.body);
-      // Against the manual, but the money has moved, so the outcome stands.
+      // This breaks the documented contract, but the player has paid, so the outcome is kept.
       if (hasDuplicates((state.orders ?? []).map((order) => order.orderNumber))) {
         request.log.warn({ cause: 'sharedOrderNumber' }, 'One order number names several slips');
       }

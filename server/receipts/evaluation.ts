@@ -14,7 +14,7 @@ export interface EvaluationParts {
   clock: Clock;
 }
 
-/** Without the operator's word, an order counts as sold when entry closed for its first draw. */
+/** If the operator gives no time of sale, an order counts as sold when entry closed for its first draw. */
 async function saleOf(order: SoldOrder, offer: Offer, catalogue: Catalogue): Promise<number> {
   if (order.soldAt) return Date.parse(order.soldAt);
   const { slip, firstDrawDate } = order;

@@ -42,7 +42,7 @@ export function receiptRoutes(router: Router, parts: ReceiptParts): void {
       const { answer, leave } = lookUp(request.body.orderNumber);
       reply.raw.once('close', leave);
       const order = await answer;
-      // Again, or a burst would pass before its first miss is counted.
+      // Checked a second time, or a burst would pass before its first miss is counted.
       guesses.check(client);
       if (order) return evaluateReceipt(parts, order);
       guesses.count(client);

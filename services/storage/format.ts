@@ -69,7 +69,7 @@ export function encodePage<T>(
   ].join('\n');
 }
 
-/** A damaged line costs only its own record. `damaged` leaves out what was set aside before. */
+/** A damaged line costs only its own record. `damaged` ignores lines quarantined earlier. */
 export function decodePage<T>(
   page: string,
   type: RecordType<T>

@@ -22,7 +22,7 @@ export type StorageFaultKind = 'damaged' | 'unreadable' | 'newer' | 'writeFailed
 
 export interface ListOptions<T> extends RecordType<T> {
   name: string;
-  /** For a list that can get the same thing anew: the new record replaces one that was set aside. */
+  /** A record's identity. A quarantined record is dropped once another has the same one. */
   idOf?: (record: Partial<T>) => unknown;
   /** Restores the order of pages after the index was lost. */
   compare?: (a: T, b: T) => number;
@@ -109,7 +109,7 @@ export function openPagedList<T>(
       const next = withQuarantineReleased({ records, quarantine }, options, (one) =>
         ids.has(idOf?.(one))
       );
-      // On a full disk the lines stay aside until a later read.
+      // On a full disk the lines stay quarantined until a later read.
       if (next) await writePage(page, next).catch(() => undefined);
     }
   }

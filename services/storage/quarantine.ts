@@ -1,4 +1,4 @@
-// Decides what becomes of the lines that a page has set aside.
+// Retries a page's quarantined lines: those that could not be read.
 import { parseLine, type PageContent } from './format';
 import { readRecord, type RecordType } from './migrate';
 
