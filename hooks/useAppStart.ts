@@ -6,7 +6,7 @@ import { MINUTE_MS } from '../domain/common/dates';
 import type { Language } from '../domain/common/language';
 import type { RefreshScope } from '../domain/orders/orderWatch';
 import { translator } from '../i18n/i18n';
-import { onConnection, onForeground } from '../services/deviceEvents';
+import { onConnection, onForeground, onFrontChange } from '../services/deviceEvents';
 import { claimStorage } from '../services/soleWindow';
 import { stores } from '../stores/appStores';
 import { loadTypefaces } from '../theme/fonts';
@@ -34,6 +34,7 @@ function keepCurrent(): () => void {
     refresh('retry');
     syncReminders(true);
   };
+  clock.getState().setInFront(AppState.currentState !== 'background');
   void basket.getState().load();
   lookAgain();
   const timer = setInterval(
@@ -42,6 +43,7 @@ function keepCurrent(): () => void {
   );
   const stops = [
     () => clearInterval(timer),
+    onFrontChange(clock.getState().setInFront),
     onForeground(lookAgain),
     onConnection((online) => {
       const regained = online && !device.getState().online;

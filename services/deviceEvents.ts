@@ -2,11 +2,13 @@
 import * as Network from 'expo-network';
 import { AppState } from 'react-native';
 
-export function onForeground(listener: () => void): () => void {
-  const subscription = AppState.addEventListener('change', (state) => {
-    if (state === 'active') listener();
-  });
+export function onFrontChange(listener: (inFront: boolean) => void): () => void {
+  const subscription = AppState.addEventListener('change', (state) => listener(state === 'active'));
   return () => subscription.remove();
+}
+
+export function onForeground(listener: () => void): () => void {
+  return onFrontChange((inFront) => inFront && listener());
 }
 
 /** Only a plain "no connection" counts as offline. Whether the backend answers shows by asking it. */

@@ -16,19 +16,35 @@ export interface ClockState {
   load: () => Promise<void>;
   /** False if the backend did not answer. */
   sync: () => Promise<boolean>;
+  /** In front the phone does not sleep, so a jump of its clock is no time that has passed. */
+  setInFront: (inFront: boolean) => void;
 }
 
 /** `phoneClock` is the phone's own time, which may be minutes or days off. */
 export function createClockStore(
-  { data, backend }: Pick<StoreDeps, 'data' | 'backend'>,
+  { data, backend, uptime }: Pick<StoreDeps, 'data' | 'backend' | 'uptime'>,
   phoneClock: () => number
 ): BoundStore<ClockState> {
   const stored = data.value('clock', z.object({ offsetMs: z.number() }));
   let exactOffsetMs = 0;
+  /** While the app is in front: how far the phone's clock is ahead of its uptime. */
+  let lead: number | undefined;
 
   return create<ClockState>((set, get) => ({
     offsetMs: 0,
-    now: () => phoneClock() + exactOffsetMs,
+
+    now() {
+      const jump = lead === undefined ? 0 : phoneClock() - uptime() - lead;
+      if (lead !== undefined && Math.abs(jump) >= NOTICEABLE_MS) {
+        lead += jump;
+        exactOffsetMs -= jump;
+        // A computer can sleep with its window in front, and only the backend can tell.
+        void get().sync();
+      }
+      return phoneClock() + exactOffsetMs;
+    },
+
+    setInFront: (inFront) => void (lead = inFront ? (lead ?? phoneClock() - uptime()) : undefined),
 
     async load() {
       exactOffsetMs = (await stored.read())?.offsetMs ?? 0;
@@ -37,12 +53,13 @@ export function createClockStore(
 
     async sync() {
       const backendTime = await backend.fetchTime();
-      if (backendTime === undefined) return false;
-      exactOffsetMs = backendTime - phoneClock();
-      if (Math.abs(exactOffsetMs - get().offsetMs) < NOTICEABLE_MS) return true;
-      set({ offsetMs: exactOffsetMs });
-      await stored.write({ offsetMs: exactOffsetMs }).catch(() => undefined);
-      return true;
+      const reckoned = get().now();
+      exactOffsetMs += (backendTime ?? reckoned) - reckoned;
+      if (Math.abs(exactOffsetMs - get().offsetMs) >= NOTICEABLE_MS) {
+        set({ offsetMs: exactOffsetMs });
+        await stored.write({ offsetMs: exactOffsetMs }).catch(() => undefined);
+      }
+      return backendTime !== undefined;
     },
   }));
 }

@@ -7,6 +7,7 @@ import { inAppBrowser } from '../services/inAppBrowser';
 import { newId } from '../services/randomness';
 import { deviceReminders } from '../services/reminders/deviceReminders';
 import type { KeyValue } from '../services/storage/keyValue';
+import { uptime } from '../services/uptime';
 import { createStores, type Stores } from './createStores';
 import { showToast } from './toastStore';
 
@@ -16,6 +17,7 @@ export function deviceStores(keyValue: KeyValue, backend: BackendClient): Stores
     browser: inAppBrowser,
     reminders: deviceReminders,
     clock: () => Date.now(),
+    uptime,
     newId,
     phoneLanguage: getLocales()[0]?.languageCode === 'en' ? 'en' : 'de',
     onEntered(entered, sent) {

@@ -12,6 +12,7 @@ export interface StoreDeps {
   reminders: ReminderService;
   /** The backend's time. `createStores` is given the phone's, and corrects it. */
   clock: () => number;
+  uptime: () => number;
   newId: () => string;
   phoneLanguage: Language;
   /** Announces how many of the slips that were sent have been entered. */

@@ -4,6 +4,7 @@ import { AccessibilityInfo, AppState, Linking, Platform } from 'react-native';
 
 import { LotteryApp } from '../App';
 import { backendClient } from '../services/backendClient';
+import * as uptimeService from '../services/uptime';
 import { deviceStores } from '../stores/deviceStores';
 import { useLatestToast } from '../stores/toastStore';
 import { adapterTo, completed, testBackend } from './backend';
@@ -111,6 +112,7 @@ export const app = {
   },
 
   setClock(time) {
+    app.uptime += Date.parse(time) - Date.now();
     app.api.now = Date.parse(time);
     jest.setSystemTime(app.api.now);
   },
@@ -163,12 +165,14 @@ export function setUpPhoneApp() {
       .spyOn(Linking, 'addEventListener')
       .mockImplementation((_, listener) => phone.listen('url', listener));
     jest.spyOn(Linking, 'openURL').mockImplementation(async (url) => phone.openedLinks.push(url));
+    jest.spyOn(uptimeService, 'uptime').mockImplementation(() => app.uptime);
     jest.spyOn(AccessibilityInfo, 'isReduceMotionEnabled').mockResolvedValue(true);
     jest.spyOn(AccessibilityInfo, 'addEventListener').mockReturnValue({ remove: () => undefined });
     AccessibilityInfo.announceForAccessibilityWithOptions = (text) => app.spoken.push(text);
     Object.assign(app, {
       api: await testBackend(),
       disk: fakeDisk(),
+      uptime: 0,
       requests: [],
       toasts: [],
       spoken: [],

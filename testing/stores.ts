@@ -12,6 +12,7 @@ export function storesOn(keyValue, outside = {}) {
     browser: { returnUrl: () => 'app://handover', open: () => new Promise(() => undefined) },
     reminders: memoryReminders('granted'),
     clock: () => NOW,
+    uptime: () => 0,
     newId: randomUUID,
     phoneLanguage: 'en',
     onEntered: () => undefined,
