@@ -24,8 +24,12 @@ async function returnFromWebsite(): Promise<void> {
 export function followLinks(): () => void {
   const stops = [
     inAppBrowser.onReturnLink(() => void returnFromWebsite()),
-    deviceReminders.onTap((gameId) =>
-      rootNavigation.dispatch(StackActions.push('Editor', { gameId }))
+    deviceReminders.onTap((gameId, orderNumber) =>
+      rootNavigation.dispatch(
+        orderNumber
+          ? StackActions.push('Receipt', { orderNumber, source: 'manual' })
+          : StackActions.push('Editor', { gameId })
+      )
     ),
   ];
   return () => stops.forEach((stop) => stop());

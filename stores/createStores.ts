@@ -53,7 +53,7 @@ export function createStores(keyValue: KeyValue, outside: Omit<StoreDeps, 'data'
   const favourites = createFavouritesStore(deps);
   const checks = createChecksStore(deps);
   const handover = createHandoverStore(deps, { basket, checks, content, time: clock });
-  const reminders = createRemindersStore(deps, { preferences, content, clock });
+  const reminders = createRemindersStore(deps, { preferences, content, checks, clock });
 
   async function wipe(): Promise<void> {
     content.getState().stopCaching();

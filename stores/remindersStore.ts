@@ -1,16 +1,19 @@
-// Keeps the phone's scheduled reminders equal to what the settings and the feed call for.
+// Keeps the phone's scheduled reminders equal to what the settings, feed and tickets call for.
 import { create } from 'zustand';
 
-import { planReminders, reminderFor, type ReminderSetting } from '../domain/content/reminders';
+import { reminderFor, type ReminderSetting } from '../domain/content/reminders';
 import { findGame } from '../domain/games/game';
+import { isRunning } from '../domain/orders/orderWatch';
 import { i18nFor } from '../i18n/i18n';
 import { logFailure } from '../services/log';
 import type { ReminderPermission } from '../services/reminders/reminderService';
 import { taskQueue } from '../utils/taskQueue';
+import type { ChecksState } from './checksStore';
 import type { ClockState } from './clockStore';
 import { drawsOf, gamesOf, type ContentState } from './contentStore';
 import type { BoundStore } from './listState';
 import type { PreferencesState } from './preferencesStore';
+import { planNotifications } from './reminderPlan';
 import type { StoreDeps } from './storeDeps';
 
 export interface RemindersState {
@@ -27,35 +30,33 @@ export interface RemindersState {
 interface OtherStores {
   preferences: BoundStore<PreferencesState>;
   content: BoundStore<ContentState>;
+  checks: BoundStore<ChecksState>;
   clock: BoundStore<ClockState>;
 }
 
 export function createRemindersStore(
   { reminders }: StoreDeps,
-  { preferences, content, clock }: OtherStores
+  { preferences, content, checks, clock }: OtherStores
 ): BoundStore<RemindersState> {
   const queue = taskQueue();
   const scheduled = new Map<string, string>();
 
   async function reschedule(always: boolean): Promise<void> {
     const { reminders: settings, language } = preferences.getState();
-    const { t, format } = i18nFor(language);
+    if (settings.some(({ enabled }) => enabled)) await checks.getState().loadWatched();
     const feed = content.getState();
-    const gameOf = (id: string): ReturnType<typeof findGame> => findGame(gamesOf(feed), id);
     const { now, offsetMs } = clock.getState();
-    const plan = planReminders(settings, (id) => drawsOf(feed, gameOf(id)), now());
+    const orders = checks.getState().watched.filter(isRunning);
+    const plan = planNotifications(i18nFor(language), { settings, feed, orders, now: now() });
     const changed = settings
       // Without the feed, what is scheduled is the best that is known.
-      .filter(({ gameId, enabled }) => !enabled || drawsOf(feed, gameOf(gameId)).length > 0)
+      .filter(
+        ({ gameId, enabled }) =>
+          !enabled || drawsOf(feed, findGame(gamesOf(feed), gameId)).length > 0
+      )
       .map(({ gameId }) => {
-        const title = gameOf(gameId)?.name ?? gameId;
         const own = plan.filter((reminder) => reminder.gameId === gameId);
-        return {
-          gameId,
-          title,
-          own,
-          fingerprint: JSON.stringify([language, title, own, offsetMs]),
-        };
+        return { gameId, own, fingerprint: JSON.stringify([own, offsetMs]) };
       })
       .filter(({ gameId, fingerprint }) => always || scheduled.get(gameId) !== fingerprint);
     // Cancel all before adding any: iOS drops whatever exceeds its limit, even for a moment.
@@ -63,17 +64,10 @@ export function createRemindersStore(
       scheduled.delete(gameId);
       await reminders.cancel(gameId);
     }
-    for (const { gameId, title, own, fingerprint } of changed) {
-      for (const { fireAt, deadlineAt, last } of own) {
-        // The phone fires by its own clock.
-        await reminders.schedule(gameId, new Date(fireAt - offsetMs), {
-          title,
-          body: t(last ? 'reminders.lastNotification' : 'reminders.notification', {
-            time: format.clock(deadlineAt),
-          }),
-          channel: t('reminders.title'),
-        });
-      }
+    for (const { gameId, own, fingerprint } of changed) {
+      // The phone fires by its own clock.
+      for (const reminder of own)
+        await reminders.schedule(gameId, new Date(reminder.fireAt - offsetMs), reminder.content);
       scheduled.set(gameId, fingerprint);
     }
   }

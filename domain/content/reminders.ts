@@ -1,4 +1,4 @@
-// Which reminders should be waiting on the phone.
+// Which deadline reminders should be waiting on the phone.
 import * as z from 'zod';
 
 import { MINUTE_MS } from '../common/dates';
@@ -7,8 +7,9 @@ import type { Draw } from './draw';
 
 export const LEAD_MINUTES = [30, 60, 120] as const;
 /** iOS keeps only the soonest 64. */
-const MAX_REMINDERS = 64;
+export const MAX_REMINDERS = 64;
 
+/** An annual ticket's setting stands for the reminder before a ticket's end, and has no lead. */
 export const reminderSettingSchema = z.object({
   gameId: z.string(),
   enabled: z.boolean(),
@@ -33,7 +34,8 @@ export interface PlannedReminder {
 export function planReminders(
   settings: readonly ReminderSetting[],
   drawsOf: (gameId: string) => readonly Draw[],
-  now: number
+  now: number,
+  room: number
 ): PlannedReminder[] {
   const soonest = settings
     .filter((setting) => setting.enabled)
@@ -48,7 +50,7 @@ export function planReminders(
     )
     .filter(({ fireAt }) => fireAt > now)
     .sort((a, b) => a.fireAt - b.fireAt)
-    .slice(0, MAX_REMINDERS);
+    .slice(0, room);
   const lastOf = new Map(soonest.map((reminder) => [reminder.gameId, reminder]));
   return soonest.map((reminder) => ({
     ...reminder,

@@ -31,6 +31,10 @@ export const watchedOrderSchema = z.object({
 export type WatchedOrder = z.infer<typeof watchedOrderSchema>;
 export type RunningOrder = WatchedOrder & Required<Pick<WatchedOrder, 'running'>>;
 
+export function isRunning(order: WatchedOrder): order is RunningOrder {
+  return order.running !== undefined;
+}
+
 /** The longer something has been awaited, the less often it is asked for. */
 function afterWaitingSince(since: number, askedAt: number): number {
   if (askedAt < since) return since;

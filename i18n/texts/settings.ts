@@ -8,6 +8,10 @@ export const en = {
     alsoAnnual: 'Also for the annual ticket',
     notification: 'Entry closes at {{time}}.',
     lastNotification: 'Entry closes at {{time}}. Open the app to keep getting reminders.',
+    endSwitch: 'Remind me before the end',
+    endOn: 'Once, on {{date}}. The switch applies to every saved annual ticket.',
+    endNote: 'Once, a few days before a saved ticket ends',
+    endNotification: 'Your ticket’s last draw: {{date}}. It does not renew.',
     noDraws: 'No reminder until the next draws are loaded',
     denied: 'Notifications are switched off for reminders. Allow them in the settings.',
     unsupported: 'Reminders need the phone app.',
@@ -40,6 +44,10 @@ export const de: typeof en = {
     notification: 'Annahmeschluss ist um {{time}}.',
     lastNotification:
       'Annahmeschluss ist um {{time}}. Öffnen Sie die App, um weiter erinnert zu werden.',
+    endSwitch: 'Vor dem Ende erinnern',
+    endOn: 'Einmal, am {{date}}. Der Schalter gilt für alle gespeicherten Jahreslose.',
+    endNote: 'Einmal, wenige Tage bevor ein gespeichertes Los endet',
+    endNotification: 'Letzte Ziehung Ihres Loses: {{date}}. Es verlängert sich nicht.',
     noDraws: 'Keine Erinnerung, bis die nächsten Ziehungen geladen sind',
     denied:
       'Mitteilungen sind für Erinnerungen ausgeschaltet. Erlauben Sie sie in den Einstellungen.',

@@ -1,7 +1,8 @@
-// A reminder per game, and how long before the deadline it comes.
+// A reminder per game with its lead time, and one before an annual ticket's end.
 import { useEffect, type ReactElement } from 'react';
 import { Linking, Platform } from 'react-native';
 
+import { EndReminderSwitch } from '../../components/annual/EndReminderSwitch';
 import { Note } from '../../components/common/AppText';
 import { AppButton } from '../../components/common/buttons';
 import { Chip, ChipGroup } from '../../components/common/Chip';
@@ -16,6 +17,7 @@ import { isOpen } from '../../domain/slips/term';
 import { useI18n } from '../../hooks/useI18n';
 import { useGames } from '../../hooks/useOffer';
 import { onForeground } from '../../services/deviceEvents';
+import { isBlocked } from '../../services/reminders/reminderService';
 import { useClock, useContent, usePreferences, useReminders } from '../../stores/appStores';
 import { drawFeedsOf, drawsOf, FEEDS } from '../../stores/contentStore';
 
@@ -75,7 +77,7 @@ export function RemindersScreen(): ReactElement {
   const games = useGames();
   const settings = usePreferences((state) => state.reminders);
   const { permission, failed, sync } = useReminders();
-  const blocked = permission === 'denied' || permission === 'unsupported';
+  const blocked = isBlocked(permission);
   useEffect(() => {
     void sync();
     return onForeground(sync);
@@ -109,6 +111,11 @@ export function RemindersScreen(): ReactElement {
               blocked={blocked}
               alsoAnnual={games.some(({ annual }) => annual?.drawsOf === game.id)}
             />
+          ))}
+        {games
+          .filter(({ annual }) => annual)
+          .map(({ id, name }) => (
+            <EndReminderSwitch key={id} gameId={id} label={name} note={t('reminders.endNote')} />
           ))}
       </FeedState>
       {HAS_EXACT_SETTING && settings.some(({ enabled }) => enabled) && (

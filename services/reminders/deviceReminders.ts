@@ -43,11 +43,11 @@ async function nameChannel(name: string): Promise<void> {
 }
 
 export const deviceReminders: ReminderService = {
-  async schedule(gameId, fireAt, { title, body, channel }) {
+  async schedule(gameId, fireAt, { title, body, channel, orderNumber }) {
     await nameChannel(channel);
     await Notifications.scheduleNotificationAsync({
-      identifier: `${gameId}@${fireAt.toISOString()}`,
-      content: { title, body, data: { gameId }, sound: true },
+      identifier: [gameId, fireAt.toISOString(), orderNumber].filter(Boolean).join('@'),
+      content: { title, body, data: { gameId, ...(orderNumber && { orderNumber }) }, sound: true },
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.DATE,
         date: fireAt,
@@ -80,10 +80,10 @@ export const deviceReminders: ReminderService = {
 
   onTap(listener) {
     const take = (response: Notifications.NotificationResponse | null): void => {
-      const gameId = response?.notification.request.content.data?.gameId;
+      const { gameId, orderNumber } = response?.notification.request.content.data ?? {};
       if (typeof gameId !== 'string') return;
       Notifications.clearLastNotificationResponse();
-      listener(gameId);
+      listener(gameId, typeof orderNumber === 'string' ? orderNumber : undefined);
     };
     take(Notifications.getLastNotificationResponse());
     const subscription = Notifications.addNotificationResponseReceivedListener(take);

@@ -1,16 +1,16 @@
 // The reminder service that only records its calls: for tests, and for the web, which cannot schedule.
-import type { ReminderPermission, ReminderService, ReminderText } from './reminderService';
+import type { ReminderPermission, ReminderService, ReminderContent } from './reminderService';
 
 export interface MemoryReminders extends ReminderService {
-  scheduled: () => { gameId: string; fireAt: Date; text: ReminderText }[];
+  scheduled: () => { gameId: string; fireAt: Date; content: ReminderContent }[];
 }
 
 export function memoryReminders(permission: ReminderPermission): MemoryReminders {
   let scheduled: ReturnType<MemoryReminders['scheduled']> = [];
   return {
     scheduled: () => scheduled,
-    async schedule(gameId, fireAt, text) {
-      scheduled.push({ gameId, fireAt, text });
+    async schedule(gameId, fireAt, content) {
+      scheduled.push({ gameId, fireAt, content });
     },
     async cancel(gameId) {
       scheduled = scheduled.filter((reminder) => reminder.gameId !== (gameId ?? reminder.gameId));
