@@ -15,6 +15,10 @@ export function sumOf<T>(items: readonly T[], value: (item: T) => number): numbe
   return items.reduce((total, item) => total + value(item), 0);
 }
 
+/** Up to this length, searching a list is quicker than building a set of it. */
+const SHORT_LIST = 16;
+
 export function hasDuplicates(values: readonly unknown[]): boolean {
+  if (values.length <= SHORT_LIST) return values.some((value, at) => values.indexOf(value) < at);
   return new Set(values).size !== values.length;
 }

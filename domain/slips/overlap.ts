@@ -1,4 +1,5 @@
 // Whether a slip plays numbers that already play in the same draws.
+import { sumOf } from '../common/counting';
 import { drawGameId, findGame, type Game } from '../games/game';
 import { hasGrid } from '../games/grids';
 import { openDatesIn, type RunningOrder } from '../orders/orderWatch';
@@ -42,26 +43,37 @@ function numbersKey(slip: Play, game: Game): string {
   return `${drawGameId(game)} ${hasGrid(game.kind) ? picksOf(slip) : slip.slipNumber}`;
 }
 
+/** Equal wherever `numbersKey` is, seldom elsewhere, and far quicker to work out. */
+function fingerprint(slip: Play, game: Game): number {
+  if (!hasGrid(game.kind)) return Number(slip.slipNumber);
+  return sumOf(slip.panels, ({ numbers }) => sumOf(numbers, (n) => n * n * n) ** 2);
+}
+
 export interface EntryRegister {
   add: (entry: Entry, game: Game) => void;
   overlaps: (entry: Entry, game: Game) => boolean;
 }
 
-/** Dates are worked out only for entries whose numbers are equal. */
+/** Numbers are compared only where the fingerprints are equal, and dates where the numbers are. */
 export function entryRegister(): EntryRegister {
-  const byNumbers = new Map<string, Entry[]>();
+  const byFingerprint = new Map<number, { entry: Entry; game: Game }[]>();
   return {
     add(entry, game) {
-      const key = numbersKey(entry.slip, game);
-      const equals = byNumbers.get(key) ?? [];
-      equals.push(entry);
-      byNumbers.set(key, equals);
+      const print = fingerprint(entry.slip, game);
+      const alike = byFingerprint.get(print) ?? [];
+      alike.push({ entry, game });
+      byFingerprint.set(print, alike);
     },
     overlaps(entry, game) {
-      const equals = byNumbers.get(numbersKey(entry.slip, game));
-      if (!equals) return false;
+      const alike = byFingerprint.size > 0 && byFingerprint.get(fingerprint(entry.slip, game));
+      if (!alike) return false;
+      const key = numbersKey(entry.slip, game);
       const dates = new Set(entry.dates());
-      return equals.some((other) => other.dates().some((date) => dates.has(date)));
+      return alike.some(
+        (other) =>
+          numbersKey(other.entry.slip, other.game) === key &&
+          other.entry.dates().some((date) => dates.has(date))
+      );
     },
   };
 }

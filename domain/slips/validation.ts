@@ -36,20 +36,30 @@ const COUNT_PROBLEM: Record<GridName, SlipProblem> = {
   extraNumbers: 'extraCount',
 };
 
-function gridProblem(panel: Panel, grid: GridName, game: Game, needed: number): SlipProblem[] {
-  const picks = panel[grid];
+function gridProblem(
+  picks: number[],
+  grid: GridName,
+  game: Game,
+  needed: number
+): SlipProblem | undefined {
   const { highest } = KINDS[game.kind].grids[grid];
-  if (picks.length !== needed) return [COUNT_PROBLEM[grid]];
-  if (picks.some((number) => number < 1 || number > highest)) return ['numberRange'];
-  return hasDuplicates(picks) ? ['duplicateNumber'] : [];
+  if (picks.length !== needed) return COUNT_PROBLEM[grid];
+  if (picks.some((number) => number < 1 || number > highest)) return 'numberRange';
+  return hasDuplicates(picks) ? 'duplicateNumber' : undefined;
 }
 
+/** Runs for every panel in the basket, so it builds no lists that it does not return. */
 function panelProblems(panel: Panel, game: Game, system: Play['system']): SlipProblem[] {
   const { hasValidType, hasValidStake } = KINDS[game.kind];
   if (!hasValidType(panel)) return ['kenoType'];
   const needed = picksNeeded(game, system, panel);
-  const problems = GRID_NAMES.flatMap((grid) => gridProblem(panel, grid, game, needed[grid]));
-  return hasValidStake(panel, game) ? problems : [...problems, 'stake'];
+  const problems: SlipProblem[] = [];
+  for (const grid of GRID_NAMES) {
+    const problem = gridProblem(panel[grid], grid, game, needed[grid]);
+    if (problem) problems.push(problem);
+  }
+  if (!hasValidStake(panel, game)) problems.push('stake');
+  return problems;
 }
 
 function isSelectionOf(chosen: readonly string[], offered: readonly string[]): boolean {
