@@ -2,12 +2,10 @@
 import type { Game } from '../domain/games/game';
 import type { Favourite } from '../domain/slips/favourite';
 import { slipToday, type SlipToday } from '../domain/slips/slipBuilding';
-import { firstDrawDateOf } from '../domain/slips/term';
 import { newId } from '../services/randomness';
-import { useBasket, useContent } from '../stores/appStores';
-import { drawsOf, gamesOf } from '../stores/contentStore';
-import { useOpenTab } from './routes';
-import { currentTime } from './useNow';
+import { useContent } from '../stores/appStores';
+import { gamesOf } from '../stores/contentStore';
+import { useAddToBasket } from './useAddToBasket';
 import { useGame } from './useOffer';
 
 export interface FavouriteToday extends SlipToday {
@@ -18,20 +16,12 @@ export interface FavouriteToday extends SlipToday {
 export function useFavouriteToday({ slip }: Favourite): FavouriteToday {
   const game = useGame(slip.gameId);
   const offerIsKnown = useContent((state) => gamesOf(state).length > 0);
-  const openTab = useOpenTab();
+  const add = useAddToBasket();
   const { costCents, problem } = slipToday(slip, game, offerIsKnown);
   return {
     game,
     costCents,
     problem,
-    async addToBasket() {
-      const firstDrawDate = firstDrawDateOf(
-        slip,
-        drawsOf(useContent.getState(), game),
-        currentTime()
-      );
-      const shown = { slip: { ...slip, id: newId(), costCents }, firstDrawDate };
-      if (await useBasket.getState().add(shown)) openTab('Basket');
-    },
+    addToBasket: () => add({ slip: { ...slip, id: newId(), costCents } }),
   };
 }

@@ -7,15 +7,16 @@ import { useDraws, useGame } from './useOffer';
 import { useRunningOrders } from './useRunningOrders';
 
 export function useKnownFollowOn(
-  ticket: Play,
-  lastDate: string,
+  ticket: Play | undefined,
+  lastDate: string | undefined,
   now: number
 ): (KnownFollowOn & { text: string }) | undefined {
   const { t, format } = useI18n();
-  const draws = useDraws(useGame(ticket.gameId));
+  const draws = useDraws(useGame(ticket?.gameId));
   const items = useBasket((state) => state.records);
   const orders = useRunningOrders();
-  const known = knownFollowOn(ticket, lastDate, { items, orders, draws }, now);
+  const known =
+    ticket?.annual && lastDate && knownFollowOn(ticket, lastDate, { items, orders, draws }, now);
   if (!known) return undefined;
   const { place, firstDrawDate, hasStarted } = known;
   const date = format.date(firstDrawDate);

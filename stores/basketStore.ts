@@ -10,15 +10,11 @@ import {
   type BasketItem,
 } from '../domain/basket/basket';
 import type { ItemProblem } from '../domain/basket/handover';
-import type { Slip } from '../domain/slips/slip';
 import type { ListOptions } from '../services/storage/pagedList';
 import { removeWithUndo, listState, type BoundStore, type ListState, type Undo } from './listState';
 import type { StoreDeps } from './storeDeps';
 
-export interface ShownSlip {
-  slip: Slip;
-  firstDrawDate?: string;
-}
+export type ShownSlip = Pick<BasketItem, 'slip' | 'firstDrawDate' | 'repeats'>;
 
 export interface BasketState extends ListState<BasketItem> {
   add: (shown: ShownSlip) => Promise<boolean>;

@@ -3,9 +3,9 @@ import { create } from 'zustand';
 
 import {
   cleanName,
+  copyName,
   favouriteSchema,
   movedTo,
-  nameWithSuffix,
   undated,
   type Favourite,
 } from '../domain/slips/favourite';
@@ -22,12 +22,15 @@ import type { StoreDeps } from './storeDeps';
 
 /** An edit concerns a favourite on screen, or the top of the list, so nothing more need be read. */
 const ALREADY_READ = 1;
+/** Earlier copies stand after their original, and may lie beyond what has been read. */
+const READ_FOR_COPIES = 200;
 
 export interface FavouritesState extends ListState<Favourite> {
   save: (name: string, slip: Slip) => Promise<boolean>;
   rename: (id: string, name: string) => Promise<boolean>;
   replaceSlip: (id: string, slip: Slip) => Promise<boolean>;
-  duplicate: (id: string, suffix: string) => Promise<boolean>;
+  /** `word` marks the copy's name. */
+  duplicate: (id: string, word: string) => Promise<boolean>;
   move: (id: string, to: number) => Promise<boolean>;
   remove: (id: string) => Promise<Undo | undefined>;
 }
@@ -54,14 +57,15 @@ export function createFavouritesStore({ data, newId }: StoreDeps): BoundStore<Fa
 
       replaceSlip: (id, slip) => edit(id, { slip: undated(slip) }),
 
-      duplicate: (id, suffix) =>
+      duplicate: (id, word) =>
         get().change((all) => {
           const place = all.findIndex((favourite) => favourite.id === id);
           if (place < 0) return all;
           const { name, slip, sortOrder } = all[place];
-          const copy = { id: newId(), name: nameWithSuffix(name, suffix), sortOrder };
+          const taken = new Set(all.map((favourite) => favourite.name));
+          const copy = { id: newId(), name: copyName(name, word, taken), sortOrder };
           return withInserted(all, place + 1, { ...copy, slip: { ...slip, id: newId() } });
-        }, ALREADY_READ),
+        }, get().records.length + READ_FOR_COPIES),
 
       move: (id, to) => get().change((all) => movedTo(all, id, to), to + 1),
 

@@ -1,28 +1,48 @@
 // One favourite in the list, at today's cost.
 import { memo, type ReactElement } from 'react';
-import { Platform, Pressable, StyleSheet, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Favourite } from '../../domain/slips/favourite';
+import { useStack } from '../../hooks/routes';
 import { useFavouriteToday } from '../../hooks/useFavouriteToday';
 import { useI18n } from '../../hooks/useI18n';
+import { useGame, useGames } from '../../hooks/useOffer';
+import { obstacleText } from '../../i18n/obstaclePhrases';
 import { joinParts, slipOutline } from '../../i18n/phrases';
-import { SPACING, TOUCH_TARGET } from '../../theme/tokens';
-import { AppIcon } from '../common/AppIcon';
-import { AppText } from '../common/AppText';
+import { SPACING } from '../../theme/tokens';
 import { AppButton, IconButton } from '../common/buttons';
-import { Row, AppCard } from '../common/layout';
+import { Row } from '../common/layout';
 import { Notice } from '../common/messages';
-import { GameLine } from '../numbers/GameLine';
+import { SlipCard } from '../slips/SlipCard';
+
+function BlockedNotice({ favourite }: { favourite: Favourite }): ReactElement {
+  const i18n = useI18n();
+  const { t } = i18n;
+  const stack = useStack();
+  const { name, slip } = favourite;
+  const game = useGame(slip.gameId);
+  const text = obstacleText(i18n, slip, game, useGames());
+  return (
+    <Notice silent tone="error" text={text} testID="favourite-blocked">
+      {game && (
+        <AppButton
+          label={t('replay.mend')}
+          aria-label={t('common.named', { action: t('replay.mend'), name })}
+          onPress={() => stack.navigate('Editor', { gameId: game.id, favourite })}
+          testID="favourite-mend"
+        />
+      )}
+    </Notice>
+  );
+}
 
 export interface FavouriteCardProps {
   favourite: Favourite;
-  drag: () => void;
   onMore: (id: string) => void;
 }
 
 export const FavouriteCard = memo(function FavouriteCard({
   favourite,
-  drag,
   onMore,
 }: FavouriteCardProps): ReactElement {
   const i18n = useI18n();
@@ -31,29 +51,21 @@ export const FavouriteCard = memo(function FavouriteCard({
   const { game, costCents, problem, addToBasket } = useFavouriteToday(favourite);
   const named = (action: string): string => t('common.named', { action, name });
   return (
-    <AppCard style={styles.card} testID="favourite">
-      <GameLine
-        game={game}
-        title={name}
-        notes={[
-          joinParts([game?.name, slipOutline(i18n, slip, game)]),
-          costCents !== slip.costCents &&
-            t('favourites.wasPrice', { price: format.money(slip.costCents) }),
-        ]}
-        end={!problem && <AppText weight="bold">{format.money(costCents)}</AppText>}
-      />
-      {problem && <Notice silent tone="error" text={t(`problem.${problem}`)} />}
+    <SlipCard
+      play={slip}
+      game={game}
+      title={name}
+      titleFirst
+      notes={[
+        joinParts([game?.name, slipOutline(i18n, slip, game)]),
+        costCents !== slip.costCents &&
+          t('favourites.wasPrice', { price: format.money(slip.costCents) }),
+      ]}
+      costCents={problem ? undefined : costCents}
+      testID="favourite"
+    >
+      {problem && <BlockedNotice favourite={favourite} />}
       <Row gap="xs">
-        {/* Screen readers and keyboards reorder with the menu's Move up and Move down. */}
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPressIn={drag}
-          style={styles.grip}
-          testID="favourite-grip"
-        >
-          <AppIcon name="reorder-three-outline" tone="quiet" />
-        </Pressable>
         <AppButton
           grow
           label={t('editor.add')}
@@ -70,19 +82,10 @@ export const FavouriteCard = memo(function FavouriteCard({
           testID="favourite-more"
         />
       </Row>
-    </AppCard>
+    </SlipCard>
   );
 });
 
 const styles = StyleSheet.create({
-  card: { marginBottom: SPACING.sm },
   more: { marginRight: -SPACING.s },
-  grip: {
-    width: TOUCH_TARGET.least,
-    height: TOUCH_TARGET.least,
-    marginLeft: -2,
-    alignItems: 'center',
-    justifyContent: 'center',
-    ...(Platform.OS === 'web' && ({ touchAction: 'none', cursor: 'grab' } as unknown as ViewStyle)),
-  },
 });

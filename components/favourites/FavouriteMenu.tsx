@@ -57,7 +57,7 @@ export function FavouriteMenu({
           <AppButton
             icon="copy-outline"
             label={t('favourites.duplicate')}
-            onPress={closing(() => duplicate(id, t('favourites.copySuffix')))}
+            onPress={closing(() => duplicate(id, t('favourites.copy')))}
             testID="favourite-duplicate"
           />
           <Row wrap>

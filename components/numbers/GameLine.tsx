@@ -14,6 +14,8 @@ export interface GameLineProps {
   /** A checked order, which says what was sold whatever is on offer today. */
   sold?: ReceiptDetail | null;
   title: string;
+  /** For a player's own text: it gets the whole width before it wraps, so that no word breaks. */
+  titleFirst?: boolean;
   notes?: readonly (string | false | undefined)[];
   /** Stands beside the title, or under it where there is no room. */
   end?: ReactNode;
@@ -29,6 +31,7 @@ export function GameLine({
   game,
   sold,
   title,
+  titleFirst,
   notes = [],
   end,
   children,
@@ -44,7 +47,7 @@ export function GameLine({
       </View>
       <Column gap="none" grow>
         <Row spread>
-          <AppText weight="medium" maxFontScale={1.6} style={styles.title}>
+          <AppText weight="medium" maxFontScale={1.6} style={!titleFirst && styles.title}>
             {title}
           </AppText>
           {end}

@@ -13,7 +13,7 @@ import {
   withQuickTip,
   withQuickTips,
 } from '../slips/draft';
-import { cleanName, movedTo, nameProblem, nameWithSuffix } from '../slips/favourite';
+import { cleanName, copyName, movedTo, nameProblem } from '../slips/favourite';
 import { quickTipPanel, randomSlipNumber } from '../slips/quickTip';
 import { withDigitsTyped } from '../slips/slipNumberEntry';
 import { slipFaults } from '../slips/validation';
@@ -143,7 +143,25 @@ test('a favourite name has 1 to 40 characters as people count them', () => {
     undefined,
     undefined,
   ]);
-  expect(nameWithSuffix('🍀'.repeat(40), ' (copy)')).toBe(`${'🍀'.repeat(33)} (copy)`);
+});
+
+test.each(['\u200b', '\u2060 \u200d', '\u3164', '\u2800', '\xad\ufe0f', '\u{e0020}'])(
+  'a name of invisible characters is empty: %#',
+  (name) => expect([name, `${name}a`].map(nameProblem)).toEqual(['empty', undefined])
+);
+
+test('copies get distinct names that fit', () => {
+  const copiesOf = (original) => {
+    const names = [original];
+    for (const from of [0, 0, 1]) names.push(copyName(names[from], 'copy', new Set(names)));
+    return names.slice(1);
+  };
+  expect(copiesOf('Tip (old)')).toEqual(['', ' 2', ' 3'].map((n) => `Tip (old) (copy${n})`));
+  expect(copiesOf('🍀'.repeat(40))).toEqual([
+    `${'🍀'.repeat(33)} (copy)`,
+    `${'🍀'.repeat(31)} (copy 2)`,
+    `${'🍀'.repeat(31)} (copy 3)`,
+  ]);
 });
 
 test('a move keeps sortOrder rising and leaves the favourites outside it alone', () => {

@@ -15,6 +15,8 @@ export const basketItemSchema = z.object({
   earlier: z.array(z.object({ id: z.string(), play: playSchema.optional() })).optional(),
   /** Those of its versions that are known to have been entered. */
   enteredIds: z.array(z.string()).optional(),
+  /** The order that it plays again, and that order's open draws. The order need not be saved. */
+  repeats: z.object({ slip: playSchema, dates: z.array(dateSchema) }).optional(),
 });
 export type BasketItem = z.infer<typeof basketItemSchema>;
 

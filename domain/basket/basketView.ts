@@ -129,7 +129,10 @@ function lineOf(item: BasketItem, facts: BasketFacts, handovers: Handovers): Bas
 /** Of two equal slips in the basket, the newer one gets the note. */
 function markOverlaps(lines: readonly BasketLine[], { orders, games = [] }: BasketFacts): void {
   const [entered, inBasket] = [entryRegister(), entryRegister()];
-  for (const order of orders) {
+  const repeated = lines.flatMap(({ item: { repeats } }): Entry[] =>
+    repeats ? [{ slip: repeats.slip, dates: () => repeats.dates }] : []
+  );
+  for (const order of [...orders, ...repeated]) {
     const game = findGame(games, order.slip.gameId);
     if (game) entered.add(order, game);
   }

@@ -14,8 +14,8 @@ const NOW = '2027-01-06T10:00:00+01:00';
 const BACKOFFICE_SECRET = 'b'.repeat(32);
 
 class Player {
-  constructor(context, page, origin) {
-    Object.assign(this, { context, page, origin });
+  constructor(context, page, origin, dataDir) {
+    Object.assign(this, { context, page, origin, dataDir });
   }
 
   /** Screens that were left stay in the page, hidden. */
@@ -117,7 +117,7 @@ export const test = base.extend({
     context.on('weberror', (error) => errors.push(error.error().stack));
     context.on('request', (request) => hosts.add(new URL(request.url()).origin));
     await context.clock.install({ time: NOW });
-    await run(new Player(context, page, origin));
+    await run(new Player(context, page, origin, DATA_DIR));
     await context.close();
     router.server.closeAllConnections();
     await router.close();

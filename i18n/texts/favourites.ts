@@ -3,14 +3,17 @@ export const en = {
   favourites: {
     title: 'Favourites',
     empty: 'No favourites yet',
-    emptyText: 'Save a slip with the star in the editor.',
+    emptyText: 'Tap the star on a slip: in the editor, in the basket or on a receipt.',
     name: 'Name',
     nameError: { empty: 'Enter a name', tooLong: 'Use 40 characters at most' },
     saved: 'Saved as “{{name}}”',
     deleted: '“{{name}}” deleted',
     rename: 'Rename',
     duplicate: 'Duplicate',
-    copySuffix: ' (copy)',
+    copy: 'copy',
+    sort: 'Sort',
+    sorted: 'Done',
+    sortHint: 'Drag a favourite by its grip, or use “Move up” and “Move down” in its menu.',
     moveUp: 'Move up',
     moveDown: 'Move down',
     more: 'More',
@@ -22,7 +25,8 @@ export const de: typeof en = {
   favourites: {
     title: 'Favoriten',
     empty: 'Noch keine Favoriten',
-    emptyText: 'Tippen Sie beim Ausfüllen eines Spielscheins auf den Stern.',
+    emptyText:
+      'Tippen Sie bei einem Spielschein auf „Merken“: beim Ausfüllen, im Warenkorb oder bei einer Quittung.',
     name: 'Name',
     nameError: {
       empty: 'Geben Sie einen Namen ein',
@@ -32,7 +36,11 @@ export const de: typeof en = {
     deleted: '„{{name}}“ gelöscht',
     rename: 'Umbenennen',
     duplicate: 'Duplizieren',
-    copySuffix: ' (Kopie)',
+    copy: 'Kopie',
+    sort: 'Sortieren',
+    sorted: 'Fertig',
+    sortHint:
+      'Ziehen Sie einen Favoriten am Griff, oder nutzen Sie in seinem Menü „Nach oben“ und „Nach unten“.',
     moveUp: 'Nach oben',
     moveDown: 'Nach unten',
     more: 'Mehr',

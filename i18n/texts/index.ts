@@ -9,6 +9,7 @@ import * as favourites from './favourites';
 import * as help from './help';
 import * as home from './home';
 import * as howToPlay from './howToPlay';
+import * as replay from './replay';
 import * as results from './results';
 import * as settings from './settings';
 
@@ -23,6 +24,7 @@ export const en = {
   ...help.en,
   ...home.en,
   ...howToPlay.en,
+  ...replay.en,
   ...results.en,
   ...settings.en,
 };
@@ -38,6 +40,7 @@ export const de: typeof en = {
   ...help.de,
   ...home.de,
   ...howToPlay.de,
+  ...replay.de,
   ...results.de,
   ...settings.de,
 };

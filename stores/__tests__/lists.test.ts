@@ -34,7 +34,7 @@ test('favourites: save, duplicate, move, delete and undo, all stored', async () 
   await Promise.all([save(" Oma's 6/49 ", slipOf()), save('Jahr', annualSlip(5, '2027-01-16'))]);
   const [year, oma] = await stored();
   expect(year.slip.annual).toEqual({ share: 5, firstDrawDate: null });
-  await duplicate(oma.id, ' (2)');
+  await duplicate(oma.id, '2');
   await move(year.id, 2);
   const undo = await remove(oma.id);
   expect((await stored()).map(({ name }) => name)).toEqual(["Oma's 6/49 (2)", 'Jahr']);
