@@ -61,6 +61,21 @@ describe("the phone's clock", () => {
     expect((await app.handOver()).items[0].firstDrawDate).toBe(entered);
   });
 
+  test.each([
+    ['is set forward while the app is in front', [], 'from Wed 6 Jan'],
+    ['runs on while the phone sleeps', ['background', 'active'], 'from Wed 13 Jan'],
+  ])('%s, without a connection', async (_, [before, after], shown) => {
+    app.setClock('2027-01-06T17:57:00+01:00');
+    await app.start(1);
+    await app.setOnline(false);
+    await app.tap('tab-home');
+    if (before) await app.rest(() => phone.emit('appState', before));
+    jest.setSystemTime(app.api.now + 6 * 60_000);
+    if (after) await app.rest(() => phone.emit('appState', after));
+    await app.tap('tab-basket');
+    shows(shown);
+  });
+
   test('stays corrected at a start without a connection', async () => {
     app.setClock('2027-01-06T17:57:00+01:00');
     jest.setSystemTime(app.api.now + 6 * 60_000);
