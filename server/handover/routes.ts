@@ -97,6 +97,11 @@ export function websiteHandoverRoutes(router: Router, parts: HandoverParts): voi
   const onRequest = requireBearer(parts.settings.OPERATOR_SECRET);
   const website = { tags: ['website'], security: [{ operator: [] }] };
   const step = { ...website, params, response: stateAnswers };
+  const basketAnswers = {
+    200: redeemedSchema,
+    410: errorBodySchema.describe('Nothing to sell: send the player back to the app'),
+    '4xx': errorBodySchema,
+  };
 
   router.post(
     '/operator/handovers/redeem',
@@ -106,7 +111,7 @@ export function websiteHandoverRoutes(router: Router, parts: HandoverParts): voi
         ...website,
         summary: 'Exchange the one-time token for the basket',
         body: z.object({ token: keySchema }),
-        response: { 200: redeemedSchema, '4xx': errorBodySchema },
+        response: basketAnswers,
       },
     },
     async ({ body }) => redeemToken(parts, body.token)
@@ -119,7 +124,7 @@ export function websiteHandoverRoutes(router: Router, parts: HandoverParts): voi
       schema: {
         ...step,
         summary: 'The redeemed basket again, while the handover is opened or paying',
-        response: { 200: redeemedSchema, '4xx': errorBodySchema },
+        response: basketAnswers,
       },
     },
     async (request) => liveBasket(parts, request.params.id)
@@ -129,7 +134,17 @@ export function websiteHandoverRoutes(router: Router, parts: HandoverParts): voi
     '/operator/handovers/:id/payment',
     {
       onRequest,
-      schema: { ...step, summary: 'Ask before charging', body: z.object({ attempt: ownIdSchema }) },
+      schema: {
+        ...step,
+        summary: 'Ask before charging',
+        body: z.object({ attempt: ownIdSchema }),
+        response: {
+          ...stateAnswers,
+          409: errorBodySchema.describe(
+            'Do not charge. `code` is drawClosed, offerChanged, alreadySent or the status.'
+          ),
+        },
+      },
     },
     async (request) => startPayment(parts, request.params.id, request.body.attempt)
   );
@@ -139,7 +154,16 @@ export function websiteHandoverRoutes(router: Router, parts: HandoverParts): voi
     {
       onRequest,
       bodyLimit: LARGE_BODY_BYTES,
-      schema: { ...step, summary: 'Report how the handover ended', body: outcomeSchema },
+      schema: {
+        ...step,
+        summary: 'Report how the handover ended',
+        body: outcomeSchema,
+        response: {
+          ...stateAnswers,
+          409: errorBodySchema.describe('The outcome does not fit the status, which is in `code`'),
+          422: errorBodySchema.describe('The orders do not fit the basket. Nothing has changed.'),
+        },
+      },
     },
     async (request) => {
       const state = await recordOutcome(parts, request.params.id, request.body);
