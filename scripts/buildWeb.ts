@@ -10,13 +10,14 @@ import {
 } from 'node:fs';
 import { join } from 'node:path';
 
+import manifest from '../package.json';
 import { WEB_BUILD_DIR } from '../server/demo/webBuild';
 import { ROOT, runExpo } from './expoCommand';
 
 const FOLDERS =
   'assets components domain hooks i18n navigation public screens services stores theme utils';
 const FILES =
-  'App.tsx index.ts operator.ts app.config.ts babel.config.js metro.config.js package.json package-lock.json';
+  'App.tsx index.ts operator.ts app.config.ts babel.config.js metro.config.js package-lock.json';
 const STAMP = join(WEB_BUILD_DIR, '../web.stamp');
 
 function fingerprint(): string {
@@ -25,7 +26,9 @@ function fingerprint(): string {
       join(folder, name)
     )
   );
-  const hash = createHash('sha256');
+  // The lock file stands for the lists of packages, which `npm pack` changes while it runs.
+  const settings = { ...manifest, dependencies: null, devDependencies: null };
+  const hash = createHash('sha256').update(JSON.stringify(settings));
   for (const name of [...FILES.split(' '), ...inFolders].sort()) {
     const path = join(ROOT, name);
     if (!name.includes('__tests__') && statSync(path).isFile())

@@ -2,7 +2,7 @@
 // committed state by a git URL, and plays the main job against each installation's `demo`.
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
@@ -35,7 +35,15 @@ async function playMainJob(origin: string): Promise<void> {
   }
 }
 
-async function check(label: string, sourceIn: (folder: string) => string): Promise<void> {
+function packagesIn(folder: string): string[] {
+  const { packages } = JSON.parse(
+    readFileSync(join(folder, 'node_modules/.package-lock.json'), 'utf8')
+  );
+  return Object.keys(packages).map((path) => path.replace(/^.*node_modules\//, ''));
+}
+
+/** Gives the names of the packages that were installed. */
+async function check(label: string, sourceIn: (folder: string) => string): Promise<string[]> {
   const folder = mkdtempSync(join(tmpdir(), 'lottery-install-'));
   writeFileSync(join(folder, 'package.json'), JSON.stringify({ private: true, allowScripts }));
   npm(folder, 'install', '--loglevel=error', sourceIn(folder));
@@ -49,7 +57,11 @@ async function check(label: string, sourceIn: (folder: string) => string): Promi
     const origin = /http\S+/.exec(String(line))?.[0];
     if (!origin) throw new Error(`Installed ${label}, the demo did not start`);
     await playMainJob(origin);
-    console.log(`Installed ${label}: a slip was built, handed over and paid.`);
+    const names = packagesIn(folder);
+    console.log(
+      `Installed ${label}, ${names.length} packages: a slip was built, handed over and paid.`
+    );
+    return names;
   } finally {
     demo.kill();
     rmSync(folder, { recursive: true, maxRetries: 5 });
@@ -57,9 +69,11 @@ async function check(label: string, sourceIn: (folder: string) => string): Promi
 }
 
 async function main(): Promise<void> {
-  await check('from npm pack', (folder) =>
+  const packed = await check('from npm pack', (folder) =>
     join(folder, npm(ROOT, 'pack', '--silent', '--pack-destination', folder).trim())
   );
+  const ofTheApp = packed.filter((name) => /^@?(expo|react)\b/.test(name));
+  if (ofTheApp.length > 0) throw new Error(`The backend came with ${ofTheApp.join(', ')}`);
   await check('from a git URL', () => `git+${pathToFileURL(ROOT).href}`);
 }
 
