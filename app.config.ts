@@ -3,7 +3,11 @@
 import 'tsx/cjs';
 
 import type { ExpoConfig } from 'expo/config';
-import { withGradleProperties } from 'expo/config-plugins';
+import {
+  withEntitlementsPlist,
+  withGradleProperties,
+  type ConfigPlugin,
+} from 'expo/config-plugins';
 
 import type { Language } from './domain/common/language';
 import { releaseFaults } from './domain/common/operatorProfile';
@@ -12,6 +16,7 @@ import { version } from './package.json';
 
 const SAMPLE_APP_ID = 'example.lottery.companion';
 const APP_ID = process.env.APP_ID ?? SAMPLE_APP_ID;
+const BUILD_NUMBER = process.env.BUILD_NUMBER ?? '1';
 const PAGE_COLOR = OPERATOR.colors.page;
 const STORAGE_CAP = { type: 'property', key: 'AsyncStorage_db_size_in_MB', value: '512' } as const;
 
@@ -19,6 +24,13 @@ const faults = APP_ID === SAMPLE_APP_ID ? [] : releaseFaults(OPERATOR);
 if (faults.length > 0) {
   throw new Error(
     [`A build as ${APP_ID} needs your own details in operator.ts.`, ...faults].join('\n  ')
+  );
+}
+
+// Google Play takes no higher number.
+if (!/^[1-9]\d*$/.test(BUILD_NUMBER) || Number(BUILD_NUMBER) > 2_100_000_000) {
+  throw new Error(
+    `BUILD_NUMBER must be a whole number from 1 to 2100000000, not "${BUILD_NUMBER}".`
   );
 }
 
@@ -30,7 +42,11 @@ const CAMERA_TEXTS = {
 function localeOf(language: Language): NonNullable<ExpoConfig['locales']>[string] {
   const { appName } = OPERATOR.texts[language];
   return {
-    ios: { CFBundleDisplayName: appName, NSCameraUsageDescription: CAMERA_TEXTS[language] },
+    ios: {
+      CFBundleDisplayName: appName,
+      CFBundleName: appName,
+      NSCameraUsageDescription: CAMERA_TEXTS[language],
+    },
     android: { app_name: appName },
   };
 }
@@ -48,11 +64,20 @@ const config: ExpoConfig = {
   locales: { de: localeOf('de'), en: localeOf('en') },
   ios: {
     bundleIdentifier: APP_ID,
-    // AsyncStorage would otherwise keep favourites and tickets out of the phone's backup.
-    infoPlist: { CFBundleAllowMixedLocalizations: true, RCTAsyncStorageExcludeFromBackup: false },
+    buildNumber: BUILD_NUMBER,
+    // The only encryption is the system's https.
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      // The sign-in alert shows this name, which is otherwise the Xcode project's.
+      CFBundleName: OPERATOR.texts.de.appName,
+      // AsyncStorage would otherwise keep favourites and tickets out of the phone's backup.
+      RCTAsyncStorageExcludeFromBackup: false,
+    },
   },
   android: {
     package: APP_ID,
+    versionCode: Number(BUILD_NUMBER),
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: PAGE_COLOR },
     permissions: [
       'android.permission.POST_NOTIFICATIONS',
@@ -67,6 +92,8 @@ const config: ExpoConfig = {
   },
   web: { favicon: './assets/icon.png' },
   plugins: [
+    // Built with Xcode 27, an app without scenes stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-camera',
       { cameraPermission: CAMERA_TEXTS.de, microphonePermission: false, recordAudioAndroid: false },
@@ -81,9 +108,19 @@ const config: ExpoConfig = {
 };
 
 // Android's AsyncStorage stops at 6 MB unless it is told otherwise.
-export default withGradleProperties(config, (gradle) => {
-  const others = gradle.modResults.filter(
-    (item) => !('key' in item) || item.key !== STORAGE_CAP.key
-  );
-  return { ...gradle, modResults: [...others, STORAGE_CAP] };
-});
+const withLargerStorage: ConfigPlugin = (app) =>
+  withGradleProperties(app, (gradle) => {
+    const others = gradle.modResults.filter(
+      (item) => !('key' in item) || item.key !== STORAGE_CAP.key
+    );
+    return { ...gradle, modResults: [...others, STORAGE_CAP] };
+  });
+
+// expo-notifications asks for push, which reminders on the phone itself do not need.
+const withoutPush: ConfigPlugin = (app) =>
+  withEntitlementsPlist(app, (entitlements) => {
+    delete entitlements.modResults['aps-environment'];
+    return entitlements;
+  });
+
+export default withoutPush(withLargerStorage(config));

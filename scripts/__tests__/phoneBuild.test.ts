@@ -2,7 +2,6 @@ import {
   cpSync,
   existsSync,
   mkdtempSync,
-  readdirSync,
   readFileSync,
   rmSync,
   symlinkSync,
@@ -26,12 +25,14 @@ beforeAll(() => {
     cpSync(join(ROOT, name), join(folder, name), { recursive: true });
   symlinkSync(join(ROOT, 'node_modules'), join(folder, 'node_modules'));
   fillIn(OPERATOR);
-  runExpo(['prebuild', '--no-install'], { cwd: folder, env: { APP_ID } });
+  runExpo(['prebuild', '--no-install'], { cwd: folder, env: { APP_ID, BUILD_NUMBER: '42' } });
 });
 
 afterAll(() => rmSync(folder, { recursive: true }));
 
 const read = (path) => readFileSync(join(folder, path), 'utf8');
+// The Xcode project's name is the app's, without its hyphens and spaces.
+const readIos = (path) => read(`ios/NordTipp/${path}`);
 
 test('Android: the scheme, only the permissions needed, the raised storage cap, icon and splash', () => {
   const manifest = read('android/app/src/main/AndroidManifest.xml');
@@ -73,17 +74,44 @@ test('Android: the scheme, only the permissions needed, the raised storage cap, 
 });
 
 test('iOS: the scheme, the camera text in both languages, no microphone, icon and splash', () => {
-  const project = `ios/${readdirSync(join(folder, 'ios'))
-    .find((name) => name.endsWith('.xcodeproj'))
-    .replace('.xcodeproj', '')}`;
-  const plist = read(`${project}/Info.plist`);
+  const plist = readIos('Info.plist');
   expect(plist).toMatch(/<key>CFBundleURLSchemes<\/key>\s*<array>\s*<string>app<\/string>/);
   expect(plist).toMatch(/RCTAsyncStorageExcludeFromBackup<\/key>\s*<false/);
   expect(plist.match(/NS\w+UsageDescription/g)).toEqual(['NSCameraUsageDescription']);
-  expect(read(`${project}/Supporting/de.lproj/InfoPlist.strings`)).toContain('Die Kamera liest');
-  expect(read(`${project}/Supporting/en.lproj/InfoPlist.strings`)).toContain('The camera reads');
-  expect(read(`${project}/Images.xcassets/AppIcon.appiconset/Contents.json`)).toContain('.png');
-  expect(read(`${project}/SplashScreen.storyboard`)).toContain('SplashScreenLogo');
+  expect(readIos('Supporting/de.lproj/InfoPlist.strings')).toContain('Die Kamera liest');
+  expect(readIos('Supporting/en.lproj/InfoPlist.strings')).toContain('The camera reads');
+  expect(readIos('Images.xcassets/AppIcon.appiconset/Contents.json')).toContain('.png');
+  expect(readIos('SplashScreen.storyboard')).toContain('SplashScreenLogo');
+});
+
+test('iOS starts from a scene, whose delegate passes the return link on, cold and warm', () => {
+  expect(readIos('Info.plist')).toMatch(/UISceneDelegateClassName<\/key>\s*<string>EXExpoAppScene/);
+  const delegate = readIos('AppDelegate.swift');
+  expect(delegate).toContain('AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider');
+  expect(delegate).not.toContain('startReactNative');
+  expect(delegate).toContain('RCTLinkingManager.application(app, open: url');
+});
+
+test('for the stores: the build number, the export declaration, and no push entitlement', () => {
+  expect(read('android/app/build.gradle')).toMatch(/versionCode 42\s/);
+  expect(readIos('Info.plist')).toMatch(/CFBundleVersion<\/key>\s*<string>42</);
+  expect(readIos('Info.plist')).toMatch(/ITSAppUsesNonExemptEncryption<\/key>\s*<false/);
+  expect(readIos('NordTipp.entitlements')).not.toContain('aps-environment');
+  expect(() => runExpo(['config'], { cwd: folder, env: { BUILD_NUMBER: '1.2' } })).toThrow(
+    'BUILD_NUMBER must be a whole number'
+  );
+});
+
+test("iOS's sign-in alert names the app as its icon does", () => {
+  const { de, en } = OPERATOR.texts;
+  expect(readIos('Info.plist')).toMatch(new RegExp(`CFBundleName</key>\\s*<string>${de.appName}<`));
+  expect(readIos('Supporting/en.lproj/InfoPlist.strings')).toMatch(
+    new RegExp(`CFBundleName"? = "${en.appName}"`)
+  );
+});
+
+test("prebuild leaves the project's packages as they are", () => {
+  expect(read('package.json')).toBe(readFileSync(join(ROOT, 'package.json'), 'utf8'));
 });
 
 test('a build under a real APP_ID names what is left of the sample, and any other takes it', () => {
