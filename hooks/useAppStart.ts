@@ -59,6 +59,7 @@ function keepCurrent(): () => void {
     preferences.subscribe(speak),
     preferences.subscribe(() => syncReminders(false)),
     content.subscribe(() => syncReminders(false)),
+    checks.subscribe((now, before) => now.watched !== before.watched && syncReminders(false)),
   ];
   return () => stops.forEach((stop) => stop());
 }

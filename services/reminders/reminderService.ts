@@ -3,7 +3,7 @@
 /** `denied` only when the system will not ask again. `unsupported` on the web. */
 export type ReminderPermission = 'granted' | 'undetermined' | 'denied' | 'unsupported';
 
-export function isBlocked(permission: ReminderPermission): boolean {
+export function isBlocked(permission: ReminderPermission): permission is 'denied' | 'unsupported' {
   return permission === 'denied' || permission === 'unsupported';
 }
 
