@@ -35,7 +35,9 @@ test('an annual fifth ticket, from choosing its number to the last of its draws'
   };
   await moveTo('2027-05-15T21:00:00+02:00');
   await expect(player.id('ticket-year')).toContainText('19 of 52 drawnNext: Sat 22 May');
-  await expect(player.id('ticket-draw').first()).toContainText(/Sat 15 May 2027.*Payouts pending/);
+  await expect(player.id('ticket-draw').first()).toContainText(
+    /Sat 15 May 2027.*Payouts to follow/
+  );
   await expect(player.id('ticket-ending')).toHaveCount(0);
 
   await moveTo('2027-12-05T12:00:00+01:00');

@@ -18,9 +18,7 @@ export interface KnownReceipt {
 
 export function useReceipt(orderNumber: string, source: CheckSource): KnownReceipt {
   const online = useDevice((state) => state.online);
-  const saved = useChecks((state) =>
-    state.records.find((check) => check.orderNumber === orderNumber)
-  );
+  const saved = useChecks((state) => state.saved[orderNumber]);
   const lookUp = useChecks((state) => state.lookUps[orderNumber]);
   const news = useChecks((state) => state.news);
   const [newsAtOpening] = useState(news);

@@ -12,6 +12,7 @@ const FORMS = {
   de: {
     tag: 'de-DE',
     locale: de,
+    shortDay: 'dd.MM.',
     day: 'EEEEEE, dd.MM.',
     date: 'EEEEEE, dd.MM.yyyy',
     longDate: 'd. MMMM yyyy',
@@ -20,6 +21,7 @@ const FORMS = {
   en: {
     tag: 'en-GB',
     locale: enGB,
+    shortDay: 'd MMM',
     day: 'EEE d MMM',
     date: 'EEE d MMM yyyy',
     longDate: 'd MMMM yyyy',
@@ -38,6 +40,7 @@ export interface Formats {
   jackpot: (cents: number) => string;
   odds: (chance: number) => string;
   shortOdds: (chance: number) => string;
+  shortDay: (date: string) => string;
   day: (date: string) => string;
   date: (date: string) => string;
   longDate: (date: string) => string;
@@ -81,6 +84,7 @@ export function formatsFor(language: Language, t: TFunction): Formats {
       const value = count(millions < 10 ? Math.round(millions * 10) / 10 : Math.round(millions));
       return t('format.odds', { value: t('format.million', { value }) });
     },
+    shortDay: memoize(calendar(patterns.shortDay)),
     day: memoize(calendar(patterns.day)),
     date: memoize(calendar(patterns.date)),
     longDate: calendar(patterns.longDate),

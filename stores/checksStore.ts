@@ -6,15 +6,18 @@ import { drawChangesSchema, type DrawChanges } from '../domain/content/drawChang
 import {
   concernsSettledOrders,
   isBehind,
+  nextCheckAt,
   ordersToAsk,
   type RefreshScope,
 } from '../domain/orders/orderWatch';
 import type { CheckSource } from '../domain/orders/receipt';
-import { receiptCheckSchema, withAnswer, type ReceiptCheck } from '../domain/orders/receiptCheck';
+import { withAnswer, withSeen, type ReceiptCheck } from '../domain/orders/receiptCheck';
 import type { CheckResult } from '../services/backendClient';
 import { backOff } from '../services/backOff';
 import { taskQueue } from '../utils/taskQueue';
-import { removeWithUndo, listState, type BoundStore, type ListState, type Undo } from './listState';
+import { NO_HISTORY, openCheckHistory, type HistoryState } from './checkHistory';
+import { openFollowUps } from './followUps';
+import type { BoundStore, Undo } from './listState';
 import type { StoreDeps } from './storeDeps';
 import { openWatchList, type WatchState } from './watchList';
 
@@ -29,21 +32,29 @@ export interface LookUp {
   check?: ReceiptCheck;
 }
 
-export interface ChecksState extends ListState<ReceiptCheck>, WatchState {
+export interface ChecksState extends HistoryState, WatchState {
   lookUps: Record<string, LookUp | undefined>;
   /** What the feed of draw changes last said in this run of the app. */
   news?: DrawChanges;
   newsFailed: boolean;
   refreshing: boolean;
-  /** Reads `watched`, which needs none of the history once it has been built. */
+  /** Reads the newest `count` checks into `records`. */
+  load: (count?: number) => Promise<void>;
+  /** Reads `watched` as it is stored, which is all that Home needs. */
+  loadSummaries: () => Promise<void>;
+  /** The same, and builds it from the history if it has never been built. */
   loadWatched: () => Promise<void>;
-  /** Reads the history only as far as this order. */
+  /** Reads this one saved check. */
   find: (orderNumber: string) => Promise<ReceiptCheck | undefined>;
   /** Asks the backend, and updates the history's entry if there is one. */
   lookUp: (orderNumber: string, source: CheckSource) => Promise<CheckResult['kind']>;
   /** Follows the feed of draw changes, then asks about the orders in `scope`. */
   refresh: (scope?: RefreshScope) => Promise<void>;
   save: (checks: readonly ReceiptCheck[]) => Promise<boolean>;
+  /** The player has been shown these of the order's unseen results. */
+  markSeen: (orderNumber: string, shown: readonly string[]) => Promise<void>;
+  /** The same for every order that has ended without a win. */
+  markLossesSeen: () => Promise<void>;
   addEntered: (entered: readonly EnteredSlip[]) => Promise<boolean>;
   remove: (orderNumber: string) => Promise<Undo | undefined>;
   /** Ends whatever is in flight, runs `wipe` while nothing is being stored, and starts afresh. */
@@ -69,15 +80,18 @@ export function createChecksStore({
   newId,
   clock,
 }: StoreDeps): BoundStore<ChecksState> {
-  const list = data.list({
-    name: 'checks',
-    schema: () => receiptCheckSchema,
-    idOf: (check) => check.orderNumber,
-  });
+  const followUps = openFollowUps(data);
   const pause = backOff();
   const refreshes = taskQueue();
   const edits = taskQueue();
-  const blank = { lookUps: {}, watched: [], cursor: {}, news: undefined, newsFailed: false };
+  const blank = {
+    ...NO_HISTORY,
+    lookUps: {},
+    watched: [],
+    cursor: {},
+    news: undefined,
+    newsFailed: false,
+  };
 
   /** Replaced by `resetAround`. Work that began under another one stores and shows nothing. */
   let session: Session = { asking: new Map() };
@@ -88,9 +102,8 @@ export function createChecksStore({
   }
 
   return create<ChecksState>((set, get) => {
-    const watchList = openWatchList(data, set, get);
-    const savedCheck = (orderNumber: string): ReceiptCheck | undefined =>
-      get().records.find((check) => check.orderNumber === orderNumber);
+    const watchList = openWatchList({ data, clock, followUps }, set, get);
+    const history = openCheckHistory(data, set, get);
     const note = (orderNumber: string, lookUp: LookUp): void =>
       set(({ lookUps }) => ({
         lookUps: { ...lookUps, [orderNumber]: { ...lookUps[orderNumber], ...lookUp } },
@@ -99,6 +112,39 @@ export function createChecksStore({
     /** Runs the steps that keep the history and the watch list in line, with no others between. */
     function inTurn<T>(own: Session, steps: () => Promise<T>): Promise<T | undefined> {
       return edits(async () => (own === session ? steps() : undefined));
+    }
+
+    /** A kill can leave a note on the watch list whose check is gone. That note ends here. */
+    async function findSaved(orderNumber: string): Promise<ReceiptCheck | undefined> {
+      const [{ record, intact }] = await history.find([orderNumber]);
+      const isWatched = get().watched.some((order) => order.orderNumber === orderNumber);
+      if (isWatched && !record && intact && history.isUpgraded()) await watchList.drop(orderNumber);
+      return record;
+    }
+
+    async function add(checks: readonly ReceiptCheck[], place?: number): Promise<boolean> {
+      const distinct = [...new Map(checks.map((check) => [check.orderNumber, check])).values()];
+      const found = await history.find(distinct.map(({ orderNumber }) => orderNumber));
+      if (found.some(({ intact }) => !intact)) return false;
+      const fresh = distinct.filter((_, at) => !found[at].record);
+      // The watch list first: an order that it lacked would never be asked about.
+      if ((await watchList.renew(fresh)) && (await history.insert(fresh, place))) return true;
+      for (const { orderNumber } of fresh) await findSaved(orderNumber);
+      return false;
+    }
+
+    function wakeFollowUps(until: number): Promise<void> {
+      const isDue = (check: ReceiptCheck): boolean => {
+        const dueAt = nextCheckAt(check);
+        return dueAt !== undefined && dueAt <= until;
+      };
+      const wake = async (orderNumbers: string[]): Promise<boolean> => {
+        const found = await history.find(orderNumbers);
+        const due = found.flatMap(({ record }) => record ?? []).filter(isDue);
+        return (await watchList.markDue(due)) && found.every(({ intact }) => intact);
+      };
+      // Whatever could not be stored is due again at the next refresh.
+      return followUps.takeDue(until, wake).catch(() => undefined);
     }
 
     async function ask(
@@ -123,17 +169,15 @@ export function createChecksStore({
       source: CheckSource,
       result: CheckResult
     ): Promise<void> {
-      const saved = savedCheck(orderNumber);
+      const saved = await findSaved(orderNumber);
       if (result.kind !== 'answered') {
         if (saved) await watchList.markFailed(orderNumber, clock());
         return note(orderNumber, { phase: 'failed' });
       }
       const known = latestCheck(saved, get().lookUps[orderNumber]);
       const check = withAnswer(known ?? pendingCheck(orderNumber, source), result.answer, clock());
-      const replace = (all: ReceiptCheck[]): ReceiptCheck[] =>
-        all.map((each) => (each.orderNumber === orderNumber ? check : each));
       // The history first: after a kill between the two, the order is merely asked about again.
-      if (saved && (await get().change(replace, 0))) await watchList.renew([check]);
+      if (saved && (await history.replace(check))) await watchList.renew([check]);
       note(orderNumber, { phase: 'answered', check });
     }
 
@@ -144,12 +188,12 @@ export function createChecksStore({
       await inTurn(own, async () => {
         set({ newsFailed: !news });
         if (!news) return;
-        const readsHistory = concernsSettledOrders(news);
-        if (readsHistory) await get().load();
-        const marked = await watchList.markNews(news, readsHistory ? get().records : []);
+        const marked =
+          (await watchList.markNews(news, [])) &&
+          (!concernsSettledOrders(news) ||
+            (await history.visitAll((checks) => watchList.markNews(news, checks))));
         // An order that could not be read or marked must be given this news again.
-        if (marked && (!readsHistory || get().intact))
-          await watchList.moveCursor({ revision: news.revision, fetchedAt: clock() });
+        if (marked) await watchList.moveCursor({ revision: news.revision, fetchedAt: clock() });
         set({ news });
       });
     }
@@ -158,16 +202,11 @@ export function createChecksStore({
       let failures = 0;
       for (const order of ordersToAsk(get().watched, scope, clock())) {
         const { orderNumber } = order;
-        const check = await get().find(orderNumber);
+        const check = await inTurn(own, () => findSaved(orderNumber));
         if (own !== session || failures === MAX_FAILURES_IN_A_ROW) return;
         // Its own screen may have asked in the meantime.
         if (!get().watched.includes(order)) continue;
-        if (!check) {
-          await inTurn(own, async () => {
-            if (get().intact && !savedCheck(orderNumber)) await watchList.drop(orderNumber);
-          });
-          continue;
-        }
+        if (!check) continue;
         const outcome = await get().lookUp(orderNumber, check.source);
         if (outcome === 'busy') return;
         failures = outcome === 'failed' ? failures + 1 : 0;
@@ -180,25 +219,29 @@ export function createChecksStore({
     }
 
     return {
-      ...listState(list, set, get),
       ...blank,
       refreshing: false,
 
+      loadSummaries: async () => void (await inTurn(session, watchList.load)),
+
       loadWatched: () =>
         (session.loading ??= inTurn(session, async () => {
-          if (await watchList.load()) return;
-          await get().load();
-          if ((await watchList.include(get().records)) && get().intact)
+          const isBuilt = await watchList.load();
+          await history.upgrade(watchList.include);
+          if (!isBuilt && (await history.visitAll(watchList.include)))
             await watchList.moveCursor({});
         })),
 
+      load: (count) =>
+        inTurn(session, async () => {
+          if (!history.isUpgraded()) await history.upgrade(watchList.include);
+          await history.load(count);
+        }),
+
       async find(orderNumber) {
-        while (!savedCheck(orderNumber)) {
-          const { length } = get().records;
-          await get().load(length * 2 + 1);
-          if (!get().more) break;
-        }
-        return savedCheck(orderNumber);
+        const own = session;
+        await get().loadWatched();
+        return inTurn(own, () => findSaved(orderNumber));
       },
 
       lookUp(orderNumber, source) {
@@ -207,7 +250,6 @@ export function createChecksStore({
           const [first] = await Promise.all([
             ask(own, orderNumber, source),
             get().find(orderNumber),
-            get().loadWatched(),
           ]);
           // An answer that was overtaken by the feed's news is not shown as current.
           const overtaken =
@@ -233,6 +275,7 @@ export function createChecksStore({
           // Mends a list that has lost entries, from as much of the history as has been read.
           if (scope !== 'due') await inTurn(own, () => watchList.include(get().records));
           await followNews(own);
+          await inTurn(own, () => wakeFollowUps(scope === 'watched' ? Infinity : clock()));
           await askWatched(own, scope);
           set({ refreshing: false });
         });
@@ -240,15 +283,28 @@ export function createChecksStore({
 
       async save(checks) {
         const own = session;
-        await Promise.all([get().loadWatched(), get().load()]);
-        const saved = await inTurn(own, async () => {
-          const known = new Set(get().records.map(({ orderNumber }) => orderNumber));
-          const fresh = checks.filter((c) => !known.has(c.orderNumber) && known.add(c.orderNumber));
-          // The watch list first: after a kill between the two, a refresh drops the spare entry.
-          return (await watchList.renew(fresh)) && get().change((all) => [...fresh, ...all]);
-        });
+        await get().loadWatched();
+        const saved = await inTurn(own, () => add(checks));
         catchUp();
         return saved ?? false;
+      },
+
+      markSeen: (orderNumber, shown) =>
+        inTurn(session, async () => {
+          const saved = await findSaved(orderNumber);
+          const check = saved && withSeen(saved, shown);
+          if (check && (await history.replace(check))) await watchList.restate(check);
+          const lookUp = get().lookUps[orderNumber];
+          if (lookUp?.check?.unseen)
+            note(orderNumber, {
+              ...lookUp,
+              check: withSeen(lookUp.check, shown),
+            });
+        }),
+
+      async markLossesSeen() {
+        for (const { orderNumber, status, hasUnseenResult } of get().watched)
+          if (status === 'noWin' && hasUnseenResult) await get().markSeen(orderNumber, [status]);
       },
 
       addEntered: (entered) =>
@@ -262,15 +318,12 @@ export function createChecksStore({
       remove(orderNumber) {
         const own = session;
         return inTurn(own, async () => {
-          const check = await get().find(orderNumber);
-          const undo = await removeWithUndo(get(), (each) => each.orderNumber === orderNumber, 0);
-          if (!check || !undo) return undefined;
+          const check = await findSaved(orderNumber);
+          const place = check && (await history.remove(orderNumber));
+          if (!check || place === undefined) return undefined;
           await watchList.drop(orderNumber);
           return async () => {
-            const restored = await inTurn(
-              own,
-              async () => (await watchList.renew([check])) && undo()
-            );
+            const restored = await inTurn(own, () => add([check], place));
             catchUp();
             return restored ?? false;
           };

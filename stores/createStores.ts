@@ -31,7 +31,7 @@ export interface Stores {
   checks: BoundStore<ChecksState>;
   handover: BoundStore<HandoverStoreState>;
   reminders: BoundStore<RemindersState>;
-  /** Reads what the first screen needs. Favourites and checks wait for their own screens. */
+  /** Reads what the first screen needs. Favourites and the check history wait for their own screens. */
   start: () => Promise<void>;
   deleteLocalData: () => Promise<boolean>;
 }
@@ -84,6 +84,7 @@ export function createStores(keyValue: KeyValue, outside: Omit<StoreDeps, 'data'
         clock.getState().load(),
         preferences.getState().load(),
         content.getState().loadCache(),
+        checks.getState().loadSummaries(),
       ]);
     },
 

@@ -1,8 +1,9 @@
-// The orders that can still change, and how far the feed of draw changes has been followed. The list
-// is small and derived from the history, so a start finds what is due without reading that.
+// The orders that are running, unseen or due, and how far the feed of draw changes has been followed.
+// The list is small and derived from the history, so Home and a refresh need not read that.
 import * as z from 'zod';
 
 import { revisionSchema, type DrawChanges } from '../domain/content/drawChanges';
+import { summaryOf } from '../domain/orders/orderSummary';
 import {
   hasNewsFor,
   isBehind,
@@ -14,6 +15,7 @@ import {
 } from '../domain/orders/orderWatch';
 import type { ReceiptCheck } from '../domain/orders/receiptCheck';
 import type { LocalData } from '../services/storage/localData';
+import type { FollowUps } from './followUps';
 
 const cursorSchema = z.object({
   revision: revisionSchema.optional(),
@@ -34,6 +36,10 @@ export interface WatchList {
   include: (checks: readonly ReceiptCheck[]) => Promise<boolean>;
   /** For a check that is new to the history, or has a new answer. */
   renew: (checks: readonly ReceiptCheck[]) => Promise<boolean>;
+  /** For a check that the player has seen. Whether it is due stays as it was. */
+  restate: (check: ReceiptCheck) => Promise<boolean>;
+  /** For settled checks whose follow-up has come. */
+  markDue: (checks: readonly ReceiptCheck[]) => Promise<boolean>;
   markFailed: (orderNumber: string, now: number) => Promise<boolean>;
   /** Marks the watched orders that the news concerns, and those among `checks`. */
   markNews: (news: DrawChanges, checks: readonly ReceiptCheck[]) => Promise<boolean>;
@@ -42,7 +48,7 @@ export interface WatchList {
 }
 
 export function openWatchList(
-  data: LocalData,
+  { data, clock, followUps }: { data: LocalData; clock: () => number; followUps: FollowUps },
   set: (state: Partial<WatchState>) => void,
   get: () => WatchState
 ): WatchList {
@@ -53,14 +59,25 @@ export function openWatchList(
   });
   const storedCursor = data.value('checks.cursor', cursorSchema);
 
+  /** A refresh that changes nothing renders nothing. */
+  function show(watched: WatchedOrder[]): void {
+    const known = get().watched;
+    if (known.length !== watched.length || known.some((order, at) => order !== watched[at]))
+      set({ watched });
+  }
+
   async function edit(change: (orders: Map<string, WatchedOrder>) => unknown): Promise<boolean> {
     try {
-      const { records } = await list.update((view) => {
-        const orders = new Map(view.records.map((order) => [order.orderNumber, order]));
-        change(orders);
-        return [...orders.values()].filter(needsWatching);
-      });
-      set({ watched: records });
+      const before = (await list.read()).records;
+      const orders = new Map(before.map((order) => [order.orderNumber, order]));
+      change(orders);
+      const [all, now] = [[...orders.values()], clock()];
+      await followUps.add(
+        all
+          .filter((order) => !needsWatching(order, now))
+          .flatMap(({ orderNumber, dueAt }) => (dueAt === undefined ? [] : { orderNumber, dueAt }))
+      );
+      show((await list.update(() => all.filter((order) => needsWatching(order, now)))).records);
       return true;
     } catch {
       return false;
@@ -77,7 +94,8 @@ export function openWatchList(
   return {
     async load() {
       const [{ records }, cursor] = await Promise.all([list.read(), storedCursor.read()]);
-      set({ watched: records, cursor: cursor ?? {} });
+      show(records);
+      set({ cursor: cursor ?? {} });
       return cursor !== undefined;
     },
 
@@ -89,6 +107,18 @@ export function openWatchList(
 
     renew: (checks) =>
       edit((orders) => checks.forEach((check) => orders.set(check.orderNumber, orderOf(check)))),
+
+    restate: (check) =>
+      edit((orders) => {
+        const order = orders.get(check.orderNumber);
+        if (order) orders.set(check.orderNumber, { ...order, ...summaryOf(check) });
+      }),
+
+    markDue: (checks) =>
+      edit((orders) => {
+        for (const check of checks.filter(({ orderNumber }) => !orders.has(orderNumber)))
+          orders.set(check.orderNumber, { ...watchedOrderOf(check), dueAt: clock() });
+      }),
 
     markFailed: (orderNumber, failedAt) =>
       edit((orders) => {

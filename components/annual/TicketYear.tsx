@@ -2,7 +2,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { PlayedDraw, Prize } from '../../domain/orders/receipt';
+import { winsOf } from '../../domain/orders/orderWins';
+import type { PlayedDraw, ReceiptDetail } from '../../domain/orders/receipt';
+import { ownDraws } from '../../domain/orders/receiptCheck';
 import type { TicketProgress } from '../../domain/slips/annualTicket';
 import { useI18n } from '../../hooks/useI18n';
 import { RADIUS, SPACING, PALETTE } from '../../theme/tokens';
@@ -10,15 +12,14 @@ import { Heading, Note } from '../common/AppText';
 import { Row, AppCard } from '../common/layout';
 
 export interface TicketYearProps {
-  draws: readonly PlayedDraw[];
-  prizes: readonly Prize[];
+  detail: ReceiptDetail;
   progress: TicketProgress;
 }
 
-export function TicketYear({ draws, prizes, progress }: TicketYearProps): ReactElement {
+export function TicketYear({ detail, progress }: TicketYearProps): ReactElement {
   const { t, format } = useI18n();
   const { drawn, total, next, lastDate } = progress;
-  const won = new Set(prizes.map(({ date }) => date));
+  const won = new Set(winsOf(detail).map(({ draw }) => draw.date));
 
   function lookOf({ date, state }: PlayedDraw): keyof typeof styles {
     if (won.has(date)) return 'won';
@@ -34,7 +35,7 @@ export function TicketYear({ draws, prizes, progress }: TicketYearProps): ReactE
         {next && <Note>{t('annual.next', { date: format.day(next.date) })}</Note>}
       </Row>
       <View aria-hidden style={styles.marks}>
-        {draws.map((draw) => (
+        {ownDraws(detail).map((draw) => (
           <View key={draw.date} style={styles.cell}>
             <View style={[styles.mark, styles[lookOf(draw)]]} />
           </View>

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Game } from '../../domain/games/game';
-import type { ReceiptDetail } from '../../domain/orders/receipt';
+import type { OrderSummary } from '../../domain/orders/orderSummary';
 import { spanOf } from '../../domain/slips/term';
 import { RADIUS, GAME_LOOK, PALETTE, SPACING } from '../../theme/tokens';
 import { Note, AppText } from '../common/AppText';
@@ -12,7 +12,7 @@ import { Column, Row } from '../common/layout';
 export interface GameLineProps {
   game: Game | undefined;
   /** A checked order, which says what was sold whatever is on offer today. */
-  sold?: ReceiptDetail | null;
+  sold?: OrderSummary;
   title: string;
   /** For a player's own text: it gets the whole width before it wraps, so that no word breaks. */
   titleFirst?: boolean;
@@ -23,7 +23,7 @@ export interface GameLineProps {
 }
 
 function drawCount(game: Game | undefined, sold: GameLineProps['sold']): number | undefined {
-  if (sold) return sold.draws.filter(({ lottery }) => lottery === sold.lotteries[0].id).length;
+  if (sold?.term) return sold.term.dateCount;
   return game && spanOf({ drawDays: game.drawDays, weeks: 1 }, game).draws;
 }
 

@@ -1,7 +1,7 @@
-// What stands above a verdict: that it may be out of date, or that it was corrected.
+// What stands above a verdict: that it may be out of date, that the operator does not know it, or that it was corrected.
 import type { ReactElement } from 'react';
 
-import { wasCorrected, type ReceiptCheck } from '../../domain/orders/receiptCheck';
+import { isOverdue, wasCorrected, type ReceiptCheck } from '../../domain/orders/receiptCheck';
 import { useI18n } from '../../hooks/useI18n';
 import type { KnownReceipt } from '../../hooks/useReceipt';
 import { StaleNotice } from '../common/loadStates';
@@ -24,6 +24,13 @@ export function CheckNotices({
         <Notice tone="waiting" title={t(`check.${phase}`)} text={asOf} testID="checking-notice" />
       )}
       {check.unknownAt && <Notice tone="waiting" title={t('check.noLongerKnown')} text={asOf} />}
+      {!check.detail && phase === 'answered' && (
+        <Notice
+          tone="quiet"
+          text={t(isOverdue(check) ? 'order.stillUnknown' : 'check.notKnownYet')}
+          testID="not-known-notice"
+        />
+      )}
       {wasCorrected(check) && (
         <Notice
           tone="quiet"

@@ -1,41 +1,30 @@
-// What one draw paid. Only a final draw may say that it paid nothing.
+// What came of one draw, in a line. Only a final draw may say that it paid nothing.
 import type { ReactElement } from 'react';
 
+import { winsIn } from '../../domain/orders/orderWins';
 import type { PlayedDraw, ReceiptDetail } from '../../domain/orders/receipt';
-import { lotteryOf, prizesIn } from '../../domain/orders/receiptCheck';
+import { lotteryOf } from '../../domain/orders/receiptCheck';
 import { useI18n } from '../../hooks/useI18n';
-import { className } from '../../i18n/phrases';
+import { className, joinParts } from '../../i18n/phrases';
 import { Note } from '../common/AppText';
-import { PrizeLine } from '../results/PrizeLine';
 
-export function DrawOutcome({
-  detail,
-  draw,
-}: {
+export interface PlayedDrawProps {
   detail: ReceiptDetail;
   draw: PlayedDraw;
-}): ReactElement {
+}
+
+export function DrawOutcome({ detail, draw }: PlayedDrawProps): ReactElement {
   const i18n = useI18n();
   const { t } = i18n;
   const { state } = draw;
+  const { rule } = lotteryOf(detail, draw);
+  const classes = winsIn(detail, draw).map((win) => className(i18n, rule, win.class, win.count));
   if (state !== 'final')
     return (
-      <Note tone={state === 'upcoming' ? 'quiet' : 'waiting'}>{t(`check.drawState.${state}`)}</Note>
+      <Note tone={state === 'upcoming' ? 'quiet' : 'waiting'}>
+        {joinParts([...classes, t(`check.drawState.${state}`)])}
+      </Note>
     );
-  const prizes = prizesIn(detail, draw);
-  if (prizes.length === 0) return <Note>{t('check.noPrize')}</Note>;
-  const { rule } = lotteryOf(detail, draw);
-  return (
-    <>
-      {prizes.map((prize) => (
-        <PrizeLine
-          key={prize.class}
-          label={className(i18n, rule, prize.class, prize.count)}
-          prize={prize}
-          withoutAmount={t('check.askForPrize')}
-          tone="good"
-        />
-      ))}
-    </>
-  );
+  if (classes.length === 0) return <Note>{t('check.noPrize')}</Note>;
+  return <Note tone="good">{joinParts(classes)}</Note>;
 }

@@ -1,56 +1,40 @@
-// One saved check in the history.
-import { memo, type ReactElement } from 'react';
+// One saved order in the history.
+import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { hasWon, wasCorrected, type ReceiptCheck } from '../../domain/orders/receiptCheck';
+import { summaryOf, type OrderSummary } from '../../domain/orders/orderSummary';
+import type { ReceiptCheck } from '../../domain/orders/receiptCheck';
 import { useStack } from '../../hooks/routes';
 import { useI18n } from '../../hooks/useI18n';
-import { useGame } from '../../hooks/useOffer';
+import { datesPhrase, stakePhrase } from '../../i18n/orderPhrases';
 import { joinParts } from '../../i18n/phrases';
 import { useChecks } from '../../stores/appStores';
-import { latestCheck, type ChecksState } from '../../stores/checksStore';
 import { showToast } from '../../stores/toastStore';
+import { SPACING } from '../../theme/tokens';
 import { AppPressable } from '../common/AppPressable';
-import { AppText } from '../common/AppText';
+import { Note } from '../common/AppText';
 import { IconButton } from '../common/buttons';
 import { Row, AppCard } from '../common/layout';
-import { Pill } from '../common/messages';
-import { GameLine } from '../numbers/GameLine';
+import { OrderLine } from './OrderLine';
 
-const TONES = {
-  pending: 'waiting',
-  win: 'good',
-  noWin: 'quiet',
-  notFound: 'error',
-  error: 'error',
-} as const;
-
-/** Why an entry may not be the last word. */
-function doubtAbout(
-  { lookUps, watched }: ChecksState,
-  orderNumber: string
-): 'asking' | 'outdated' | undefined {
-  const phase = lookUps[orderNumber]?.phase;
-  if (phase === 'asking' || phase === 'waiting') return 'asking';
-  const order = watched.find((each) => each.orderNumber === orderNumber);
-  return order?.hasNews || order?.failedAt !== undefined ? 'outdated' : undefined;
+export interface HistoryCardProps {
+  entry: OrderSummary | ReceiptCheck;
+  now: number;
 }
 
 export const HistoryCard = memo(function HistoryCard({
-  check: saved,
-}: {
-  check: ReceiptCheck;
-}): ReactElement {
-  const { t, format } = useI18n();
+  entry,
+  now,
+}: HistoryCardProps): ReactElement {
+  const i18n = useI18n();
+  const { t } = i18n;
   const stack = useStack();
-  const check = useChecks((state) => latestCheck(saved, state.lookUps[saved.orderNumber]));
-  const doubt = useChecks((state) => doubtAbout(state, saved.orderNumber));
-  const { orderNumber, source, status, winCents, detail, entered } = check;
-  const game = useGame(entered?.slip.gameId);
-  const order = t('handover.order', { number: orderNumber });
-  const first = detail?.draws[0].date ?? entered?.firstDrawDate;
-  const reservation = doubt ?? (check.unknownAt && 'noLongerKnown');
-  const asOf = (): string => t('feed.asOf', { time: format.stamp(Date.parse(check.checkedAt)) });
+  const { orderNumber, source } = entry;
+  // The latest answer also shows when it could not be stored.
+  const answer = useChecks((state) => state.lookUps[orderNumber]?.check);
+  const latest = answer?.detail ? answer : entry;
+  const order = useMemo(() => ('detail' in latest ? summaryOf(latest) : latest), [latest]);
+  const name = t('handover.order', { number: orderNumber });
 
   async function remove(): Promise<void> {
     const undo = await useChecks.getState().remove(orderNumber);
@@ -58,41 +42,32 @@ export const HistoryCard = memo(function HistoryCard({
   }
 
   return (
-    <AppCard gap="none" style={styles.card} testID="history-item">
+    <AppCard gap="xs" style={styles.card} testID="history-item">
       <AppPressable
         onPress={() => stack.navigate('Receipt', { orderNumber, source })}
         testID="history-open"
       >
-        <GameLine
-          game={game}
-          sold={detail}
-          title={detail?.gameName ?? game?.name ?? t('check.yourSlip')}
-          notes={[
-            order,
-            first && t('handover.firstDraw', { date: format.date(first) }),
-            reservation && joinParts([t(`check.${reservation}`), asOf()]),
-          ]}
-          end={
-            winCents ? (
-              <AppText weight="bold" tone="good">
-                {format.money(winCents)}
-              </AppText>
-            ) : null
-          }
-        />
+        <OrderLine order={order} now={now} shown={order.won}>
+          {order.isCorrected && <Note tone="link">{t('check.corrected')}</Note>}
+        </OrderLine>
       </AppPressable>
       <Row style={styles.foot}>
-        <Row wrap grow gap="xs">
-          <Pill tone={TONES[status]} label={t(`check.status.${status}`)} />
-          {status === 'pending' && !winCents && hasWon(check) && (
-            <Pill tone="good" label={t('check.status.win')} />
-          )}
-          {wasCorrected(check) && <Pill tone="link" label={t('check.corrected')} />}
-        </Row>
+        <Note size="small" style={styles.facts}>
+          {[
+            order.status !== 'pending' && datesPhrase(i18n, order),
+            joinParts([
+              stakePhrase(i18n, order),
+              order.slipNumber && `${t('slip.number')}\u00a0${order.slipNumber}`,
+            ]),
+            name,
+          ]
+            .filter(Boolean)
+            .join('\n')}
+        </Note>
         <IconButton
           icon="trash-outline"
           tone="quiet"
-          label={t('common.named', { action: t('common.delete'), name: order })}
+          label={t('common.named', { action: t('common.delete'), name })}
           onPress={remove}
           testID="history-delete"
         />
@@ -102,6 +77,7 @@ export const HistoryCard = memo(function HistoryCard({
 });
 
 const styles = StyleSheet.create({
-  card: { paddingBottom: 4 },
-  foot: { justifyContent: 'space-between', marginRight: -8 },
+  card: { paddingBottom: SPACING.s },
+  foot: { marginRight: -SPACING.sm },
+  facts: { flex: 1 },
 });

@@ -8,8 +8,8 @@ import { OfflineNotice, StaleNotice } from '../common/loadStates';
 /** Infinity while every entry is known to be current. */
 function staleSince({ watched, newsFailed, cursor, records }: ChecksState): number {
   const times = watched.flatMap((o) => (o.failedAt === undefined ? [] : Date.parse(o.checkedAt)));
-  if (newsFailed && records.length > 0)
-    times.push(cursor.fetchedAt ?? Date.parse(records[0].checkedAt));
+  const newest = records.at(0) ?? watched.at(0);
+  if (newsFailed && newest) times.push(cursor.fetchedAt ?? Date.parse(newest.checkedAt));
   return Math.min(...times);
 }
 

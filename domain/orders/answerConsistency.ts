@@ -15,6 +15,7 @@ function drawHolds(
   const rule = lotteries.find(({ id }) => id === lottery)?.rule;
   if (!rule || Boolean(result) !== (state === 'drawn' || state === 'final')) return false;
   if (!result) return true;
+  if (state === 'final' && result.panels.some((panel) => panel.unpaidClasses?.length)) return false;
   if (!playsGrid(rule)) return result.digits.length > 0;
   return (
     result.numbers.length > 0 &&

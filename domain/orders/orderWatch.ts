@@ -1,10 +1,11 @@
-// When an order is asked about again, and the short note that says so without its whole check.
+// When an order is asked about again, and the short note that stands in for its whole check.
 import * as z from 'zod';
 
-import { dateSchema, DAY_MS, instantSchema, MINUTE_MS } from '../common/dates';
+import { dateSchema, DAY_MS, MINUTE_MS } from '../common/dates';
 import { drawDate, drawIdOf } from '../content/draw';
 import { revisionSchema, type DrawChanges } from '../content/drawChanges';
 import { playSchema } from '../slips/slip';
+import { orderSummarySchema, summaryOf } from './orderSummary';
 import type { ReceiptCheck } from './receiptCheck';
 
 /** Days after its last draw on which a settled order is asked about, for special prizes. */
@@ -14,9 +15,7 @@ const MAX_WAIT_MS = 7 * DAY_MS;
 /** After a failure, an order that nobody is looking at rests this long. */
 const FAILURE_WAIT_MS = 15 * MINUTE_MS;
 
-export const watchedOrderSchema = z.object({
-  orderNumber: z.string(),
-  checkedAt: instantSchema,
+export const watchedOrderSchema = orderSummarySchema.extend({
   revision: revisionSchema.optional(),
   /** When to ask, even if the feed has no news. */
   dueAt: z.number().optional(),
@@ -84,11 +83,10 @@ export function concernsSettledOrders({ recheckAll, changes }: DrawChanges): boo
 }
 
 export function watchedOrderOf(check: ReceiptCheck): WatchedOrder {
-  const { orderNumber, checkedAt, status, detail, entered } = check;
+  const { status, detail, entered } = check;
   const described = detail && { slip: detail.slip, firstDrawDate: detail.draws[0].date };
   return {
-    orderNumber,
-    checkedAt,
+    ...summaryOf(check),
     revision: detail?.revision,
     dueAt: nextCheckAt(check),
     openDrawIds: [
@@ -106,8 +104,14 @@ export function openDatesIn({ openDrawIds }: RunningOrder, gameId: string): stri
     .filter((date, at) => openDrawIds[at] === drawIdOf(gameId, date));
 }
 
-export function needsWatching({ dueAt, hasNews }: WatchedOrder): boolean {
-  return dueAt !== undefined || Boolean(hasNews);
+/** Whether it is one of "my tickets": running, or with a result that the player has yet to see. */
+export function isCurrent({ status, hasUnseenResult }: WatchedOrder): boolean {
+  return status === 'pending' || hasUnseenResult;
+}
+
+/** Any other order at most awaits a follow-up. */
+export function needsWatching(order: WatchedOrder, now: number): boolean {
+  return isCurrent(order) || Boolean(order.hasNews) || (order.dueAt ?? Infinity) <= now;
 }
 
 /** `due`: a routine refresh. `retry`: failed orders too, at once. `watched`: the player asks. */

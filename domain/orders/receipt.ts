@@ -45,6 +45,8 @@ const prizeSchema = z.object({
 });
 export type Prize = z.infer<typeof prizeSchema>;
 
+const classCountSchema = z.object({ class: z.int(), count: z.int() });
+
 const playedDrawSchema = z.object({
   lottery: z.string(),
   date: dateSchema,
@@ -67,7 +69,9 @@ const playedDrawSchema = z.object({
         z.object({
           hits: z.array(z.int()),
           extraHits: z.array(z.int()),
-          classes: z.array(z.object({ class: z.int(), count: z.int() })),
+          classes: z.array(classCountSchema),
+          /** The classes hit in a draw that is not final. They are no prizes yet. */
+          unpaidClasses: z.array(classCountSchema).optional(),
         })
       ),
     })

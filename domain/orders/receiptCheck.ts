@@ -1,7 +1,7 @@
 // The ReceiptCheck record of Check history, and how an answer updates it.
 import * as z from 'zod';
 
-import { dateSchema, instantSchema } from '../common/dates';
+import { dateSchema, DAY_MS, instantSchema } from '../common/dates';
 import { centsSchema } from '../games/game';
 import { slipSchema } from '../slips/slip';
 import {
@@ -12,6 +12,9 @@ import {
   type ReceiptAnswer,
   type ReceiptDetail,
 } from './receipt';
+
+/** Counted from the date of the first draw. */
+const DAYS_TO_BE_KNOWN = 2;
 
 export const receiptCheckSchema = z.object({
   id: z.string(),
@@ -25,8 +28,40 @@ export const receiptCheckSchema = z.object({
   entered: z.object({ slip: slipSchema, firstDrawDate: dateSchema }).optional(),
   /** When the operator last said that it does not know an order which it had described before. */
   unknownAt: instantSchema.optional(),
+  /** The prizes, and the final verdict, that have come since the player last opened the order. */
+  unseen: z.array(z.string()).optional(),
 });
 export type ReceiptCheck = z.infer<typeof receiptCheckSchema>;
+
+type AnyPrize = Prize | ReceiptDetail['extraPrizes'][number];
+
+/** It holds the amount, so a corrected prize counts as new. */
+function prizeKey(prize: AnyPrize): string {
+  const name = 'class' in prize ? `${prize.lottery} ${prize.class}` : prize.description;
+  return `${prize.date} ${name} ${prize.amountCents}`;
+}
+
+export function isUnseen(unseen: readonly string[], prize: AnyPrize): boolean {
+  return unseen.includes(prizeKey(prize));
+}
+
+function resultKeys({ status, detail }: Pick<ReceiptCheck, 'status' | 'detail'>): string[] {
+  if (!detail) return [];
+  const prizes = [...detail.prizes, ...detail.extraPrizes].map(prizeKey);
+  return status === 'pending' ? prizes : [...prizes, status];
+}
+
+function unseenAfter(check: ReceiptCheck, answer: ReceiptAnswer): string[] | undefined {
+  const seen = resultKeys(check).filter((key) => !check.unseen?.includes(key));
+  const unseen = resultKeys(answer).filter((key) => !seen.includes(key));
+  return unseen.length > 0 ? unseen : undefined;
+}
+
+/** The check once the player has been shown these of its results. */
+export function withSeen(check: ReceiptCheck, shown: readonly string[]): ReceiptCheck {
+  const unseen = check.unseen?.filter((key) => !shown.includes(key));
+  return { ...check, unseen: unseen?.length ? unseen : undefined };
+}
 
 /**
  * The check after an answer. "Not found" never replaces what is known, and an order from a handover
@@ -34,19 +69,22 @@ export type ReceiptCheck = z.infer<typeof receiptCheckSchema>;
  */
 export function withAnswer(check: ReceiptCheck, answer: ReceiptAnswer, now: number): ReceiptCheck {
   const checkedAt = new Date(now).toISOString();
-  if (answer.status !== 'notFound')
-    return { ...check, ...answer, checkedAt, entered: undefined, unknownAt: undefined };
+  if (answer.status !== 'notFound') {
+    const unseen = unseenAfter(check, answer);
+    return { ...check, ...answer, checkedAt, unseen, entered: undefined, unknownAt: undefined };
+  }
   if (check.detail) return { ...check, unknownAt: checkedAt };
   return { ...check, checkedAt, status: check.entered ? 'pending' : 'notFound' };
 }
 
-export function wasCorrected({ detail }: ReceiptCheck): boolean {
-  return detail?.draws.some(({ corrected }) => corrected) ?? false;
+/** Whether the operator should have learnt of an order from a handover by its last check. */
+export function isOverdue({ entered, checkedAt }: ReceiptCheck): boolean {
+  if (!entered) return false;
+  return Date.parse(checkedAt) > Date.parse(entered.firstDrawDate) + DAYS_TO_BE_KNOWN * DAY_MS;
 }
 
-/** True also for a prize without a cash amount: an annuity, or a car. */
-export function hasWon({ detail }: ReceiptCheck): boolean {
-  return detail !== null && detail.prizes.length + detail.extraPrizes.length > 0;
+export function wasCorrected({ detail }: ReceiptCheck): boolean {
+  return detail?.draws.some(({ corrected }) => corrected) ?? false;
 }
 
 /** The draws of the slip's own lottery, without those of its add-ons. */

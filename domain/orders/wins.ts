@@ -126,13 +126,20 @@ function playDraw(
     return { ...played, state: stateWithoutResult(drawAt, now) };
   }
   // A result published before its draw is a mistake, and must decide nothing.
-  const final = Date.parse(drawAt) <= now && isFinal(lottery, draw, game);
-  const paid = new Set(final ? payoutTable(lottery, draw).map((row) => row.class) : []);
+  const isPast = Date.parse(drawAt) <= now;
+  const final = isPast && isFinal(lottery, draw, game);
+  const paying = final
+    ? payoutTable(lottery, draw).map((row) => row.class)
+    : classesOf(lottery, draw, game);
   const { panels, ...digitHits } = slipHits(lottery, order.slip, draw);
   const result = {
     ...drawnResult(lottery, draw),
     ...digitHits,
-    panels: panels.map((p) => ({ ...p, classes: p.classes.filter((c) => paid.has(c.class)) })),
+    panels: panels.map((panel) => {
+      const hit = isPast ? panel.classes.filter((c) => paying.includes(c.class)) : [];
+      if (final || hit.length === 0) return { ...panel, classes: hit };
+      return { ...panel, classes: [], unpaidClasses: hit };
+    }),
   };
   return { ...played, state: final ? 'final' : 'drawn', result };
 }

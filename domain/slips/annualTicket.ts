@@ -9,6 +9,10 @@ import { firstDrawDateOf } from './term';
 /** From this many draws before its end, a ticket says when it ends. */
 const ENDING_WITHIN_DRAWS = 4;
 
+export function isTicketEnding(drawsToCome: number): boolean {
+  return drawsToCome <= ENDING_WITHIN_DRAWS;
+}
+
 export interface TicketProgress {
   drawn: number;
   total: number;
@@ -24,7 +28,7 @@ export function ticketProgress(draws: readonly PlayedDraw[], now: number): Ticke
     total: draws.length,
     next: coming[0],
     lastDate: draws[draws.length - 1].date,
-    isEnding: coming.length <= ENDING_WITHIN_DRAWS,
+    isEnding: isTicketEnding(coming.length),
   };
 }
 

@@ -1,4 +1,4 @@
-// Home: news, jackpots and the latest numbers.
+// Home: news, the player's tickets, jackpots and the latest numbers.
 import { useDeferredValue, type ReactElement } from 'react';
 
 import { Heading, Note } from '../../components/common/AppText';
@@ -10,12 +10,13 @@ import { HandoverHint } from '../../components/handover/HandoverHint';
 import { FooterNotice } from '../../components/help/FooterNotice';
 import { JackpotCard } from '../../components/home/JackpotCard';
 import { LatestNumbers } from '../../components/home/LatestNumbers';
+import { MyTickets } from '../../components/home/MyTickets';
 import { NewsCarousel } from '../../components/home/NewsCarousel';
 import { useStack } from '../../hooks/routes';
 import { useI18n } from '../../hooks/useI18n';
 import { useGames } from '../../hooks/useOffer';
 import { useFreshContent, useRefresh } from '../../hooks/useRefresh';
-import { useContent } from '../../stores/appStores';
+import { useChecks, useContent } from '../../stores/appStores';
 import { drawFeedsOf, FEEDS } from '../../stores/contentStore';
 
 export function HomeScreen(): ReactElement {
@@ -24,7 +25,9 @@ export function HomeScreen(): ReactElement {
   const games = useGames().filter((game) => !game.annual);
   // What lies below the first screenful follows once that is up.
   const showsRest = useDeferredValue(true, false);
-  const refresh = useRefresh(useContent.getState().refreshAll);
+  const refresh = useRefresh(() =>
+    Promise.all([useContent.getState().refreshAll(), useChecks.getState().refresh('retry')])
+  );
   useFreshContent();
   const actions = (
     <>
@@ -47,6 +50,7 @@ export function HomeScreen(): ReactElement {
       <HandoverHint />
       <FeedState feed={FEEDS.games} also={[FEEDS.news, ...drawFeedsOf(games)]}>
         <NewsCarousel />
+        <MyTickets />
         {games.map((game) => (
           <JackpotCard key={game.id} game={game} />
         ))}

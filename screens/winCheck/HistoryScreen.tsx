@@ -1,6 +1,6 @@
-// Check history, read as far as it is scrolled.
+// Check history: running orders and unseen results first, then the rest as far as it is scrolled.
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -13,39 +13,51 @@ import { HistoryCard } from '../../components/receipt/HistoryCard';
 import { HistoryNotice } from '../../components/receipt/HistoryNotice';
 import { useOpenTab } from '../../hooks/routes';
 import { useI18n } from '../../hooks/useI18n';
+import { useMyTickets } from '../../hooks/useMyTickets';
+import { useNow } from '../../hooks/useNow';
 import { useChecks, useDevice } from '../../stores/appStores';
 
-const FIRST_SCREENFUL = 6;
-const NEXT_STRETCH = 50;
+const FIRST_SCREENFUL = 5;
+const NEXT_STRETCH = 20;
 
 export function HistoryScreen(): ReactElement {
   const { t } = useI18n();
   const openTab = useOpenTab();
-  const [records, loaded, intact, refreshing] = useChecks(
-    useShallow((state) => [state.records, state.loaded, state.intact, state.refreshing] as const)
+  const now = useNow();
+  const current = useMyTickets(now);
+  const [records, more, loaded, intact, refreshing] = useChecks(
+    useShallow((s) => [s.records, s.more, s.loaded, s.intact, s.refreshing] as const)
   );
-  const { load, refresh } = useChecks.getState();
+  const { load, refresh, markLossesSeen } = useChecks.getState();
   const online = useDevice((state) => state.online);
-  useFocusEffect(
-    useCallback(() => {
-      void load(FIRST_SCREENFUL).then(() => (online ? refresh('retry') : undefined));
-    }, [online, load, refresh])
-  );
+  useFocusEffect(useCallback(() => void (online && refresh('retry')), [online, refresh]));
+  // "No win" has been read here in full. It is marked on leaving, so that no card moves meanwhile.
+  useEffect(() => () => void markLossesSeen(), [markLossesSeen]);
+  const entries = useMemo(() => {
+    const first = new Set(current.map(({ orderNumber }) => orderNumber));
+    return [...current, ...records.filter(({ orderNumber }) => !first.has(orderNumber))];
+  }, [current, records]);
+  const hasMore = !loaded || more;
+  // The current orders are among the records too, and may be all of the next ones.
+  const readOn = (): Promise<void> => load(records.length + current.length + NEXT_STRETCH);
+  const isShort = hasMore && entries.length < FIRST_SCREENFUL;
+  const wanted = current.length + FIRST_SCREENFUL;
+  useEffect(() => void (isShort && load(wanted)), [isShort, wanted, load]);
   const pull = { running: refreshing, run: () => refresh('watched') };
   return (
     <Page list title={t('check.history')} refresh={pull}>
       <FlatList
         {...PAGE_SCROLL}
-        data={records}
+        data={entries}
         keyExtractor={({ orderNumber }) => orderNumber}
-        renderItem={({ item }) => <HistoryCard check={item} />}
+        renderItem={({ item }) => <HistoryCard entry={item} now={now} />}
         initialNumToRender={FIRST_SCREENFUL}
         windowSize={7}
         refreshControl={pullControl(pull)}
-        onEndReached={() => void load(records.length + NEXT_STRETCH)}
+        onEndReached={() => void (hasMore && readOn())}
         ListHeaderComponent={<HistoryNotice />}
         ListEmptyComponent={
-          <EmptyList loaded={loaded} intact={intact} onRetry={() => load()}>
+          <EmptyList loaded={!hasMore} intact={intact} onRetry={readOn}>
             <EmptyState
               icon="receipt-outline"
               title={t('check.historyEmpty')}

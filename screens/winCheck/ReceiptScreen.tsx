@@ -1,19 +1,14 @@
 // The result of a check, or the screen of an annual ticket.
 import type { ReactElement } from 'react';
-import { FlatList } from 'react-native';
 
-import { TicketPill, TicketReport } from '../../components/annual/TicketReport';
 import { Note } from '../../components/common/AppText';
 import { AppButton } from '../../components/common/buttons';
-import { Column } from '../../components/common/layout';
 import { EmptyState, Spinner } from '../../components/common/messages';
-import { Page, PAGE_SCROLL } from '../../components/common/Page';
-import { CheckNotices } from '../../components/receipt/CheckNotices';
-import { PlayedDrawCard } from '../../components/receipt/PlayedDrawCard';
-import { SlipVerdict } from '../../components/receipt/SlipVerdict';
-import { KINDS } from '../../domain/games/tables';
+import { Page } from '../../components/common/Page';
+import { OrderReport } from '../../components/receipt/OrderReport';
 import type { RouteProps } from '../../hooks/routes';
 import { useI18n } from '../../hooks/useI18n';
+import { useGame } from '../../hooks/useOffer';
 import { useReceipt, type KnownReceipt } from '../../hooks/useReceipt';
 import { useChecks } from '../../stores/appStores';
 import { showToast } from '../../stores/toastStore';
@@ -63,64 +58,38 @@ function NoResult({ phase, refresh }: KnownReceipt): ReactElement {
 }
 
 export function ReceiptScreen({ route: { params } }: RouteProps<'Receipt'>): ReactElement {
-  const { t, format } = useI18n();
+  const { t } = useI18n();
   const receipt = useReceipt(params.orderNumber, params.source);
   const { check, isSaved } = receipt;
-  const order = (
-    <Note align="center" selectable>
-      {t('handover.order', { number: params.orderNumber })}
-    </Note>
-  );
+  const slip = check?.detail?.slip ?? check?.entered?.slip;
+  const game = useGame(slip?.gameId);
   if (!check || check.status === 'notFound') {
     return (
       <Page title={t('check.result')}>
         <NoResult {...receipt} />
-        {order}
+        <Note align="center" selectable>
+          {t('handover.order', { number: params.orderNumber })}
+        </Note>
       </Page>
     );
   }
 
-  const { detail } = check;
-  const ticket = detail && KINDS[detail.gameKind].isAnnual && { check, detail };
-  const checkedAt = Date.parse(check.checkedAt);
   const save = async (): Promise<void> => {
     if (await useChecks.getState().save([check]))
       showToast({ tone: 'good', text: t('check.saved') });
   };
+  const gameName = check.detail?.gameName ?? game?.name ?? t('check.result');
   return (
     <Page
       list
-      title={t(ticket ? 'annual.title' : 'check.result')}
-      actions={ticket && <TicketPill detail={ticket.detail} />}
+      title={slip?.annual ? t('annual.title') : gameName}
       footer={
         !isSaved && (
           <AppButton kind="main" label={t('check.save')} onPress={save} testID="save-check" />
         )
       }
     >
-      <FlatList
-        {...PAGE_SCROLL}
-        data={ticket ? [] : detail?.draws}
-        keyExtractor={(_, position) => String(position)}
-        renderItem={({ item }) => detail && <PlayedDrawCard detail={detail} draw={item} />}
-        initialNumToRender={1}
-        maxToRenderPerBatch={3}
-        ListHeaderComponent={
-          <Column gap="sm">
-            <CheckNotices {...receipt} check={check} />
-            {ticket ? <TicketReport {...ticket} /> : <SlipVerdict check={check} />}
-          </Column>
-        }
-        ListFooterComponent={
-          <Column gap="xs">
-            {order}
-            <Note
-              size="small"
-              align="center"
-            >{`${t('common.noGuarantee')} ${t('check.checkedAt', { time: format.stamp(checkedAt) })}`}</Note>
-          </Column>
-        }
-      />
+      <OrderReport {...receipt} check={check} />
     </Page>
   );
 }

@@ -1,8 +1,9 @@
-// The one storage layer behind every store: lists of records, single values, and the wipe.
+// The one storage layer behind every store: lists of records, records by id, single values, and the wipe.
 import type * as z from 'zod';
 
+import { openKeyedRecords, type KeyedRecords } from './keyedRecords';
 import type { KeyValue } from './keyValue';
-import type { MigrationStep } from './migrate';
+import type { MigrationStep, RecordType } from './migrate';
 import {
   openPagedList,
   type PagedList,
@@ -24,6 +25,7 @@ export interface StoredValue<T> {
 
 export interface LocalData {
   list: <T>(options: ListOptions<T>) => PagedList<T>;
+  keyed: <T>(options: RecordType<T> & { name: string }) => KeyedRecords<T>;
   value: <T>(
     name: string,
     schema: z.ZodType<T>,
@@ -34,15 +36,35 @@ export interface LocalData {
 
 export function openLocalData(store: KeyValue, report: (fault: StorageFault) => void): LocalData {
   const pauses: PagedList<unknown>['pauseFor'][] = [];
+  // A list without an index looks among all keys for its pages, before it writes any. So one look
+  // serves every list, which matters beside thousands of keyed records.
+  let scan: Promise<readonly string[]> | undefined;
+  const listStore: KeyValue = {
+    ...store,
+    keys: () =>
+      (scan ??= store.keys().catch((error: unknown) => {
+        scan = undefined;
+        throw error;
+      })),
+  };
 
   function list<T>(options: ListOptions<T>): PagedList<T> {
-    const opened = openPagedList(store, options, (kind) => report({ name: options.name, kind }));
+    const opened = openPagedList(listStore, options, (kind) =>
+      report({ name: options.name, kind })
+    );
     pauses.push(opened.pauseFor);
     return opened;
   }
 
   return {
     list,
+
+    keyed(options) {
+      const { name } = options;
+      const opened = openKeyedRecords(store, options, (kind) => report({ name, kind }));
+      pauses.push(opened.pauseFor);
+      return opened;
+    },
 
     value(name, schema, migrations) {
       const single = list({ name, schema: () => schema, migrations, idOf: () => name });
@@ -60,10 +82,13 @@ export function openLocalData(store: KeyValue, report: (fault: StorageFault) => 
     /** Runs once every list is idle, and holds them all until it is done. */
     wipe() {
       const removeAll = async (): Promise<void> => {
+        scan = undefined;
         const keys = [...(await store.keys())];
         if (keys.length > 0) await store.remove(keys);
       };
-      return pauses.reduce<() => Promise<void>>((inner, pause) => () => pause(inner), removeAll)();
+      const pauseFrom = (at: number): Promise<void> =>
+        at < pauses.length ? pauses[at](() => pauseFrom(at + 1)) : removeAll();
+      return pauseFrom(0);
     },
   };
 }

@@ -86,7 +86,7 @@ test('a check that comes back by Undo catches up with the news that it missed', 
   await checks.getState().refresh();
   await undo();
   await checks.getState().refresh();
-  expect(checks.getState().records).toMatchObject([{ detail: { revision: 2 } }]);
+  expect(await recordsOf(checks)).toMatchObject([{ detail: { revision: 2 } }]);
 });
 
 test.each([429, 503])(
