@@ -80,9 +80,11 @@ export async function buildBackend(options: BackendOptions): Promise<Router> {
   router.setErrorHandler(answerError).setNotFoundHandler((request, reply) => {
     if (!options.fallback?.(request, reply)) throw new HttpError(404, 'notFound', 'No such call');
   });
-  router.addHook('onRequest', (_, reply, done) => {
-    reply.headers(SECURITY_HEADERS);
-    done();
+  // Not on request: a feed's ready answer holds these already, and skips this hook.
+  router.addHook('onSend', (_, reply, payload, done) => {
+    for (const [name, value] of Object.entries(SECURITY_HEADERS))
+      if (!reply.hasHeader(name)) reply.header(name, value);
+    done(null, payload);
   });
   await router.register(rateLimit, {
     global: false,

@@ -44,10 +44,12 @@ test("each secret opens only its own calls, and production has none of the demo'
 
 test('security headers, a clear 413, and a cancel with any kind of empty body', async () => {
   api = await testBackend();
-  expect((await api.send('GET', '/health')).headers).toMatchObject({
-    'x-content-type-options': 'nosniff',
-    'strict-transport-security': expect.any(String),
-  });
+  for (const path of ['/health', '/games', '/draws', '/draws?gameId=none', '/none']) {
+    expect((await api.send('GET', path)).headers).toMatchObject({
+      'x-content-type-options': 'nosniff',
+      'strict-transport-security': expect.any(String),
+    });
+  }
   expect(await api.publish({ news: ['x'.repeat(4 * 2 ** 20)] })).toMatchObject({
     status: 413,
     body: { code: 'tooLarge', message: expect.stringContaining('4194304') },

@@ -53,6 +53,11 @@ export function feedRoutes(router: Router, { catalogue, clock, site, settings }:
   const archiveLimit = limit(Math.ceil(settings.RATE_LIMIT_PER_MIN / ARCHIVE_MISS_COST));
   const generalLimit = limit(settings.RATE_LIMIT_PER_MIN);
 
+  function spanLimit(from: string, to: string): MissLimit | undefined {
+    if (!from && !to) return undefined;
+    return to || Date.parse(from) < clock() - FEED_DAYS * DAY_MS ? archiveLimit : generalLimit;
+  }
+
   async function answerOf(
     reply: FastifyReply,
     key: string,
@@ -111,17 +116,17 @@ export function feedRoutes(router: Router, { catalogue, clock, site, settings }:
   };
   router.get('/draws', { schema: drawsSchema }, ({ query }, reply) => {
     const { gameId, from = '', to = '' } = query;
-    const build: Build = async ({ games }, now) => {
-      const game = findGame(games, gameId);
-      if (!game) throw new HttpError(404, 'unknownGame', 'No such game is on offer');
-      const draws = await catalogue.calendar(game, now, { from, to });
-      return { value: draws, changesAt: draws.map((draw) => draw.drawAt) };
-    };
-    const missLimit: MissLimit = (...call) =>
-      (to || Date.parse(from) < clock() - FEED_DAYS * DAY_MS ? archiveLimit : generalLimit)(
-        ...call
-      );
-    serve(reply, `draws/${from}/${to}/${gameId}`, build, from || to ? missLimit : undefined);
+    serve(
+      reply,
+      `draws/${from}/${to}/${gameId}`,
+      async ({ games }, now) => {
+        const game = findGame(games, gameId);
+        if (!game) throw new HttpError(404, 'unknownGame', 'No such game is on offer');
+        const draws = await catalogue.calendar(game, now, { from, to });
+        return { value: draws, changesAt: draws.map((draw) => draw.drawAt) };
+      },
+      spanLimit(from, to)
+    );
   });
 
   const changesSchema = {
@@ -130,12 +135,16 @@ export function feedRoutes(router: Router, { catalogue, clock, site, settings }:
   };
   router.get('/draw-changes', { schema: changesSchema }, ({ query }, reply) => {
     const after = query.after ? Number(query.after) : undefined;
-    const build: Build = async (offer) => {
-      // The revision may come from an instance whose snapshot is a moment newer.
-      const isAhead = after !== undefined && after > offer.revision;
-      return { value: changesAfter(isAhead ? await catalogue.freshOffer() : offer, after) };
-    };
-    serve(reply, `changes/${after}`, build, generalLimit);
+    serve(
+      reply,
+      `changes/${after}`,
+      async (offer) => {
+        // The revision may come from an instance whose snapshot is a moment newer.
+        const isAhead = after !== undefined && after > offer.revision;
+        return { value: changesAfter(isAhead ? await catalogue.freshOffer() : offer, after) };
+      },
+      generalLimit
+    );
   });
 }
 
