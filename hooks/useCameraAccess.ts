@@ -8,8 +8,10 @@ import { showToast } from '../stores/toastStore';
 import { useI18n } from './useI18n';
 
 export interface CameraAccess {
-  /** Undefined until the system has answered. `canAskAgain` is unreliable, so only this counts. */
+  /** Undefined until the system has answered. */
   status: 'granted' | 'denied' | 'undetermined' | undefined;
+  /** Whether `request` shows a prompt. Android's does also when denied, as after "Only this time". */
+  canAsk: boolean;
   request: () => Promise<void>;
   openSettings: () => void;
 }
@@ -20,8 +22,12 @@ export function useCameraAccess(): CameraAccess {
   // A browser whose prompt was refused can go on reporting "undetermined".
   const [refused, setRefused] = useState(false);
   useEffect(() => onForeground(() => void look()), [look]);
+  const status = refused && !permission?.granted ? 'denied' : permission?.status;
+  // On the web `canAskAgain` is always true.
+  const asksAgain = Platform.OS !== 'web' && permission?.canAskAgain === true;
   return {
-    status: refused && !permission?.granted ? 'denied' : permission?.status,
+    status,
+    canAsk: status === 'undetermined' || (status === 'denied' && asksAgain),
     request: async () => setRefused(!(await request()).granted),
     openSettings() {
       if (Platform.OS === 'web') showToast({ tone: 'quiet', text: t('check.cameraInBrowser') });

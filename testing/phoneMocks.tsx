@@ -28,7 +28,6 @@ jest.mock('expo-linking', () => ({
   addEventListener: (_, listener) => mockPhone().listen('url', listener),
   getInitialURL: async () => mockPhone().initialUrl,
   getLinkingURL: () => mockPhone().initialUrl,
-  openURL: async (url) => mockPhone().openedLinks.push(url),
 }));
 
 jest.mock('expo-web-browser/build/ExpoWebBrowser', () => {
@@ -47,22 +46,40 @@ jest.mock('expo-web-browser/build/ExpoWebBrowser', () => {
     },
     dismissAuthSession: () => mockPhone().closeSheet?.({ type: 'dismiss' }),
   };
-  const android = { openBrowserAsync: async (url) => open(url) ?? { type: 'opened' } };
+  const android = {
+    async openBrowserAsync(url, { createTask = true, useProxyActivity = true, showInRecents }) {
+      const phone = mockPhone();
+      // The proxy activity's task comes back as it was left, whatever address is asked for.
+      open((createTask && useProxyActivity && phone.leftTab) || url);
+      // The launcher clears the app's own task, and a tab outside Recents has no history.
+      phone.tabOutlivesHome = createTask && (useProxyActivity || showInRecents);
+      return { type: 'opened' };
+    },
+  };
   return { __esModule: true, default: process.env.EXPO_OS === 'ios' ? ios : android };
 });
 
 jest.mock('expo-camera', () => {
-  const { useCallback, useState } = jest.requireActual('react');
+  const { createPermissionHook } = jest.requireActual('expo');
+  const isAndroid = process.env.EXPO_OS === 'android';
+  // Android reports `denied` also when "Only this time" has run out, and asks until the second No.
+  const getMethod = async () => {
+    const { camera: status, cameraRefusals } = mockPhone();
+    const canAskAgain = status !== 'denied' || (isAndroid && cameraRefusals < 2);
+    return { status, granted: status === 'granted', canAskAgain, expires: 'never' };
+  };
+  const requestMethod = async () => {
+    const phone = mockPhone();
+    const { granted, canAskAgain } = await getMethod();
+    if (!granted && canAskAgain) {
+      phone.camera = phone.cameraAnswer;
+      if (phone.camera === 'denied') phone.cameraRefusals += 1;
+    }
+    return getMethod();
+  };
   return {
     CameraView: 'CameraView',
-    useCameraPermissions() {
-      const [status, setStatus] = useState(mockPhone().camera);
-      const look = useCallback(
-        async () => setStatus(mockPhone().camera) ?? { granted: mockPhone().camera === 'granted' },
-        []
-      );
-      return [{ status, granted: status === 'granted' }, look, look];
-    },
+    useCameraPermissions: createPermissionHook({ getMethod, requestMethod }),
   };
 });
 

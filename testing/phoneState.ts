@@ -12,7 +12,11 @@ export const phone = {
       hasBrowser: true,
       pages: [],
       closeSheet: undefined,
+      leftTab: undefined,
+      tabOutlivesHome: false,
       camera: 'undetermined',
+      cameraAnswer: 'granted',
+      cameraRefusals: 0,
       // What a fresh Android 13 install reports.
       notificationPermission: { status: 'denied', granted: false, canAskAgain: true },
       notificationAnswer: { status: 'granted', granted: true, canAskAgain: true },
@@ -21,6 +25,12 @@ export const phone = {
       notifications: new Map(),
       tappedNotification: null,
     });
+  },
+
+  /** Android: the Home button in the browser's tab, then the app's icon. */
+  leaveTab() {
+    phone.leftTab = phone.tabOutlivesHome ? phone.pages.at(-1) : undefined;
+    phone.emit('appState', 'active');
   },
 
   listen(event, listener) {

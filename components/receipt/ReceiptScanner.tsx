@@ -1,92 +1,50 @@
 // The Scan tab: the camera, or why it is not there.
 import { useIsFocused } from '@react-navigation/native';
-import { CameraView, type BarcodeScanningResult, type BarcodeSettings } from 'expo-camera';
-import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useCallback, useState, type ReactElement } from 'react';
 
-import { readOrderNumber } from '../../domain/orders/orderNumber';
 import { useCameraAccess } from '../../hooks/useCameraAccess';
 import { useI18n } from '../../hooks/useI18n';
-import { prepareDecoder } from '../../services/barcodeDecoder';
-import { RADIUS, PALETTE } from '../../theme/tokens';
-import { Note } from '../common/AppText';
-import { AppButton } from '../common/buttons';
+import { AppButton, type AppButtonProps } from '../common/buttons';
 import { EmptyState, Spinner } from '../common/messages';
-
-/** No operator publishes its barcode's format. `itf14` reads ITF of any length. */
-const BARCODES: BarcodeSettings = {
-  barcodeTypes: ['itf14', 'code128', 'pdf417', 'datamatrix', 'qr'],
-};
-
-function Viewfinder({
-  onCode,
-  onFailure,
-}: {
-  onCode: (text: string) => void;
-  onFailure: () => void;
-}): ReactElement {
-  const [ready, setReady] = useState(false);
-  // The camera reports a code on every frame.
-  const latched = useRef(false);
-  useEffect(() => void prepareDecoder().then(() => setReady(true), onFailure), [onFailure]);
-
-  function scanned({ data }: BarcodeScanningResult): void {
-    if (!latched.current) onCode(data);
-    latched.current = true;
-  }
-
-  return (
-    <View style={styles.viewfinder} testID="viewfinder">
-      {ready && (
-        <CameraView
-          style={styles.camera}
-          facing="back"
-          barcodeScannerSettings={BARCODES}
-          onBarcodeScanned={scanned}
-          onMountError={onFailure}
-          testID="camera"
-        />
-      )}
-    </View>
-  );
-}
+import { Viewfinder } from './Viewfinder';
 
 export interface ReceiptScannerProps {
   onNumber: (orderNumber: string) => void;
   onEnterNumber: () => void;
 }
 
-export function ReceiptScanner({ onNumber, onEnterNumber }: ReceiptScannerProps): ReactElement {
+export function ReceiptScanner({
+  onNumber,
+  onEnterNumber,
+}: ReceiptScannerProps): ReactElement | null {
   const { t } = useI18n();
   const inView = useIsFocused();
-  const { status, request, openSettings } = useCameraAccess();
-  const [trouble, setTrouble] = useState<'unreadable' | 'cameraFailed'>();
-  const fail = useCallback(() => setTrouble('cameraFailed'), []);
-  const enterNumber = (
+  const { status, canAsk, request, openSettings } = useCameraAccess();
+  const [failed, setFailed] = useState(false);
+  const [previous, setPrevious] = useState<string>();
+  const fail = useCallback(() => setFailed(true), []);
+  const enterNumber = (kind?: AppButtonProps['kind']): ReactElement => (
     <AppButton
-      kind="main"
+      kind={kind}
       label={t('check.enter')}
       onPress={onEnterNumber}
       testID="enter-manually"
     />
   );
+  const allowCamera = (
+    <AppButton kind="main" label={t('check.allowCamera')} onPress={request} testID="allow-camera" />
+  );
 
-  function take(text: string): void {
-    const orderNumber = readOrderNumber(text);
-    if (orderNumber) onNumber(orderNumber);
-    else setTrouble('unreadable');
+  function take(orderNumber: string): void {
+    setPrevious(orderNumber);
+    onNumber(orderNumber);
   }
 
   if (!status) return <Spinner />;
   if (status === 'undetermined') {
     return (
       <EmptyState icon="barcode-outline" title={t('check.scanTitle')} text={t('check.cameraAsk')}>
-        <AppButton
-          kind="main"
-          label={t('check.allowCamera')}
-          onPress={request}
-          testID="allow-camera"
-        />
+        {allowCamera}
       </EmptyState>
     );
   }
@@ -95,36 +53,31 @@ export function ReceiptScanner({ onNumber, onEnterNumber }: ReceiptScannerProps)
       <EmptyState
         icon="videocam-off-outline"
         title={t('check.cameraDeniedTitle')}
-        text={t('check.cameraDenied')}
+        text={t(canAsk ? 'check.cameraAsk' : 'check.cameraDenied')}
         testID="camera-denied"
       >
-        {enterNumber}
-        <AppButton label={t('common.openSettings')} onPress={openSettings} />
+        {canAsk && allowCamera}
+        {enterNumber(canAsk ? undefined : 'main')}
+        <AppButton
+          label={t('common.openSettings')}
+          onPress={openSettings}
+          testID="camera-settings"
+        />
       </EmptyState>
     );
   }
-  if (trouble) {
+  if (failed) {
     return (
-      <EmptyState icon="alert-circle-outline" title={t(`check.${trouble}`)}>
-        {enterNumber}
-        <AppButton label={t('check.scanAgain')} onPress={() => setTrouble(undefined)} />
+      <EmptyState icon="alert-circle-outline" title={t('check.cameraFailed')}>
+        {enterNumber('main')}
+        <AppButton label={t('check.scanAgain')} onPress={() => setFailed(false)} />
       </EmptyState>
     );
   }
+  if (!inView) return null;
   return (
-    <>
-      {inView && <Viewfinder onCode={take} onFailure={fail} />}
-      <Note align="center">{t('check.aim')}</Note>
-    </>
+    <Viewfinder previous={previous} onNumber={take} onFailure={fail}>
+      {enterNumber('link')}
+    </Viewfinder>
   );
 }
-
-const styles = StyleSheet.create({
-  viewfinder: {
-    aspectRatio: 4 / 3,
-    borderRadius: RADIUS.card,
-    overflow: 'hidden',
-    backgroundColor: PALETTE.card,
-  },
-  camera: { flex: 1 },
-});

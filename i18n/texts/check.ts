@@ -13,6 +13,7 @@ export const en = {
     offlineText: 'The win check needs a connection.',
     aim: 'Hold the barcode on your receipt in front of the camera.',
     unreadable: 'Code not readable, enter number',
+    nothingRead: 'No barcode found yet. You can also enter the number.',
     scanAgain: 'Scan again',
     scanTitle: 'Read your receipt',
     cameraAsk: 'The camera reads the barcode on your receipt. No picture is stored.',
@@ -104,6 +105,7 @@ export const de: typeof en = {
     offlineText: 'Für die Gewinnprüfung brauchen Sie eine Verbindung.',
     aim: 'Halten Sie den Barcode Ihrer Spielquittung vor die Kamera.',
     unreadable: 'Code nicht lesbar, bitte Nummer eingeben',
+    nothingRead: 'Noch kein Barcode erkannt. Sie können die Nummer auch eingeben.',
     scanAgain: 'Erneut scannen',
     scanTitle: 'Spielquittung scannen',
     cameraAsk:

@@ -37,7 +37,7 @@ function DeleteSheet({ onClose }: { onClose: () => void }): ReactElement {
 
 export function SettingsOverviewScreen({ navigation }: RouteProps<'Settings'>): ReactElement {
   const { t } = useI18n();
-  const { status, request, openSettings } = useCameraAccess();
+  const { status, canAsk, request, openSettings } = useCameraAccess();
   const [deleting, setDeleting] = useState(false);
   return (
     <Page title={t('settings.title')}>
@@ -50,7 +50,7 @@ export function SettingsOverviewScreen({ navigation }: RouteProps<'Settings'>): 
         <LinkRow
           label={t('settings.camera')}
           value={status && t(`settings.cameraStatus.${status}`)}
-          onPress={status === 'undetermined' ? request : openSettings}
+          onPress={canAsk ? request : openSettings}
         />
         <LinkRow
           label={t('help.title')}
