@@ -8,12 +8,16 @@ import { isReturnLink, type WebsiteBrowser } from './websiteBrowser';
 // Without a leading slash: three slashes would miss Android's match.
 const returnUrl = (): string => Linking.createURL('handover');
 
+// Android. The proxy activity's task would come back with the tab that was left in it. Without
+// `showInRecents`, or inside the app's own task, a tab dies when the player leaves it in mid-payment.
+const OWN_TAB = { useProxyActivity: false, showInRecents: true };
+
 export const inAppBrowser: WebsiteBrowser = {
   returnUrl,
 
   // The account page opens this way too, since on iOS only the auth session holds the sign-in's cookies.
   async open(url) {
-    const { type } = await WebBrowser.openAuthSessionAsync(url, returnUrl());
+    const { type } = await WebBrowser.openAuthSessionAsync(url, returnUrl(), OWN_TAB);
     if (type === WebBrowser.WebBrowserResultType.LOCKED) throw new Error('A browser is open');
   },
 

@@ -1,8 +1,9 @@
 // A text field of a form, with its label above and its error beside it.
-import type { ReactElement } from 'react';
+import { useImperativeHandle, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
+import { useAutoFocus } from '../../hooks/useAutoFocus';
 import { scaledText } from '../../theme/textSize';
 import { RADIUS, SPACING, PALETTE, TOUCH_TARGET, TEXT_SIZE, TYPEFACE } from '../../theme/tokens';
 import { Note } from './AppText';
@@ -24,17 +25,21 @@ export function LabelledInput({
   control,
   label,
   validate,
+  autoFocus = false,
   ...props
 }: LabelledInputProps): ReactElement {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name: 'text', rules: { validate } });
+  const input = useAutoFocus(autoFocus);
+  // The form focuses a field that has an error.
+  useImperativeHandle(ref, () => input.current);
   return (
     <Column gap="xs">
       <Note aria-hidden>{label}</Note>
       <TextInput
-        ref={ref}
+        ref={input}
         value={value}
         onChangeText={onChange}
         onBlur={onBlur}

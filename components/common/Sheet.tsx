@@ -1,8 +1,9 @@
 // A sheet at the bottom of the screen. It shows for as long as it is rendered.
-import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { WindowShown } from '../../hooks/useAutoFocus';
 import { useI18n } from '../../hooks/useI18n';
 import { holdSecondTap } from '../../services/secondTap';
 import { RADIUS, SPACING, PALETTE, MAX_PAGE_WIDTH } from '../../theme/tokens';
@@ -24,6 +25,7 @@ export function Sheet({ title, onClose, holdsInput, list, children }: SheetProps
   const { t } = useI18n();
   const { top, bottom } = useSafeAreaInsets();
   const isWeb = Platform.OS === 'web';
+  const [shown, setShown] = useState(false);
   useLayoutEffect(() => {
     holdSecondTap();
     return holdSecondTap;
@@ -35,6 +37,7 @@ export function Sheet({ title, onClose, holdsInput, list, children }: SheetProps
       navigationBarTranslucent
       animationType={isWeb ? 'none' : 'fade'}
       aria-label={title}
+      onShow={() => setShown(true)}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
@@ -63,7 +66,7 @@ export function Sheet({ title, onClose, holdsInput, list, children }: SheetProps
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={SHEET_CONTENT}
             >
-              {children}
+              <WindowShown value={shown}>{children}</WindowShown>
             </ScrollView>
           )}
         </View>
