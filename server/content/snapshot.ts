@@ -31,7 +31,12 @@ export async function readSnapshot(db: Database, revision: number, now: number):
   const draws = db.selectFrom('draws');
   const history = await readHistory(db);
   const news = await db.selectFrom('news').select('record').orderBy('id').execute();
-  const recent = await draws.select(['record', 'own_times']).where('date', '>=', since).execute();
+  const recent = await draws
+    .select(['record', 'own_times'])
+    // The index on dates starts with the game.
+    .where('game_id', 'in', db.selectFrom('game_versions').select('game_versions.id'))
+    .where('date', '>=', since)
+    .execute();
   const fixed = await draws.select('id').where('own_times', '=', 1).execute();
   const changed = await draws
     .select(['id as drawId', 'revision', 'corrected'])

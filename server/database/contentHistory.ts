@@ -43,6 +43,7 @@ async function addRevisions(db: Kysely<unknown>): Promise<void> {
       .execute();
   }
   await schema.createIndex('draws_by_revision').on('draws').column('revision').execute();
+  await schema.createIndex('draws_by_own_times').on('draws').columns(['own_times', 'id']).execute();
 }
 
 async function addVersions(db: Kysely<unknown>): Promise<void> {
