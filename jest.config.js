@@ -29,6 +29,8 @@ function phone(platform) {
 
 module.exports = {
   testTimeout: 120_000,
+  // By default Jest leaves one core free, which on two cores means no parallel run at all.
+  maxWorkers: '100%',
   projects: [
     {
       displayName: 'node',

@@ -1,9 +1,7 @@
-// The executable's commands.
+// The executable's commands. Each loads only the code that it runs.
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { buildBackend } from './backend';
-import { connectDatabase } from './database/connect';
 import type { Router } from './http/routing';
 import {
   demoSettingsSchema,
@@ -40,6 +38,8 @@ function closeOnSignal(router: Router): void {
 
 async function serve(): Promise<void> {
   const settings = readSettings(settingsSchema, process.env);
+  const { buildBackend } = await import('./backend');
+  const { connectDatabase } = await import('./database/connect');
   const file = join(settings.DATA_DIR, 'backend.sqlite');
   const db = await connectDatabase({ url: settings.DATABASE_URL, file });
   const router = await buildBackend({ db, settings });

@@ -17,6 +17,15 @@ const sold = (slip, costCents, firstDrawDate) => [playOf(slip), costCents, first
 /** The feed's answers by address, price and time. Each is asked of the backend once. */
 const feedAnswers = new Map();
 
+/** All worlds share one backend, which would get slower with each price in its history. */
+function forgetEarlierPrices(db) {
+  const lotto = (query) => query.where('id', '=', GAMES.lotto.id);
+  const latest = lotto(db.selectFrom('game_versions')).select((eb) =>
+    eb.fn.max('revision').as('last')
+  );
+  return lotto(db.deleteFrom('game_versions')).where('revision', '<', latest).execute();
+}
+
 export async function handoverWorld(api) {
   const setPrice = async (panelPrice) => {
     if (panelPrice !== api.price) await api.publish({ games: [{ ...GAMES.lotto, panelPrice }] });
@@ -24,6 +33,7 @@ export async function handoverWorld(api) {
   };
   api.now = NOW;
   await setPrice(120);
+  await forgetEarlierPrices(api.db);
   const disk = fakeDisk();
   const tabs = [];
   /** What the world knows to be true, whatever the app believes. */
