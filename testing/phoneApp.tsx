@@ -13,7 +13,8 @@ import { phone } from './phoneState';
 import { many, NOW, slipOf } from './samples';
 import { recordsOf, storesOn } from './stores';
 
-const TIMERS = [
+/** The date and intervals are fake: they move only when a test moves them. */
+const REAL_TIMERS = [
   'hrtime',
   'nextTick',
   'performance',
@@ -22,8 +23,6 @@ const TIMERS = [
   'cancelAnimationFrame',
   'setImmediate',
   'clearImmediate',
-  'setInterval',
-  'clearInterval',
   'setTimeout',
   'clearTimeout',
 ];
@@ -153,7 +152,7 @@ export function setUpPhoneApp() {
   let stopWatching;
   let timers;
   beforeEach(async () => {
-    jest.useFakeTimers({ now: NOW, doNotFake: TIMERS });
+    jest.useFakeTimers({ now: NOW, doNotFake: REAL_TIMERS });
     phone.reset();
     timers = jest.spyOn(globalThis, 'setTimeout');
     // Lists and toasts have real timers, which also fire while a test talks to the backend.
