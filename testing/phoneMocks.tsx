@@ -126,3 +126,6 @@ function mockPhone() {
 // Hermes has neither.
 delete Intl.PluralRules;
 delete Intl.RelativeTimeFormat;
+
+// React records a stack for each element that it creates, and Jest makes those 100 frames deep.
+Error.stackTraceLimit = 10;
