@@ -50,7 +50,7 @@ function keepCurrent(): () => void {
       device.setState({ online });
       if (regained) lookAgain();
     }),
-    // Which draws and orders were asked for, and when reminders fire, rested on the time before.
+    // The clock was corrected. Feeds, order checks and reminders all depend on it.
     clock.subscribe(() => {
       void content.getState().refreshAll();
       void checks.getState().refresh();

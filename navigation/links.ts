@@ -6,7 +6,7 @@ import { deviceReminders } from '../services/reminders/deviceReminders';
 import { useHandover } from '../stores/appStores';
 import { rootNavigation } from './guardScreen';
 
-/** A link only prompts the app to ask. One that belongs to no handover does nothing. */
+/** A link only triggers a status request. Without an open handover it does nothing. */
 async function returnFromWebsite(): Promise<void> {
   await useHandover.getState().settle();
   const known = useHandover.getState().records.some(({ id }) => id !== undefined);

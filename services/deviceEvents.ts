@@ -1,4 +1,4 @@
-// The device events that prompt the app to look again.
+// The device events that trigger a refresh: coming to the foreground, and going online.
 import * as Network from 'expo-network';
 import { AppState } from 'react-native';
 
@@ -11,7 +11,7 @@ export function onForeground(listener: () => void): () => void {
   return onFrontChange((inFront) => inFront && listener());
 }
 
-/** Only a plain "no connection" counts as offline. Whether the backend answers shows by asking it. */
+/** Only a plain "no connection" counts as offline. Only a request shows if the backend is up. */
 export function onConnection(listener: (online: boolean) => void): () => void {
   const tell = ({ isConnected }: Network.NetworkState): void => listener(isConnected !== false);
   const ask = (): void => void Network.getNetworkStateAsync().then(tell, () => listener(true));

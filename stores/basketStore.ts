@@ -20,7 +20,7 @@ export interface BasketState extends ListState<BasketItem> {
   add: (shown: ShownSlip) => Promise<boolean>;
   replace: (original: BasketItem, shown: ShownSlip, wasEntered?: boolean) => Promise<boolean>;
   remove: (id: string) => Promise<Undo | undefined>;
-  /** False too while part of the basket cannot be read, since the slips may be in that part. */
+  /** Also false while part of the basket cannot be read, since the slips may be in that part. */
   removeEntered: (items: readonly { id: string }[]) => Promise<boolean>;
   accept: (problems: readonly ItemProblem[]) => Promise<boolean>;
 }

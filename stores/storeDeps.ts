@@ -1,4 +1,4 @@
-// What the stores are given of the outside world.
+// The services that the stores depend on.
 import type { Language } from '../domain/common/language';
 import type { BackendClient } from '../services/backendClient';
 import type { ReminderService } from '../services/reminders/reminderService';

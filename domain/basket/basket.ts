@@ -13,7 +13,7 @@ export const basketItemSchema = z.object({
   firstDrawDate: dateSchema.optional(),
   /** What this item was before its edits. Format version 1 kept only the ids. */
   earlier: z.array(z.object({ id: z.string(), play: playSchema.optional() })).optional(),
-  /** Those of its versions that are known to have been entered. */
+  /** The ids of its versions that are known to have been entered. */
   enteredIds: z.array(z.string()).optional(),
   /** The order that it plays again, and that order's open draws. The order need not be saved. */
   repeats: z.object({ slip: playSchema, dates: z.array(dateSchema) }).optional(),
@@ -47,7 +47,7 @@ export function withEnteredVersions(item: BasketItem, entered: ReadonlySet<strin
   return news.length > 0 ? { ...item, enteredIds: [...known, ...news] } : item;
 }
 
-/** Entered items leave. One that was edited meanwhile stays, and says so. */
+/** Removes the entered items. One that was edited meanwhile stays, marked as entered before. */
 export function withoutEntered(items: BasketItem[], entered: ReadonlySet<string>): BasketItem[] {
   return items
     .filter((item) => !entered.has(item.id))

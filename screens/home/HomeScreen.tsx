@@ -23,7 +23,7 @@ export function HomeScreen(): ReactElement {
   const { t } = useI18n();
   const stack = useStack();
   const games = useGames().filter((game) => !game.annual);
-  // What lies below the first screenful follows once that is up.
+  // Content below the first screenful is rendered after the first paint.
   const showsRest = useDeferredValue(true, false);
   const refresh = useRefresh(() =>
     Promise.all([useContent.getState().refreshAll(), useChecks.getState().refresh('retry')])
