@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useI18n } from '../../hooks/useI18n';
 import type { Refresh } from '../../hooks/useRefresh';
 import { SPACING, PALETTE } from '../../theme/tokens';
-import { Heading } from './AppText';
+import { Heading, Note } from './AppText';
 import { IconButton } from './buttons';
 import { Column, Row } from './layout';
 import { pullControl, RefreshButton } from './pullToRefresh';
@@ -16,6 +16,7 @@ import { Toasts } from './Toasts';
 
 export interface PageProps {
   title: string;
+  subtitle?: string;
   /** The way back from a page that is outside the navigator. */
   onBack?: () => void;
   actions?: ReactNode;
@@ -30,6 +31,7 @@ export interface PageProps {
 
 export function Page({
   title,
+  subtitle,
   onBack,
   actions,
   footer,
@@ -55,9 +57,16 @@ export function Page({
             testID="back"
           />
         )}
-        <Heading aria-level={1} size="title" weight="bold" maxFontScale={1.1} style={styles.title}>
-          {title}
-        </Heading>
+        <Column gap="none" grow>
+          <Heading aria-level={1} size="title" weight="bold" maxFontScale={1.1}>
+            {title}
+          </Heading>
+          {subtitle && (
+            <Note maxFontScale={1.2} testID="subtitle">
+              {subtitle}
+            </Note>
+          )}
+        </Column>
         {refresh && <RefreshButton {...refresh} />}
         {actions}
       </Row>
@@ -87,7 +96,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
   },
   back: { marginLeft: -10 },
-  title: { flex: 1 },
   content: { paddingHorizontal: SPACING.m, paddingBottom: SPACING.l, gap: SPACING.sm },
   footer: {
     paddingHorizontal: SPACING.m,
