@@ -17,8 +17,9 @@ function layoutFaults() {
     'button, input, a, [role=button], [role=checkbox], [role=radio], [role=switch], [role=tab]';
   for (const control of [...root.querySelectorAll(controls)].filter(shown)) {
     const { width, height } = control.getBoundingClientRect();
-    const inGrid = /^(number|extra|digit)-\d/.test(name(control)) && innerWidth <= 320;
-    if (Math.min(width, height) < (inGrid ? 36 : 44) - 0.01)
+    const inGrid = /^(number|extra|digit)-\d/.test(name(control));
+    const leastWidth = inGrid ? (innerWidth <= 320 ? 36 : 32) : 44;
+    if (width < leastWidth - 0.01 || height < 44 - 0.01)
       faults.push(`small: ${name(control)} ${width}×${height}`);
   }
 

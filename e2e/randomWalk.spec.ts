@@ -1,5 +1,6 @@
 // A seeded walk through the app with taps, double taps, restarts and a slow backend. The website must
-// get what the basket's text said, and no slip or favourite may appear or vanish unasked.
+// get what the basket's text said, an unfinished slip must come back as it was left, and no slip or
+// favourite may appear or vanish unasked.
 import { expect } from '@playwright/test';
 import * as fc from 'fast-check';
 
@@ -27,7 +28,7 @@ function noteBasketAtTap() {
 }
 
 function walker(player, roll) {
-  const count = { slips: 0, favourites: 0, handovers: 0 };
+  const count = { slips: 0, favourites: 0, handovers: 0, resumed: 0 };
   let [price, slow, day] = [120, false, 6];
 
   /** Every third tap is double: a second click on the same spot, whatever is there by then. */
@@ -41,14 +42,44 @@ function walker(player, roll) {
     }
   }
 
+  /** By game, what the Slip view read when the editor was left. */
+  const drafts = {};
+
   const editor = {
-    async fill(gameId) {
+    async read() {
+      await player.tap('view-slip');
+      await player.id('slip-number').waitFor();
+      const parts = ['slip-row', 'slip-draws', 'slip-number', 'slip-cost'];
+      const texts = await Promise.all(parts.map((testId) => player.id(testId).allTextContents()));
+      // The dates follow the clock, and the cost the offer.
+      return { rows: texts[0], draws: parseInt(texts[1]), number: texts[2], cost: texts[3][0] };
+    },
+    async open(gameId) {
       await tap('tab-games', `play-${gameId}`);
-      await expect(player.id('counter-numbers')).toContainText('0 of');
+      const left = drafts[gameId];
+      delete drafts[gameId];
+      if (!left) return expect(player.id('counter-numbers')).toContainText('0 of');
+      await expect(player.id('draft-resumed')).toBeVisible();
+      expect(await editor.read()).toEqual({ ...left, cost: expect.any(String) });
+      count.resumed += 1;
+      await tap(roll(3) ? 'panel-1' : 'start-over');
+    },
+    async fill(gameId) {
+      await editor.open(gameId);
       await tap('quick-tip');
+      if (roll(2)) return;
+      const panels = 2 + roll(3);
+      await tap('quick-tips', `quick-tips-${panels}`);
+      await expect(player.id('slip-row')).toHaveCount(panels);
+      const before = await editor.read();
+      await tap('remove-panel-1');
+      await expect(player.id('slip-row')).toHaveCount(panels - 1);
+      if (roll(2)) return;
+      await tap('undo');
+      expect(await editor.read()).toEqual(before);
     },
     async setWeeks() {
-      await player.tap(`weeks-${1 + roll(5)}`);
+      await player.tap('view-slip', `weeks-${1 + roll(5)}`);
     },
   };
 
@@ -72,8 +103,17 @@ function walker(player, roll) {
       if (count.slips >= MAX_LISTED) return moves.handOver();
       await editor.fill(roll(3) ? 'lotto' : 'jackpot');
       await editor.setWeeks();
+      const { cost } = await editor.read();
       await tap('add-to-basket');
+      await expect(player.id('basket-item').first()).toContainText(cost);
       count.slips += 1;
+    },
+    async leaveSlip() {
+      await editor.fill('lotto');
+      await editor.setWeeks();
+      drafts.lotto = await editor.read();
+      await (roll(2) ? tap('back') : player.restart());
+      if (roll(2)) await moves.saveFavourite();
     },
     async saveFavourite() {
       if (count.favourites >= MAX_LISTED) return;
@@ -103,6 +143,13 @@ function walker(player, roll) {
     async editSlip() {
       if (count.slips === 0) return moves.addSlip();
       await tap('tab-basket', 'basket-edit');
+      if (roll(2)) {
+        await player.tap('add-on-super6');
+        const left = await editor.read();
+        await player.restart();
+        await tap('tab-basket', 'resume-edit');
+        expect(await editor.read()).toEqual({ ...left, cost: expect.any(String) });
+      }
       await editor.setWeeks();
       await tap('add-to-basket');
     },
@@ -169,7 +216,7 @@ for (const seed of SEEDS) {
     const numbers = fc.sample(fc.noBias(fc.nat(1e6)), { seed, numRuns: 2000 });
     const roll = (sides) => numbers.pop() % sides;
     const { moves, count, expectCounts } = walker(player, roll);
-    const names = [...Object.keys(moves), 'handOver', 'changeOffer', 'useFavourite'];
+    const names = [...Object.keys(moves), 'handOver', 'changeOffer', 'useFavourite', 'leaveSlip'];
     await player.context.addInitScript(noteBasketAtTap);
     await player.start();
     for (let step = 1; step <= STEPS; step += 1) {
@@ -180,5 +227,6 @@ for (const seed of SEEDS) {
       });
     }
     expect(count.handovers).toBeGreaterThan(1);
+    expect(count.resumed).toBeGreaterThan(0);
   });
 }

@@ -12,7 +12,7 @@ import {
 
 export const EditorContext = createContext<EditorStore | null>(null);
 
-export function useEditorStore(): EditorStore {
+function useEditorStore(): EditorStore {
   const store = useContext(EditorContext);
   if (!store) throw new Error('This part belongs inside an editor');
   return store;
@@ -22,8 +22,12 @@ export function useEditor<T>(select: (state: EditorState) => T): T {
   return useStore(useEditorStore(), select);
 }
 
+export function useEditorActions(): EditorActions {
+  return useEditorStore().getState();
+}
+
 export function useDraftEdit(): EditorActions['edit'] {
-  return useEditorStore().getState().edit;
+  return useEditorActions().edit;
 }
 
 /** The first of these problems that the draft has, once faults are shown. */

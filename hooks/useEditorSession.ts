@@ -3,19 +3,20 @@ import type { NavigationAction } from '@react-navigation/native';
 import { useEffect, useMemo, useRef, useState } from 'react';
 
 import type { Game } from '../domain/games/game';
-import { finishedPlay, newDraft } from '../domain/slips/draft';
+import { finishedPlay, newDraft, onItsDays } from '../domain/slips/draft';
 import { cleanName } from '../domain/slips/favourite';
-import type { Slip } from '../domain/slips/slip';
+import { draftKey, keptPlay } from '../domain/slips/keptDraft';
+import type { Play, Slip } from '../domain/slips/slip';
 import { buildSlip } from '../domain/slips/slipBuilding';
 import { firstDrawDateOf, startDates } from '../domain/slips/term';
-import type { SlipProblem } from '../domain/slips/validation';
 import { newId, secureBytes } from '../services/randomness';
-import { stores, useBasket, useFavourites } from '../stores/appStores';
+import { stores, useBasket, useDrafts, useFavourites } from '../stores/appStores';
 import { editBasketItem } from '../stores/basketEdits';
 import { createEditorStore, isEdited, type EditorStore } from '../stores/editorStore';
 import { showToast } from '../stores/toastStore';
 import { useOpenTab, useStack, type EditorParams } from './routes';
 import { useI18n } from './useI18n';
+import { storeDraft, useKeptDraft } from './useKeptDraft';
 import { currentTime, useNow } from './useNow';
 import { useDraws } from './useOffer';
 
@@ -26,15 +27,14 @@ export interface EditorSession {
   /** The main exit: into the basket, or back into the basket item or favourite being edited. */
   submit: () => Promise<void>;
   saveFavourite: (name: string) => Promise<boolean>;
+  /** Replaces a resumed draft by a fresh slip, or by the slip as it is saved. */
+  startOver: () => void;
   /** Set while the player is being asked whether to discard their changes. */
   leaving?: { discard: () => void; stay: () => void };
 }
 
-export function useEditorSession(
-  game: Game,
-  { item, favourite, preset }: EditorParams,
-  reveal: (problem: SlipProblem) => void
-): EditorSession {
+export function useEditorSession(game: Game, params: EditorParams): EditorSession {
+  const { item, favourite, preset } = params;
   const { t } = useI18n();
   const stack = useStack();
   const openTab = useOpenTab();
@@ -42,15 +42,29 @@ export function useEditorSession(
   const now = useNow();
   const original = item?.slip ?? favourite?.slip;
   const starts = useMemo(() => startDates(game, draws, now), [game, draws, now]);
-  const [{ store, openedAt }] = useState(() => {
-    const play = original ?? preset ?? newDraft(game, draws, now, secureBytes);
-    const onItsDays = game.annual ? { ...play, drawDays: game.drawDays } : play;
+  const opened = original ?? preset;
+
+  function firstPlay(): Play {
+    return onItsDays(opened ?? newDraft(game, draws, currentTime(), secureBytes), game);
+  }
+
+  const [{ store, place, openedAt }] = useState(() => {
+    const key = draftKey(params);
+    const kept = keptPlay(useDrafts.getState().records, key, opened);
     return {
-      store: createEditorStore(game, onItsDays, starts, original !== undefined),
+      store: createEditorStore({
+        game,
+        starts,
+        play: firstPlay(),
+        kept: kept && onItsDays(kept, game),
+        isFilledIn: opened !== undefined,
+      }),
+      place: { key, from: opened, item },
       openedAt: now,
     };
   });
-  const { setOffer, markSaved, showFaults } = store.getState();
+  useKeptDraft(store, place);
+  const { setOffer, markSaved, showFaults, startOver } = store.getState();
   const submitted = useRef(false);
   const [heldAction, setHeldAction] = useState<NavigationAction>();
 
@@ -59,18 +73,22 @@ export function useEditorSession(
   useEffect(
     () =>
       stack.addListener('beforeRemove', (event) => {
-        if (!isEdited(store.getState())) return;
+        // A new slip is there again at the next visit.
+        if (!place.from || !isEdited(store.getState())) return;
         event.preventDefault();
         setHeldAction(event.data.action);
       }),
-    [stack, store]
+    [stack, store, place]
   );
 
   function check(): boolean {
     setOffer(game, startDates(game, draws, currentTime()));
-    const fault = showFaults();
-    if (fault) reveal(fault.problem);
-    return !fault;
+    return !showFaults();
+  }
+
+  function endDraft(): Promise<void> {
+    markSaved();
+    return storeDraft(store, place);
   }
 
   function currentSlip(earlier: Slip | undefined): Slip {
@@ -88,12 +106,13 @@ export function useEditorSession(
   return {
     store,
     check,
+    startOver: () => startOver(firstPlay()),
 
     async submit() {
       // The editor can still take a tap while it slides away.
       if (submitted.current || !check() || !(await write(currentSlip(original)))) return;
       submitted.current = true;
-      markSaved();
+      await endDraft();
       // A reminder can open this editor above another, whose slip must not be closed with it.
       const editors = stack.getState().routes.filter(({ name }) => name === 'Editor');
       if (editors.length === 1) return openTab(favourite ? 'Favourites' : 'Basket');
@@ -103,7 +122,8 @@ export function useEditorSession(
 
     async saveFavourite(name) {
       if (!(await useFavourites.getState().save(name, currentSlip(undefined)))) return false;
-      if (!original) markSaved();
+      // The basket still holds its slip without the changes.
+      if (!item) await endDraft();
       showToast({ tone: 'good', text: t('favourites.saved', { name: cleanName(name) }) });
       return true;
     },
@@ -111,7 +131,7 @@ export function useEditorSession(
     leaving: heldAction && {
       stay: () => setHeldAction(undefined),
       discard() {
-        markSaved();
+        void endDraft();
         setHeldAction(undefined);
         stack.dispatch(heldAction);
       },

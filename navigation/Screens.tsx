@@ -5,6 +5,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
+import { draftKey } from '../domain/slips/keptDraft';
 import type { StackRoutes } from '../hooks/routes';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { EditorScreen } from '../screens/editor/EditorScreen';
@@ -57,7 +58,12 @@ export function Screens(): ReactElement {
         }}
       >
         <Screen name="Tabs" component={Tabs} />
-        <Screen name="Editor" getComponent={() => EditorScreen} />
+        {/* One editor for each draft: opened again, as by a reminder, it comes to the top. */}
+        <Screen
+          name="Editor"
+          getId={({ params }) => draftKey(params)}
+          getComponent={() => EditorScreen}
+        />
         <Screen name="HowToPlay" getComponent={() => HowToPlayScreen} />
         <Screen name="News" getComponent={() => NewsScreen} />
         <Screen name="Results" getComponent={() => ResultsScreen} />

@@ -13,6 +13,7 @@ export const {
   content: useContent,
   basket: useBasket,
   favourites: useFavourites,
+  drafts: useDrafts,
   checks: useChecks,
   handover: useHandover,
   reminders: useReminders,

@@ -8,6 +8,7 @@ import { createBasketStore, type BasketState } from './basketStore';
 import { createChecksStore, type ChecksState } from './checksStore';
 import { createClockStore, type ClockState } from './clockStore';
 import { createContentStore, type ContentState } from './contentStore';
+import { createDraftsStore, type DraftsState } from './draftsStore';
 import { createFavouritesStore, type FavouritesState } from './favouritesStore';
 import { createHandoverStore, type HandoverStoreState } from './handoverStore';
 import type { BoundStore } from './listState';
@@ -28,6 +29,7 @@ export interface Stores {
   content: BoundStore<ContentState>;
   basket: BoundStore<BasketState>;
   favourites: BoundStore<FavouritesState>;
+  drafts: BoundStore<DraftsState>;
   checks: BoundStore<ChecksState>;
   handover: BoundStore<HandoverStoreState>;
   reminders: BoundStore<RemindersState>;
@@ -51,6 +53,7 @@ export function createStores(keyValue: KeyValue, outside: Omit<StoreDeps, 'data'
   const content = createContentStore(deps);
   const basket = createBasketStore(deps);
   const favourites = createFavouritesStore(deps);
+  const drafts = createDraftsStore(deps);
   const checks = createChecksStore(deps);
   const handover = createHandoverStore(deps, { basket, checks, content, time: clock });
   const reminders = createRemindersStore(deps, { preferences, content, checks, clock });
@@ -61,7 +64,7 @@ export function createStores(keyValue: KeyValue, outside: Omit<StoreDeps, 'data'
     device.setState({ faults: [] });
     handover.setState({ waits: {}, refusal: undefined, failure: undefined });
     await Promise.all(
-      [handover, basket, favourites, checks, preferences].map((s) => s.getState().load())
+      [handover, basket, favourites, drafts, checks, preferences].map((s) => s.getState().load())
     );
     // A sync in flight could schedule again after the cancel.
     await reminders.getState().sync();
@@ -75,6 +78,7 @@ export function createStores(keyValue: KeyValue, outside: Omit<StoreDeps, 'data'
     content,
     basket,
     favourites,
+    drafts,
     checks,
     handover,
     reminders,
@@ -83,6 +87,7 @@ export function createStores(keyValue: KeyValue, outside: Omit<StoreDeps, 'data'
       await Promise.all([
         clock.getState().load(),
         preferences.getState().load(),
+        drafts.getState().load(),
         content.getState().loadCache(),
         checks.getState().loadSummaries(),
       ]);

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 
 const TOAST_MS = 4000;
 /** Counts from the latest removal or Undo. */
-const UNDO_MS = 10_000;
+export const UNDO_MS = 10_000;
 
 export interface ToastMessage {
   tone: 'good' | 'quiet' | 'error';

@@ -1,40 +1,52 @@
 // The editor's pinned footer with its two exits, and the question before leaving without one.
 import { useState, type ReactElement } from 'react';
 
+import type { EditorParams } from '../../hooks/routes';
 import type { EditorSession } from '../../hooks/useEditorSession';
 import { useI18n } from '../../hooks/useI18n';
+import { textScale } from '../../theme/textSize';
 import { AppText } from '../common/AppText';
-import { AppButton, IconButton } from '../common/buttons';
+import { AppButton } from '../common/buttons';
 import { Row } from '../common/layout';
 import { Sheet } from '../common/Sheet';
 import { FavouriteNameForm } from '../favourites/FavouriteNameForm';
 import { CostReadout } from './CostReadout';
+import { SlipSummary } from './SlipSummary';
+
+const MAIN_WIDTH = 140;
 
 export interface EditorExitsProps {
   session: EditorSession;
-  /** An existing basket slip or favourite is being changed. */
-  editing: boolean;
+  params: EditorParams;
 }
 
-export function EditorExits({ session, editing }: EditorExitsProps): ReactElement {
+export function EditorExits({
+  session,
+  params: { item, favourite },
+}: EditorExitsProps): ReactElement {
   const { t } = useI18n();
   const { check, submit, saveFavourite, leaving } = session;
   const [naming, setNaming] = useState(false);
+  const leaveText = favourite
+    ? t('editor.leaveFavourite', { name: favourite.name })
+    : t(item ? 'editor.leaveBasket' : 'editor.leaveText');
   return (
     <>
-      <CostReadout />
-      <Row>
-        <IconButton
-          filled
+      <CostReadout summary={<SlipSummary />} />
+      <Row wrap>
+        <AppButton
+          grow
           icon="star-outline"
-          label={t('editor.saveFavourite')}
+          label={t('editor.keep')}
+          accessibilityHint={t('editor.saveFavourite')}
           onPress={() => setNaming(check())}
           testID="save-favourite"
         />
         <AppButton
-          grow
           kind="main"
-          label={t(editing ? 'editor.saveChanges' : 'editor.add')}
+          // With large text it takes a line of its own.
+          style={{ flexGrow: 8, flexBasis: MAIN_WIDTH * textScale() }}
+          label={t((item ?? favourite) ? 'editor.saveChanges' : 'editor.add')}
           onPress={submit}
           testID="add-to-basket"
         />
@@ -46,7 +58,7 @@ export function EditorExits({ session, editing }: EditorExitsProps): ReactElemen
       )}
       {leaving && (
         <Sheet title={t('editor.leaveTitle')} onClose={leaving.stay}>
-          <AppText>{t('editor.leaveText')}</AppText>
+          <AppText>{leaveText}</AppText>
           <AppButton
             kind="main"
             label={t('editor.stay')}

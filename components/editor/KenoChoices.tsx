@@ -5,34 +5,45 @@ import { withPanel } from '../../domain/slips/draft';
 import { useDraftEdit, useEditor } from '../../hooks/editorContext';
 import { useI18n } from '../../hooks/useI18n';
 import { Note } from '../common/AppText';
-import { Chip, ChipGroup } from '../common/Chip';
-import { Column } from '../common/layout';
+import { ChoiceGrid } from './ChoiceGrid';
+import { SheetButton } from './ToolButton';
 
 interface PanelChoiceProps {
   field: 'kenoType' | 'stakeCents';
-  label: string;
   values: readonly number[];
+  columns: number;
   name: (value: number) => string;
 }
 
-function PanelChoice({ field, label, values, name }: PanelChoiceProps): ReactElement {
+function PanelChoice({ field, values, columns, name }: PanelChoiceProps): ReactElement {
+  const { t } = useI18n();
   const edit = useDraftEdit();
-  const chosen = useEditor(({ draft, active }) => draft.panels[active][field]);
+  const chosen = useEditor(({ draft, active }) => draft.panels[active][field] ?? null);
+  const title = t(`editor.${field}.title`);
   return (
-    <Column gap="xs">
-      <Note aria-hidden>{label}</Note>
-      <ChipGroup label={label}>
-        {values.map((value) => (
-          <Chip
-            key={value}
-            label={name(value)}
-            chosen={value === chosen}
-            onPress={() => edit((draft, _, active) => withPanel(draft, active, { [field]: value }))}
-            testID={`${field}-${value}`}
+    <SheetButton
+      label={chosen === null ? title : t(`editor.${field}.chosen`, { value: name(chosen) })}
+      title={title}
+      testID={`choose-${field}`}
+    >
+      {(close) => (
+        <>
+          <Note>{t(`editor.${field}.text`)}</Note>
+          <ChoiceGrid
+            label={title}
+            values={values}
+            columns={columns}
+            chosen={chosen}
+            name={name}
+            onChoose={(value) => {
+              edit((draft, _, active) => withPanel(draft, active, { [field]: value }));
+              close();
+            }}
+            testID={field}
           />
-        ))}
-      </ChipGroup>
-    </Column>
+        </>
+      )}
+    </SheetButton>
   );
 }
 
@@ -42,16 +53,11 @@ export interface KenoChoicesProps {
 }
 
 export function KenoChoices({ types, stakes }: KenoChoicesProps): ReactElement {
-  const { t, format } = useI18n();
+  const { format } = useI18n();
   return (
     <>
-      <PanelChoice field="kenoType" label={t('editor.kenoType')} values={types} name={String} />
-      <PanelChoice
-        field="stakeCents"
-        label={t('editor.stake')}
-        values={stakes}
-        name={format.prize}
-      />
+      <PanelChoice field="kenoType" values={types} columns={3} name={String} />
+      <PanelChoice field="stakeCents" values={stakes} columns={2} name={format.prize} />
     </>
   );
 }

@@ -1,5 +1,6 @@
 // The line above a grid: how many numbers are picked, and what is wrong with them.
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { picksNeeded, type GridName } from '../../domain/games/grids';
@@ -7,7 +8,7 @@ import { useEditor } from '../../hooks/editorContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useI18n } from '../../hooks/useI18n';
 import { draftFaults } from '../../stores/editorStore';
-import { Note } from '../common/AppText';
+import { Heading, Note } from '../common/AppText';
 import { Row } from '../common/layout';
 import { ErrorLine } from '../common/messages';
 
@@ -16,7 +17,13 @@ const TEXTS = {
   extraNumbers: { problem: 'extraCount', few: 'problem.pickExtra', many: 'problem.tooManyExtra' },
 } as const;
 
-export function PickCounter({ grid }: { grid: GridName }): ReactElement {
+export interface PickCounterProps {
+  grid: GridName;
+  /** Stands above the count, and beside it while an error needs the second line. */
+  title?: string;
+}
+
+export function PickCounter({ grid, title }: PickCounterProps): ReactElement {
   const { t } = useI18n();
   const { picked, needed, isWrong, isRefused } = useEditor(
     useShallow((state) => {
@@ -32,20 +39,33 @@ export function PickCounter({ grid }: { grid: GridName }): ReactElement {
       };
     })
   );
-  const counted = t('editor.picked', { picked, needed });
+  const counted = t(`editor.picked.${grid}`, { picked, needed });
   const spoken = useAnnouncement(counted);
 
-  function error(): string | undefined {
+  function errorText(): string | undefined {
     // A smaller system or Keno type keeps every pick, and the player chooses which to drop.
     if (picked > needed) return t(TEXTS[grid].many, { count: needed, surplus: picked - needed });
     if (isWrong) return t(TEXTS[grid].few, { count: needed });
     return isRefused ? t('editor.full') : undefined;
   }
 
+  const error = errorText();
   return (
-    <Row spread testID={`counter-${grid}`}>
-      <Note {...spoken}>{counted}</Note>
-      <ErrorLine text={error()} />
+    <Row spread style={title ? styles.centred : undefined} testID={`counter-${grid}`}>
+      {title && (
+        <Heading size={error ? 'note' : 'body'} align="center" style={!error && styles.ownLine}>
+          {title}
+        </Heading>
+      )}
+      <Note tone={picked === needed ? 'good' : 'quiet'} {...spoken}>
+        {counted}
+      </Note>
+      <ErrorLine text={error} />
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  centred: { flex: 1, justifyContent: 'center' },
+  ownLine: { width: '100%' },
+});

@@ -7,7 +7,7 @@ import { hasSuperNumber } from '../../domain/games/lotteries';
 import { randomSlipNumber } from '../../domain/slips/quickTip';
 import { SLIP_NUMBER_LENGTH } from '../../domain/slips/slip';
 import { NO_DIGIT, withDigitsTyped, withoutDigit } from '../../domain/slips/slipNumberEntry';
-import { useDraftEdit, useEditor, useShownProblem } from '../../hooks/editorContext';
+import { useEditor, useEditorActions, useShownProblem } from '../../hooks/editorContext';
 import { useI18n } from '../../hooks/useI18n';
 import { secureBytes } from '../../services/randomness';
 import { RADIUS, GAME_LOOK, PALETTE } from '../../theme/tokens';
@@ -18,10 +18,9 @@ import { ErrorLine } from '../common/messages';
 
 const LAST = SLIP_NUMBER_LENGTH - 1;
 
-/** `reveal` brings the section into view, which the keyboard may have taken away. */
-export function SlipNumberSection({ reveal }: { reveal: () => void }): ReactElement {
+export function SlipNumberSection(): ReactElement {
   const { t } = useI18n();
-  const edit = useDraftEdit();
+  const { edit, reveal } = useEditorActions();
   const kind = useEditor(({ game }) => game.kind);
   const slipNumber = useEditor(({ draft }) => draft.slipNumber);
   const isIncomplete = useShownProblem(['slipNumber']) !== undefined;
@@ -32,7 +31,8 @@ export function SlipNumberSection({ reveal }: { reveal: () => void }): ReactElem
 
   useEffect(() => {
     if (focused === undefined) return undefined;
-    const subscription = Keyboard.addListener('keyboardDidShow', reveal);
+    // The keyboard may have taken the section out of view.
+    const subscription = Keyboard.addListener('keyboardDidShow', () => reveal('number'));
     return () => subscription.remove();
   }, [focused, reveal]);
 

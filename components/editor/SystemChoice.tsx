@@ -1,70 +1,133 @@
-// Normal or system play, and the sheet of systems with what each costs.
-import { useState, type ReactElement } from 'react';
+// Normal or system play, with what each costs: from a list, or by two counts for a game of two grids.
+import { Fragment, useState, type ReactElement } from 'react';
 
-import { rowCount } from '../../domain/games/grids';
+import type { Game } from '../../domain/games/game';
+import { GRID_NAMES, rowCount } from '../../domain/games/grids';
+import { KINDS } from '../../domain/games/tables';
+import {
+  countsOnOffer,
+  waysOfPlaying,
+  wayWithCount,
+  type WayOfPlaying,
+} from '../../domain/slips/systemChoice';
 import { useDraftEdit, useEditor } from '../../hooks/editorContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useI18n } from '../../hooks/useI18n';
+import type { I18n } from '../../i18n/i18n';
 import { joinParts } from '../../i18n/phrases';
-import { Chip, ChipGroup } from '../common/Chip';
-import { Column } from '../common/layout';
-import { Sheet } from '../common/Sheet';
+import { AppText, Note } from '../common/AppText';
+import { AppButton } from '../common/buttons';
+import { Chip } from '../common/Chip';
+import { Column, Divider } from '../common/layout';
+import { ChoiceGrid } from './ChoiceGrid';
+import { SheetButton } from './ToolButton';
 
-export function SystemChoice(): ReactElement | null {
-  const { t, format } = useI18n();
-  const edit = useDraftEdit();
-  const game = useEditor((state) => state.game);
-  const chosen = useEditor(({ draft }) => draft.system);
-  const [choosing, setChoosing] = useState(false);
-  if (game.systems.length === 0 && !chosen) return null;
+interface SystemsProps {
+  game: Game;
+  chosen: string | undefined;
+  onChoose: (id: string | undefined) => void;
+}
 
-  function choose(system: string | undefined): void {
-    edit((draft) => ({ ...draft, system }));
-    setChoosing(false);
-  }
+function nameOf({ t }: I18n, id: string | undefined): string {
+  return id ? t('slip.system', { id }) : t('editor.normal');
+}
 
+function rowsAndPrice({ t, format }: I18n, game: Game, way: WayOfPlaying): string {
+  const count = rowCount(game.kind, way);
+  const price = format.money(count * game.panelPrice);
+  return joinParts([t('slip.rows', { count }), t('editor.perPanel', { price })]);
+}
+
+function testIdOf({ id }: WayOfPlaying): string {
+  return id ? `system-${id}` : 'mode-normal';
+}
+
+function SystemList({ game, chosen, onChoose }: SystemsProps): ReactElement {
+  const i18n = useI18n();
+  const { t } = i18n;
+  return (
+    <Column role="radiogroup" aria-label={t('editor.mode')}>
+      {waysOfPlaying(game).map((way) => (
+        <Chip
+          key={testIdOf(way)}
+          label={joinParts([nameOf(i18n, way.id), t('editor.systemPicks', way)])}
+          note={rowsAndPrice(i18n, game, way)}
+          chosen={way.id === chosen}
+          onPress={() => onChoose(way.id)}
+          testID={testIdOf(way)}
+        />
+      ))}
+    </Column>
+  );
+}
+
+function SystemCounts({ game, chosen, onChoose }: SystemsProps): ReactElement {
+  const i18n = useI18n();
+  const { t } = i18n;
+  const [way, setWay] = useState(() => {
+    const ways = waysOfPlaying(game);
+    return ways.find(({ id }) => id === chosen) ?? ways[0];
+  });
+  const result = rowsAndPrice(i18n, game, way);
+  const spoken = useAnnouncement(result);
   return (
     <>
-      <ChipGroup label={t('editor.mode')}>
-        <Chip
-          grow
-          label={t('editor.normal')}
-          chosen={!chosen}
-          onPress={() => choose(undefined)}
+      {GRID_NAMES.map((grid) => (
+        <Fragment key={grid}>
+          <Note aria-hidden>{t(`editor.countOf.${grid}`)}</Note>
+          <ChoiceGrid
+            label={t(`editor.countOf.${grid}`)}
+            values={countsOnOffer(game, grid)}
+            columns={6}
+            chosen={way[grid]}
+            onChoose={(count) => setWay(wayWithCount(game, way, grid, count))}
+            testID={`count-${grid}`}
+          />
+        </Fragment>
+      ))}
+      <Divider />
+      <Column gap="none" testID="system-price" {...spoken}>
+        <AppText size="lead" weight="bold" maxFontScale={1.5}>
+          {nameOf(i18n, way.id)}
+        </AppText>
+        <AppText>{result}</AppText>
+      </Column>
+      <AppButton
+        kind="main"
+        label={t('editor.apply')}
+        onPress={() => onChoose(way.id)}
+        testID={testIdOf(way)}
+      />
+      {way.id && (
+        <AppButton
+          label={t('editor.withoutSystem')}
+          onPress={() => onChoose(undefined)}
           testID="mode-normal"
         />
-        <Chip
-          grow
-          label={chosen ? t('slip.system', { id: chosen }) : t('editor.system')}
-          chosen={Boolean(chosen)}
-          onPress={() => setChoosing(true)}
-          testID="mode-system"
-        />
-      </ChipGroup>
-      {choosing && (
-        <Sheet title={t('editor.chooseSystem')} onClose={() => setChoosing(false)}>
-          <Column role="radiogroup" aria-label={t('editor.chooseSystem')}>
-            {game.systems.map((system) => {
-              const { id, numbers, extraNumbers: extra } = system;
-              const rows = rowCount(game.kind, system);
-              const note = joinParts([
-                t(extra > 0 ? 'editor.systemPicksExtra' : 'editor.systemPicks', { numbers, extra }),
-                t('slip.rows', { count: rows }),
-                t('games.price.lotto', { price: format.money(rows * game.panelPrice) }),
-              ]);
-              return (
-                <Chip
-                  key={id}
-                  label={t('slip.system', { id })}
-                  note={note}
-                  chosen={id === chosen}
-                  onPress={() => choose(id)}
-                  testID={`system-${id}`}
-                />
-              );
-            })}
-          </Column>
-        </Sheet>
       )}
     </>
+  );
+}
+
+export function SystemChoice(): ReactElement | null {
+  const i18n = useI18n();
+  const edit = useDraftEdit();
+  const game = useEditor((state) => state.game);
+  const chosen = useEditor(({ draft }) => draft.system ?? undefined);
+  if (game.systems.length === 0 && !chosen) return null;
+  const Systems = KINDS[game.kind].grids.extraNumbers.highest > 0 ? SystemCounts : SystemList;
+  return (
+    <SheetButton label={nameOf(i18n, chosen)} title={i18n.t('editor.mode')} testID="mode-system">
+      {(close) => (
+        <Systems
+          game={game}
+          chosen={chosen}
+          onChoose={(system) => {
+            edit((draft) => ({ ...draft, system }));
+            close();
+          }}
+        />
+      )}
+    </SheetButton>
   );
 }

@@ -42,23 +42,35 @@ async function editors(player, look) {
   await player.start();
   await player.tap('tab-games');
   await look('games', 'play-keno');
-  await player.tap('play-lotto', 'quick-tips-2', 'add-panel', 'day-sat');
+  await player.tap('play-lotto', 'quick-tips');
+  await look('editor-quick-tips', 'quick-tips-12');
+  await player.tap('quick-tips-4', 'day-sat', 'weeks-3', 'add-panel');
   await player.tap(...[3, 11, 24, 32, 47].map((n) => `number-${n}`), 'add-to-basket');
   await look('editor', 'counter-numbers');
-  await player.tap('number-40', 'add-on-game77');
+  await player.tap('view-slip');
+  await look('editor-slip', 'slip-row');
+  await player.tap('add-on-game77');
   await player.id('digit-7').scrollIntoViewIfNeeded();
   await look('editor-options', 'digit-7');
   await player.tap('cost-details');
   await look('editor-cost', 'cost-breakdown');
-  await player.tap('sheet-close', 'mode-system');
+  await player.tap('sheet-close', 'view-numbers', 'mode-system');
   await look('editor-systems', 'system-007');
-  await player.tap('sheet-close', 'back');
-  await look('editor-leaving', 'discard');
-  await player.tap('discard', 'play-jackpot', 'quick-tip');
+  await player.tap('sheet-close', 'back', 'play-lotto', 'remove-panel-2');
+  await look('editor-resumed', 'draft-resumed');
+  await player.tap('start-over', 'back', 'play-jackpot', 'mode-system', 'count-numbers-6');
+  await look('editor-system-counts', 'system-price');
+  await player.tap('mode-normal', 'quick-tip');
   await look('editor-jackpot', 'extra-1');
-  await player.tap('add-to-basket', 'tab-games', 'play-keno', 'quick-tip', 'kenoType-8');
-  await look('editor-keno', 'stakeCents-200');
-  await player.tap('back', 'discard', 'play-annuity');
+  await player.tap('add-to-basket', 'basket-edit', 'weeks-2', 'back');
+  await look('editor-leaving', 'discard');
+  await player.tap('discard', 'tab-games', 'play-keno', 'quick-tip', 'choose-kenoType');
+  await look('editor-keno-type', 'kenoType-8');
+  await player.tap('kenoType-8');
+  await look('editor-keno', 'number-70');
+  await player.tap('view-slip', 'day-all');
+  await look('editor-keno-slip', 'day-all');
+  await player.tap('back', 'play-annuity');
   await look('editor-annuity', 'digit-1');
   await player.tap('back', 'play-annuityYear');
   await player.id('digit-1').fill('0418273');
@@ -72,13 +84,24 @@ async function editors(player, look) {
   await player.tap('sheet-close', 'add-to-basket');
   await player.addSlips();
   await look('basket', 'hand-over');
+  await player.tap('basket-edit', 'weeks-2', 'view-numbers');
+  await player.restart();
+  await player.tap('tab-basket');
+  await look('basket-unsaved-edit', 'unsaved-edit');
 }
 
 async function favourites(player, look) {
   await player.start();
   await player.tap('tab-favourites');
   await look('favourites-empty', 'footer-help');
-  await player.tap('tab-games', 'play-lotto', 'quick-tips-12', 'save-favourite', 'favourite-save');
+  await player.tap(
+    'tab-games',
+    'play-lotto',
+    'quick-tips',
+    'quick-tips-12',
+    'save-favourite',
+    'favourite-save'
+  );
   await look('favourite-name', 'favourite-name');
   await player.tap('sheet-close');
   await player.saveFavourite('Omas Geburtstagszahlen für die Familie 🍀');
@@ -87,7 +110,10 @@ async function favourites(player, look) {
   await player.tap('back', 'tab-favourites');
   await player.page.clock.fastForward(5000);
   await look('favourites', 'favourite');
-  await player.tap('favourite-more');
+  await player.id('favourite-more').last().click();
+  await player.tap('favourite-edit');
+  await look('favourite-editor', 'subtitle');
+  await player.tap('back', 'favourite-more');
   await look('favourite-menu', 'favourite-delete');
   await player.tap('favourite-delete');
   await look('favourite-undo', 'undo');

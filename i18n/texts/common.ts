@@ -66,6 +66,7 @@ export const en = {
     what: {
       basket: 'Basket',
       favourites: 'Favourites',
+      drafts: 'Unfinished slip',
       checks: 'Check history',
       handovers: 'Handover',
       settings: 'Settings',
@@ -142,6 +143,7 @@ export const de: typeof en = {
     what: {
       basket: 'Warenkorb',
       favourites: 'Favoriten',
+      drafts: 'Begonnener Spielschein',
       checks: 'Prüfverlauf',
       handovers: 'Übergabe',
       settings: 'Einstellungen',

@@ -1,50 +1,45 @@
-// The slip editor, and the annual ticket's: the same frame around different sections.
-import { useDeferredValue, useRef, type ReactElement, type ReactNode } from 'react';
-import { View, type ScrollView } from 'react-native';
+// The slip editor, and the annual ticket's. A game with a grid has two views, any other has one.
+import { useRef, type ReactElement } from 'react';
+import type { ScrollView } from 'react-native';
 
-import { AnnualTerm } from '../../components/annual/AnnualTerm';
-import { PrizePlan } from '../../components/annual/PrizePlan';
-import { ShareChoice } from '../../components/annual/ShareChoice';
-import { Heading } from '../../components/common/AppText';
-import { IconButton } from '../../components/common/buttons';
-import { AppCard } from '../../components/common/layout';
 import { FeedState } from '../../components/common/loadStates';
 import { EmptyState } from '../../components/common/messages';
 import { Page } from '../../components/common/Page';
-import { AddOnSection } from '../../components/editor/AddOnSection';
-import { CostBreakdown } from '../../components/editor/CostBreakdown';
 import { EditorExits } from '../../components/editor/EditorExits';
-import { PanelSection } from '../../components/editor/PanelSection';
-import { SlipNumberSection } from '../../components/editor/SlipNumberSection';
-import { TermSection } from '../../components/editor/TermSection';
-import { FooterNotice } from '../../components/help/FooterNotice';
-import { drawGameId, type Game } from '../../domain/games/game';
-import { hasGrid, type GridName } from '../../domain/games/grids';
-import type { SlipProblem } from '../../domain/slips/validation';
-import { EditorContext } from '../../hooks/editorContext';
-import type { RouteProps } from '../../hooks/routes';
+import { EnteredNotice, ResumedLine } from '../../components/editor/EditorNotices';
+import { HowToPlayLink } from '../../components/editor/HowToPlayLink';
+import { NumbersView } from '../../components/editor/NumbersView';
+import { Sections } from '../../components/editor/Section';
+import { SlipView } from '../../components/editor/SlipView';
+import { ViewTabs } from '../../components/editor/ViewTabs';
+import type { Game } from '../../domain/games/game';
+import { hasGrid } from '../../domain/games/grids';
+import { EditorContext, useEditor } from '../../hooks/editorContext';
+import type { EditorParams, RouteProps } from '../../hooks/routes';
 import { useEditorSession } from '../../hooks/useEditorSession';
 import { useI18n } from '../../hooks/useI18n';
 import { useGame } from '../../hooks/useOffer';
-import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { FEEDS } from '../../stores/contentStore';
-import { SPACING } from '../../theme/tokens';
 
-/** Keeps the panel's chips in view above its grid. */
-const ROOM_ABOVE = 170;
+interface ShownViewProps {
+  params: EditorParams;
+  onStartOver: () => void;
+}
 
-type SectionName = GridName | 'number' | 'term' | 'addOns';
-
-/** Any other problem shows at the top. */
-const SECTION_OF: Partial<Record<SlipProblem, SectionName>> = {
-  numberCount: 'numbers',
-  extraCount: 'extraNumbers',
-  slipNumber: 'number',
-  drawDays: 'term',
-  weeks: 'term',
-  firstDraw: 'term',
-  addOn: 'addOns',
-};
+function ShownView({ params, onStartOver }: ShownViewProps): ReactElement {
+  const { item, favourite, preset } = params;
+  const showsNumbers = useEditor(({ game, view }) => hasGrid(game.kind) && view === 'numbers');
+  if (showsNumbers) return <NumbersView />;
+  return (
+    <>
+      <ResumedLine
+        what={(item ?? favourite ?? preset) ? 'changes' : 'slip'}
+        onStartOver={onStartOver}
+      />
+      <SlipView itemId={item?.id} />
+    </>
+  );
+}
 
 function Editor({
   game,
@@ -52,71 +47,28 @@ function Editor({
   navigation,
 }: RouteProps<'Editor'> & { game: Game }): ReactElement {
   const { t } = useI18n();
-  const reducedMotion = useReducedMotion();
   const scroller = useRef<ScrollView>(null);
-  const sections = useRef<Partial<Record<SectionName, View | null>>>({});
-  const top = useRef<View>(null);
+  const session = useEditorSession(game, params);
+  const { item, favourite } = params;
 
-  function reveal(name: SectionName | undefined): void {
-    const scrollTo = (y: number): void =>
-      scroller.current?.scrollTo({ y, animated: !reducedMotion });
-
-    if (!name || !top.current) return scrollTo(0);
-    sections.current[name]?.measureLayout(top.current, (_, y) =>
-      scrollTo(Math.max(0, y - (name === 'numbers' ? ROOM_ABOVE : 0)))
-    );
+  function explain(): void {
+    navigation.navigate('HowToPlay', { gameId: game.id, play: session.store.getState().draft });
   }
 
-  const session = useEditorSession(game, params, (problem) => reveal(SECTION_OF[problem]));
-  // What lies below the first screenful follows once that is up.
-  const showsRest = useDeferredValue(true, false);
-  const section = (name: SectionName, content: ReactNode): ReactElement => (
-    <View ref={(view) => void (sections.current[name] = view)} collapsable={false}>
-      {content}
-    </View>
-  );
-  const number = section('number', <SlipNumberSection reveal={() => reveal('number')} />);
-  const addOns =
-    game.addOns.length + session.store.getState().saved.addOns.length > 0 &&
-    section('addOns', <AddOnSection />);
   return (
     <EditorContext value={session.store}>
       <Page
         title={game.annual ? t('annual.title') : game.name}
-        actions={
-          <IconButton
-            icon="information-circle-outline"
-            label={t('editor.info')}
-            onPress={() => navigation.navigate('Results', { gameId: drawGameId(game) })}
-          />
-        }
-        footer={
-          <EditorExits session={session} editing={Boolean(params.item ?? params.favourite)} />
-        }
+        subtitle={favourite && t('editor.favourite', { name: favourite.name })}
+        actions={<HowToPlayLink onPress={explain} />}
+        footer={<EditorExits session={session} params={params} />}
         scrollRef={scroller}
       >
-        <View ref={top} collapsable={false} style={{ gap: SPACING.sm }}>
-          {hasGrid(game.kind) ? <PanelSection mark={section} /> : number}
-          {game.annual && <ShareChoice />}
-          {(showsRest || !hasGrid(game.kind)) &&
-            section(
-              'term',
-              game.annual ? <AnnualTerm itemId={params.item?.id} /> : <TermSection />
-            )}
-          {showsRest && (
-            <>
-              {addOns}
-              {hasGrid(game.kind) ? number : <PrizePlan />}
-              {game.annual && (
-                <AppCard>
-                  <Heading>{t('cost.title')}</Heading>
-                  <CostBreakdown />
-                </AppCard>
-              )}
-              <FooterNotice />
-            </>
-          )}
-        </View>
+        <Sections scroller={scroller}>
+          {item && <EnteredNotice item={item} />}
+          {hasGrid(game.kind) && <ViewTabs />}
+          <ShownView params={params} onStartOver={session.startOver} />
+        </Sections>
       </Page>
     </EditorContext>
   );
