@@ -45,7 +45,7 @@ test('Undo takes back a clear, quick tips over own numbers and removals, but no 
 
   await app.tap('remove-panel-4', 'weeks-2');
   lacks('undo');
-  reads('slip-summary', 'Wed · 2 weeks · no add-ons');
+  reads('slip-summary', /^Wed · 2 weeks · no add-ons/);
 });
 
 test("an empty Keno panel's type and stake outlast a kill, and end in the basket", async () => {

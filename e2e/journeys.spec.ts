@@ -84,15 +84,15 @@ test('an error far down the slip is brought into view', async ({ player }) => {
     'add-to-basket'
   );
   await expect(player.text('Pick 2 Euro numbers')).toBeInViewport();
-  await player.tap('day-fri', 'quick-tip', 'add-to-basket');
+  await player.tap('quick-tip', 'view-slip', 'day-fri', 'view-numbers', 'add-to-basket');
   await expect(player.text('Choose at least one draw day')).toBeInViewport();
 });
 
 test.describe('from Home to the website', () => {
   const ways = {
     'a quick-tip slip takes 4 taps': [['jackpot-lotto', 'quick-tip', 'add-to-basket'], '€1.20'],
-    'twelve quick-tip panels take 4 taps': [
-      ['jackpot-lotto', 'quick-tips-12', 'add-to-basket'],
+    'twelve quick-tip panels take 5 taps': [
+      ['jackpot-lotto', 'quick-tips', 'quick-tips-12', 'add-to-basket'],
       '€14.40',
     ],
     'a favourite takes 3 taps': [['tab-favourites', 'favourite-add'], '€5.00'],
@@ -102,7 +102,11 @@ test.describe('from Home to the website', () => {
       await player.start();
       await player.tap('jackpot-annuity');
       await player.saveFavourite('Saturday');
-      await player.tap('back', ...taps);
+      await player.tap('back');
+      for (const testId of taps) {
+        await expect(player.id(testId)).toBeInViewport();
+        await player.tap(testId);
+      }
       await expect((await player.handOver()).getByTestId('demo-total')).toHaveText(total);
     });
   }
@@ -124,6 +128,7 @@ test('the core job with the keyboard alone', async ({ player }) => {
   await reach(page, 'jackpot-lotto');
   for (const number of [1, 2, 3, 4, 5, 6])
     await reach(page, `number-${number}`, number % 2 ? 'Space' : 'Enter');
+  await reach(page, 'slip-summary');
   await reach(page, 'add-on-super6', 'Space');
   await reach(page, 'add-to-basket');
   const [website] = await Promise.all([page.waitForEvent('popup'), reach(page, 'hand-over')]);

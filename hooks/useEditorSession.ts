@@ -4,7 +4,6 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 
 import type { Game } from '../domain/games/game';
 import { finishedPlay, newDraft, onItsDays } from '../domain/slips/draft';
-import { cleanName } from '../domain/slips/favourite';
 import { draftKey, keptPlay } from '../domain/slips/keptDraft';
 import type { Play, Slip } from '../domain/slips/slip';
 import { buildSlip } from '../domain/slips/slipBuilding';
@@ -22,11 +21,11 @@ import { useDraws } from './useOffer';
 
 export interface EditorSession {
   store: EditorStore;
-  /** Whether the slip is valid. If not, its faults show and the first is brought into view. */
-  check: () => boolean;
+  /** The draft as a new slip. If it is invalid, its faults show and the first comes into view. */
+  checkedSlip: () => Slip | undefined;
   /** The main exit: into the basket, or back into the basket item or favourite being edited. */
   submit: () => Promise<void>;
-  saveFavourite: (name: string) => Promise<boolean>;
+  savedAsFavourite: () => void;
   /** Replaces a resumed draft by a fresh slip, or by the slip as it is saved. */
   startOver: () => void;
   /** Set while the player is being asked whether to discard their changes. */
@@ -105,7 +104,7 @@ export function useEditorSession(game: Game, params: EditorParams): EditorSessio
 
   return {
     store,
-    check,
+    checkedSlip: () => (check() ? currentSlip(undefined) : undefined),
     startOver: () => startOver(firstPlay()),
 
     async submit() {
@@ -120,13 +119,8 @@ export function useEditorSession(game: Game, params: EditorParams): EditorSessio
       showToast({ tone: 'good', text: t('editor.added') });
     },
 
-    async saveFavourite(name) {
-      if (!(await useFavourites.getState().save(name, currentSlip(undefined)))) return false;
-      // The basket still holds its slip without the changes.
-      if (!item) await endDraft();
-      showToast({ tone: 'good', text: t('favourites.saved', { name: cleanName(name) }) });
-      return true;
-    },
+    // The basket still holds its slip without the changes.
+    savedAsFavourite: () => void (item ?? endDraft()),
 
     leaving: heldAction && {
       stay: () => setHeldAction(undefined),

@@ -54,6 +54,8 @@ export function Screens(): ReactElement {
         screenOptions={{
           headerShown: false,
           cardStyle: { flex: 1 },
+          // The library turns the swipe back off along with the animation.
+          gestureEnabled: Platform.OS === 'ios',
           ...(reducedMotion && { animation: 'none' }),
         }}
       >

@@ -81,5 +81,5 @@ const styles = StyleSheet.create({
   chosen: { borderColor: PALETTE.link, backgroundColor: PALETTE.page },
   grow: { flexGrow: 1 },
   content: { maxWidth: '100%' },
-  group: { alignItems: 'stretch', gap: 6 },
+  group: { alignItems: 'stretch', gap: 6, maxWidth: '100%' },
 });

@@ -46,23 +46,11 @@ export interface IconButtonProps extends AppPressableProps {
   label: string;
   icon: IconName;
   tone?: Tone;
-  filled?: boolean;
 }
 
-export function IconButton({
-  label,
-  icon,
-  tone,
-  filled,
-  style,
-  ...props
-}: IconButtonProps): ReactElement {
+export function IconButton({ label, icon, tone, style, ...props }: IconButtonProps): ReactElement {
   return (
-    <AppPressable
-      aria-label={label}
-      style={[styles.icon, filled && styles.filled, style]}
-      {...props}
-    >
+    <AppPressable aria-label={label} style={[styles.icon, style]} {...props}>
       <AppIcon name={icon} tone={tone} />
     </AppPressable>
   );
@@ -98,11 +86,5 @@ const styles = StyleSheet.create({
     height: TOUCH_TARGET.least,
     alignItems: 'center',
     justifyContent: 'center',
-  },
-  filled: {
-    width: TOUCH_TARGET.button,
-    height: TOUCH_TARGET.button,
-    borderRadius: RADIUS.control,
-    backgroundColor: PALETTE.input,
   },
 });

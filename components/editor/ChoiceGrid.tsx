@@ -5,10 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/tokens';
 import { Chip } from '../common/Chip';
 
+const MOST_COLUMNS = 6;
+
 export interface ChoiceGridProps {
   label: string;
   values: readonly number[];
-  columns: number;
+  /** Without it, the values are spread evenly over as few lines as they need. */
+  columns?: number;
   /** Left out where the values are plain buttons. */
   chosen?: number | null;
   name?: (value: number) => string;
@@ -21,7 +24,7 @@ export interface ChoiceGridProps {
 export function ChoiceGrid({
   label,
   values,
-  columns,
+  columns = Math.ceil(values.length / Math.ceil(values.length / MOST_COLUMNS)),
   chosen,
   name = String,
   spokenName,

@@ -1,6 +1,7 @@
 // The editor's pinned footer with its two exits, and the question before leaving without one.
 import { useState, type ReactElement } from 'react';
 
+import type { Slip } from '../../domain/slips/slip';
 import type { EditorParams } from '../../hooks/routes';
 import type { EditorSession } from '../../hooks/useEditorSession';
 import { useI18n } from '../../hooks/useI18n';
@@ -9,7 +10,7 @@ import { AppText } from '../common/AppText';
 import { AppButton } from '../common/buttons';
 import { Row } from '../common/layout';
 import { Sheet } from '../common/Sheet';
-import { FavouriteNameForm } from '../favourites/FavouriteNameForm';
+import { SaveFavouriteSheet } from '../favourites/SaveFavouriteSheet';
 import { CostReadout } from './CostReadout';
 import { SlipSummary } from './SlipSummary';
 
@@ -25,8 +26,8 @@ export function EditorExits({
   params: { item, favourite },
 }: EditorExitsProps): ReactElement {
   const { t } = useI18n();
-  const { check, submit, saveFavourite, leaving } = session;
-  const [naming, setNaming] = useState(false);
+  const { checkedSlip, submit, savedAsFavourite, leaving } = session;
+  const [naming, setNaming] = useState<Slip>();
   const leaveText = favourite
     ? t('editor.leaveFavourite', { name: favourite.name })
     : t(item ? 'editor.leaveBasket' : 'editor.leaveText');
@@ -39,7 +40,7 @@ export function EditorExits({
           icon="star-outline"
           label={t('editor.keep')}
           accessibilityHint={t('editor.saveFavourite')}
-          onPress={() => setNaming(check())}
+          onPress={() => setNaming(checkedSlip())}
           testID="save-favourite"
         />
         <AppButton
@@ -52,9 +53,12 @@ export function EditorExits({
         />
       </Row>
       {naming && (
-        <Sheet holdsInput title={t('editor.saveFavourite')} onClose={() => setNaming(false)}>
-          <FavouriteNameForm onSave={saveFavourite} onSaved={() => setNaming(false)} />
-        </Sheet>
+        <SaveFavouriteSheet
+          slip={naming}
+          name=""
+          onSaved={savedAsFavourite}
+          onClose={() => setNaming(undefined)}
+        />
       )}
       {leaving && (
         <Sheet title={t('editor.leaveTitle')} onClose={leaving.stay}>

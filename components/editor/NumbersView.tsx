@@ -36,7 +36,7 @@ function PanelStepper(): ReactElement {
   const { openPanel } = useEditorActions();
   const { active, count, hasNext } = usePanelPlace();
   return (
-    <Row gap="xs">
+    <Row gap="none">
       <IconButton
         icon="chevron-back"
         label={t('editor.previousPanel')}

@@ -3,10 +3,11 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { range } from '../../domain/common/counting';
-import { isBlank, isFilled, picksNeeded } from '../../domain/games/grids';
+import { GRID_NAMES, isBlank, picksNeeded } from '../../domain/games/grids';
 import { KINDS } from '../../domain/games/tables';
 import { useEditor, useEditorActions } from '../../hooks/editorContext';
 import { useI18n } from '../../hooks/useI18n';
+import { joinParts } from '../../i18n/phrases';
 import { holdSecondTap } from '../../services/secondTap';
 import { draftFaults } from '../../stores/editorStore';
 import { SPACING, TOUCH_TARGET } from '../../theme/tokens';
@@ -34,11 +35,16 @@ const PanelRow = memo(function PanelRow({ position }: { position: number }): Rea
   const number = position + 1;
   const name = t('slip.panel', { number });
   const isEmpty = isBlank(panel);
+  const needed = picksNeeded(game, system, panel);
+  const counts = joinParts(
+    GRID_NAMES.filter((grid) => panel[grid].length !== needed[grid]).map((grid) =>
+      t(`editor.picked.${grid}`, { picked: panel[grid].length, needed: needed[grid] })
+    )
+  );
 
   function remark(): ReactElement | undefined {
     if (isEmpty) return <Note>{t('editor.emptyPanel')}</Note>;
-    if (panel && !isFilled(panel, picksNeeded(game, system, panel)))
-      return <Note tone={problem ? 'error' : 'waiting'}>{t('editor.wrongCount')}</Note>;
+    if (counts) return <Note tone={problem ? 'error' : 'waiting'}>{counts}</Note>;
     return problem && <Note tone="error">{t(`problem.${problem}`)}</Note>;
   }
 

@@ -22,7 +22,6 @@ export function QuickTips(): ReactElement | null {
           <ChoiceGrid
             label={t('editor.howMany')}
             values={range(1, most)}
-            columns={most > 5 ? 4 : most}
             spokenName={(count) => t('slip.panels', { count })}
             onChoose={(count) => {
               close();

@@ -7,7 +7,6 @@ import { useShallow } from 'zustand/react/shallow';
 import type { Game } from '../../domain/games/game';
 import { isDaily } from '../../domain/slips/draft';
 import type { Play } from '../../domain/slips/slip';
-import { spanOf } from '../../domain/slips/term';
 import { useEditor, useEditorActions } from '../../hooks/editorContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useI18n } from '../../hooks/useI18n';
@@ -36,7 +35,6 @@ function summaryOf(i18n: I18n, options: Options, game: Game, nextStart?: string)
   if (annual)
     return joinParts([
       shareName(i18n, annual.share ?? 1),
-      t('slip.draws', { count: spanOf(options, game).draws }),
       firstDrawPhrase(i18n, annual.firstDrawDate ?? nextStart),
       ...extras,
     ]);
@@ -72,6 +70,7 @@ function Summary(): ReactElement {
       <AppText size="note" weight="medium" tone="link" maxFontScale={MAX_FONT_SCALE}>
         {summaryOf(i18n, options, game, nextStart)}
       </AppText>
+      <AppIcon name="chevron-forward" tone="link" size={12} />
     </AppPressable>
   );
 }
@@ -91,7 +90,7 @@ function UndoOffer({ undos }: { undos: readonly UndoStep[] }): ReactElement {
       key={undos.length}
       aria-label={t('common.named', { action: t('common.undo'), name: text })}
       onPress={undo}
-      style={styles.line}
+      style={[styles.line, styles.undo]}
       testID="undo"
     >
       <AppIcon name="arrow-undo-outline" tone="link" />
@@ -117,7 +116,7 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.s,
     minHeight: TOUCH_TARGET.least,
   },
+  undo: { gap: SPACING.s },
 });

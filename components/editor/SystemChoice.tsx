@@ -32,10 +32,9 @@ function nameOf({ t }: I18n, id: string | undefined): string {
   return id ? t('slip.system', { id }) : t('editor.normal');
 }
 
-function rowsAndPrice({ t, format }: I18n, game: Game, way: WayOfPlaying): string {
+function rowsAndPrice({ t, format }: I18n, game: Game, way: WayOfPlaying): [string, string] {
   const count = rowCount(game.kind, way);
-  const price = format.money(count * game.panelPrice);
-  return joinParts([t('slip.rows', { count }), t('editor.perPanel', { price })]);
+  return [t('slip.rows', { count }), format.money(count * game.panelPrice)];
 }
 
 function testIdOf({ id }: WayOfPlaying): string {
@@ -46,18 +45,24 @@ function SystemList({ game, chosen, onChoose }: SystemsProps): ReactElement {
   const i18n = useI18n();
   const { t } = i18n;
   return (
-    <Column role="radiogroup" aria-label={t('editor.mode')}>
-      {waysOfPlaying(game).map((way) => (
-        <Chip
-          key={testIdOf(way)}
-          label={joinParts([nameOf(i18n, way.id), t('editor.systemPicks', way)])}
-          note={rowsAndPrice(i18n, game, way)}
-          chosen={way.id === chosen}
-          onPress={() => onChoose(way.id)}
-          testID={testIdOf(way)}
-        />
-      ))}
-    </Column>
+    <>
+      <Note>{t('editor.pricesPerPanel')}</Note>
+      <Column role="radiogroup" aria-label={t('editor.mode')}>
+        {waysOfPlaying(game).map((way) => {
+          const [rows, price] = rowsAndPrice(i18n, game, way);
+          return (
+            <Chip
+              key={testIdOf(way)}
+              label={joinParts([nameOf(i18n, way.id), price])}
+              note={joinParts([t('editor.systemPicks', way), rows])}
+              chosen={way.id === chosen}
+              onPress={() => onChoose(way.id)}
+              testID={testIdOf(way)}
+            />
+          );
+        })}
+      </Column>
+    </>
   );
 }
 
@@ -68,8 +73,8 @@ function SystemCounts({ game, chosen, onChoose }: SystemsProps): ReactElement {
     const ways = waysOfPlaying(game);
     return ways.find(({ id }) => id === chosen) ?? ways[0];
   });
-  const result = rowsAndPrice(i18n, game, way);
-  const spoken = useAnnouncement(result);
+  const [rows, price] = rowsAndPrice(i18n, game, way);
+  const spoken = useAnnouncement(joinParts([rows, price]));
   return (
     <>
       {GRID_NAMES.map((grid) => (
@@ -78,7 +83,6 @@ function SystemCounts({ game, chosen, onChoose }: SystemsProps): ReactElement {
           <ChoiceGrid
             label={t(`editor.countOf.${grid}`)}
             values={countsOnOffer(game, grid)}
-            columns={6}
             chosen={way[grid]}
             onChoose={(count) => setWay(wayWithCount(game, way, grid, count))}
             testID={`count-${grid}`}
@@ -87,10 +91,8 @@ function SystemCounts({ game, chosen, onChoose }: SystemsProps): ReactElement {
       ))}
       <Divider />
       <Column gap="none" testID="system-price" {...spoken}>
-        <AppText size="lead" weight="bold" maxFontScale={1.5}>
-          {nameOf(i18n, way.id)}
-        </AppText>
-        <AppText>{result}</AppText>
+        <AppText weight="bold">{joinParts([nameOf(i18n, way.id), rows])}</AppText>
+        <AppText>{t('editor.perPanel', { price })}</AppText>
       </Column>
       <AppButton
         kind="main"

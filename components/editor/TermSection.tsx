@@ -97,7 +97,6 @@ export function TermSection(): ReactElement {
       <ChoiceGrid
         label={t('editor.weeks')}
         values={range(1, MAX_WEEKS)}
-        columns={MAX_WEEKS}
         chosen={weeks}
         spokenName={(count) => t('slip.weeks', { count })}
         onChoose={(count) => edit((draft) => ({ ...draft, weeks: count }))}

@@ -13,8 +13,9 @@ import {
 } from '../../hooks/useUnsavedEdits';
 import { useDrafts } from '../../stores/appStores';
 import { showToast } from '../../stores/toastStore';
+import { SPACING } from '../../theme/tokens';
 import { AppButton } from '../common/buttons';
-import { Row } from '../common/layout';
+import { Column, Row } from '../common/layout';
 import { Notice } from '../common/messages';
 
 function UnsavedEdit({ params }: { params: EditorParams }): ReactElement {
@@ -53,15 +54,22 @@ function UnsavedEdit({ params }: { params: EditorParams }): ReactElement {
   );
 }
 
-function notices(edits: EditorParams[]): ReactElement[] {
-  return edits.map((params) => <UnsavedEdit key={draftKey(params)} params={params} />);
+function notices(edits: EditorParams[]): ReactElement | null {
+  if (edits.length === 0) return null;
+  return (
+    <Column style={{ marginBottom: SPACING.sm }}>
+      {edits.map((params) => (
+        <UnsavedEdit key={draftKey(params)} params={params} />
+      ))}
+    </Column>
+  );
 }
 
 const LISTS = {
-  basket: function BasketEdits(): ReactElement[] {
+  basket: function BasketEdits(): ReactElement | null {
     return notices(useUnsavedBasketEdits());
   },
-  favourites: function FavouriteEdits(): ReactElement[] {
+  favourites: function FavouriteEdits(): ReactElement | null {
     return notices(useUnsavedFavouriteEdits());
   },
 };

@@ -1,4 +1,4 @@
-// Asks for a name, and saves a slip from the basket or an order as a favourite.
+// Asks for a name, and saves a slip as a favourite.
 import type { ReactElement } from 'react';
 
 import { cleanName } from '../../domain/slips/favourite';
@@ -13,22 +13,32 @@ import { FavouriteNameForm } from './FavouriteNameForm';
 
 export interface SaveFavouriteSheetProps {
   slip: Slip;
+  /** What the field starts with, in place of the game's name. */
+  name?: string;
+  onSaved?: () => void;
   onClose: () => void;
 }
 
-export function SaveFavouriteSheet({ slip, onClose }: SaveFavouriteSheetProps): ReactElement {
+export function SaveFavouriteSheet({
+  slip,
+  name: firstName,
+  onSaved,
+  onClose,
+}: SaveFavouriteSheetProps): ReactElement {
   const { t } = useI18n();
   const game = useGame(slip.gameId);
 
   async function save(name: string): Promise<boolean> {
     const saved = await useFavourites.getState().save(name, { ...slip, id: newId() });
-    if (saved) showToast({ tone: 'good', text: t('favourites.saved', { name: cleanName(name) }) });
-    return saved;
+    if (!saved) return false;
+    onSaved?.();
+    showToast({ tone: 'good', text: t('favourites.saved', { name: cleanName(name) }) });
+    return true;
   }
 
   return (
     <Sheet holdsInput title={t('editor.saveFavourite')} onClose={onClose}>
-      <FavouriteNameForm name={game?.name} onSave={save} onSaved={onClose} />
+      <FavouriteNameForm name={firstName ?? game?.name} onSave={save} onSaved={onClose} />
     </Sheet>
   );
 }

@@ -42,6 +42,7 @@ export const en = {
     systemPicks: '{{numbers}} numbers',
     countOf: { numbers: 'Numbers in a panel', extraNumbers: 'Euro numbers in a panel' },
     perPanel: '{{price}} a panel and draw',
+    pricesPerPanel: 'Prices are for one panel in one draw.',
     apply: 'Apply',
     withoutSystem: 'Without a system',
     panelOf: 'Panel {{number}} of {{total}}',
@@ -50,7 +51,6 @@ export const en = {
     toSlip: 'To the slip',
     addPanel: '+ Panel',
     emptyPanel: 'Empty, and not played',
-    wrongCount: 'The count of numbers is not right yet',
     picked: {
       numbers: '{{picked}} of {{needed}} picked',
       extraNumbers: '{{picked}} of {{needed}} Euro numbers',
@@ -195,6 +195,7 @@ export const de: typeof en = {
     systemPicks: '{{numbers}} Zahlen',
     countOf: { numbers: 'Zahlen je Tippfeld', extraNumbers: 'Eurozahlen je Tippfeld' },
     perPanel: '{{price}} je Tippfeld und Ziehung',
+    pricesPerPanel: 'Die Preise gelten je Tippfeld und Ziehung.',
     apply: 'Übernehmen',
     withoutSystem: 'Ohne System',
     panelOf: 'Tippfeld {{number}} von {{total}}',
@@ -203,7 +204,6 @@ export const de: typeof en = {
     toSlip: 'Zum Spielschein',
     addPanel: '+ Tippfeld',
     emptyPanel: 'Leer, wird nicht gespielt',
-    wrongCount: 'Anzahl der Zahlen stimmt noch nicht',
     picked: {
       numbers: '{{picked}} von {{needed}} Zahlen',
       extraNumbers: '{{picked}} von {{needed}} Eurozahlen',

@@ -11,6 +11,7 @@ import { Column } from '../../components/common/layout';
 import { EmptyList, OfflineNotice } from '../../components/common/loadStates';
 import { EmptyState } from '../../components/common/messages';
 import { Page, PAGE_SCROLL } from '../../components/common/Page';
+import { UnsavedEdits } from '../../components/editor/UnsavedEdits';
 import { HandoverOutcomes, HandoverProgress } from '../../components/handover/HandoverProgress';
 import { FooterNotice } from '../../components/help/FooterNotice';
 import type { BasketLine } from '../../domain/basket/basketView';
@@ -70,6 +71,7 @@ export function BasketScreen(): ReactElement {
           >
             {!online && hasSlips && <OfflineNotice text={t('basket.offlineText')} />}
             <HandoverProgress view={view} onContinue={act} />
+            <UnsavedEdits list="basket" />
             <BasketReview view={view} />
           </Column>
         }

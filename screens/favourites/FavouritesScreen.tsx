@@ -7,6 +7,7 @@ import { AppButton } from '../../components/common/buttons';
 import { EmptyList } from '../../components/common/loadStates';
 import { EmptyState } from '../../components/common/messages';
 import { Page, PAGE_SCROLL } from '../../components/common/Page';
+import { UnsavedEdits } from '../../components/editor/UnsavedEdits';
 import { FavouriteCard } from '../../components/favourites/FavouriteCard';
 import { FavouriteMenu } from '../../components/favourites/FavouriteMenu';
 import { FavouriteSorter } from '../../components/favourites/FavouriteSorter';
@@ -59,6 +60,8 @@ export function FavouritesScreen(): ReactElement {
           initialNumToRender={3}
           maxToRenderPerBatch={3}
           windowSize={7}
+          ListHeaderComponent={<UnsavedEdits list="favourites" />}
+          ListHeaderComponentStyle={styles.notices}
           ListEmptyComponent={
             <EmptyList loaded={!isShort} intact={intact} onRetry={() => load(READ_FIRST)}>
               <EmptyState
@@ -79,5 +82,7 @@ export function FavouritesScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // Without a notice it must leave no gap.
+  notices: { marginBottom: -SPACING.sm },
   sort: { alignSelf: 'center', paddingHorizontal: SPACING.s },
 });
