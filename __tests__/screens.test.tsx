@@ -17,7 +17,8 @@ const shows = (text) => expect(screen.getAllByText(text, { exact: false })[0]).t
 
 test('with 12 panels, each number tap shows in its cell, the counter and the cost', async () => {
   await app.start();
-  await app.tap('jackpot-lotto', 'quick-tips-12', 'clear-panel', 'number-1', 'number-2');
+  await app.tap('jackpot-lotto', 'quick-tips', 'quick-tips-12', 'panel-1');
+  await app.tap('clear-panel', 'number-1', 'number-2');
   expect(screen.getByTestId('number-2')).toBeChecked();
   shows('2 of 6 picked');
   expect(screen.getByTestId('slip-cost')).toHaveTextContent('€13.20');
@@ -31,11 +32,11 @@ test('a smaller system or Keno type keeps every pick and says how many to remove
   await app.start();
   await app.tap('jackpot-lotto', 'mode-system', 'system-008', 'quick-tip');
   expect(screen.getByTestId('slip-cost')).toHaveTextContent('€33.60');
-  await app.tap('mode-normal', 'add-to-basket');
+  await app.tap('mode-system', 'mode-normal', 'add-to-basket');
   shows('Pick 6 numbers: remove 2');
-  await app.tap('back', 'keep-editing');
+  await app.tap('back', 'jackpot-lotto', 'panel-1');
   expect(screen.getAllByRole('checkbox', { name: /^\d+$/, checked: true })).toHaveLength(8);
-  await app.tap('back', 'discard', 'jackpot-keno', 'quick-tip', 'kenoType-7');
+  await app.tap('back', 'jackpot-keno', 'quick-tip', 'choose-kenoType', 'kenoType-7');
   shows('Pick 7 numbers: remove 3');
   expect(await app.stored('basket')).toEqual([]);
 });

@@ -160,14 +160,17 @@ test('favourites are renamed, duplicated, edited and dragged into order', async 
     /One \(copy\)€1\.20/,
   ]);
 
+  await player.tap('favourites-sort');
   const { x, y } = await player.id('favourite-grip').first().boundingBox();
   const { mouse } = player.page;
   await mouse.move(x + 20, y + 20);
   await mouse.down();
   await player.page.waitForTimeout(300);
-  await mouse.move(x + 20, y + 190, { steps: 20 });
+  await mouse.move(x + 20, y + 90, { steps: 20 });
   await player.page.waitForTimeout(300);
   await mouse.up();
+  await expect(player.id('favourite-row')).toHaveText([/One \(copy\)/, /Oma's/]);
+  await player.tap('favourites-sorted');
   await expect(player.id('favourite')).toHaveText([/One \(copy\)/, /Oma's/]);
   await player.tap('favourite-more');
   await player.restart();
