@@ -1,5 +1,7 @@
 // A player, their app, the network and the website, with every disk and network step under the
 // test's control. The stores, the driver and the backend are the real ones.
+import { deepEqual } from 'node:assert/strict';
+
 import { backendClient } from '../../services/backendClient';
 import { adapterTo, completed } from '../../testing/backend';
 import { fakeDisk } from '../../testing/disk';
@@ -275,10 +277,16 @@ export async function handoverWorld(api) {
 
   const stored = (name) => recordsOf(storesOn(disk.connect())[name]);
 
+  let [inBasket, readAtWrite] = [new Set(), -1];
+
+  /** Runs after every move, so it reads the disk only after a write, and avoids the slow `expect`. */
   async function checkAlways() {
-    const inBasket = new Set((await stored('basket')).map(({ id }) => id));
+    if (readAtWrite !== disk.writes) {
+      readAtWrite = disk.writes;
+      inBasket = new Set((await stored('basket')).map(({ id }) => id));
+    }
     inBasket.forEach((id) => truth.seenInBasket.add(id));
-    expect({
+    const faults = {
       paidTwice: truth.played.filter((play, i) => truth.played.indexOf(play) !== i),
       notAsShown: truth.notAsShown,
       chargedAfterRemoval: truth.forgot ? [] : truth.chargedAfterRemoval,
@@ -288,7 +296,8 @@ export async function handoverWorld(api) {
       falseToasts: Math.max(0, truth.toasts - truth.toldCompleted.size),
       // The backend's guard is the second line: an app that has its record never needs it.
       resentKnowingly: truth.resent && !truth.forgot,
-    }).toEqual({
+    };
+    deepEqual(faults, {
       paidTwice: [],
       notAsShown: [],
       chargedAfterRemoval: [],
