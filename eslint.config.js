@@ -66,6 +66,7 @@ module.exports = defineConfig([
   { ignores: ['dist', 'android', 'ios', '.expo'] },
   expo,
   { files: ['*.js', '**/*.mjs'], languageOptions: { globals: globals.node } },
+  { files: ['bench/phones/*'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
   {
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
