@@ -217,7 +217,7 @@ export function createEditorStore(opening: EditorOpening): EditorStore {
           set({ game: today, starts: startsToday });
       },
 
-      markSaved: () => change({ saved: get().draft }),
+      markSaved: () => change({ saved: get().draft, resumed: false }),
 
       showFaults() {
         const fault = draftFaults(get()).at(0);

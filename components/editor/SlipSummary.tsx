@@ -88,7 +88,6 @@ function UndoOffer({ undos }: { undos: readonly UndoStep[] }): ReactElement {
   return (
     <AppPressable
       key={undos.length}
-      aria-label={t('common.named', { action: t('common.undo'), name: text })}
       onPress={undo}
       style={[styles.line, styles.undo]}
       testID="undo"
