@@ -3,8 +3,8 @@ import { spawn, spawnSync, type ChildProcess, type SpawnSyncOptions } from 'node
 import { join } from 'node:path';
 
 export const ROOT = join(__dirname, '..');
-export const EXPO_CLI = require.resolve('expo/bin/cli');
-export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+const EXPO_CLI = require.resolve('expo/bin/cli');
+const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 export const EXPO_PORT = process.env.EXPO_PORT ?? '8081';
 
 /** Expo's development server, in this terminal. */
