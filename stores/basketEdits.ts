@@ -1,4 +1,4 @@
-// The player's edits of a basket slip, which must mind the handovers that hold it.
+// Editing and removing a basket slip that may be part of an open or refused handover.
 import type { BasketItem } from '../domain/basket/basket';
 import { draftKey } from '../domain/slips/keptDraft';
 import type { ShownSlip } from './basketStore';

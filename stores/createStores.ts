@@ -1,4 +1,4 @@
-// Builds every store on one set of dependencies. The app does so once; tests do it for each start they play.
+// Builds every store on one set of dependencies. The app does so once, tests at each restart.
 import { create } from 'zustand';
 
 import { logFailure } from '../services/log';

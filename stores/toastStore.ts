@@ -8,7 +8,7 @@ export const UNDO_MS = 10_000;
 export interface ToastMessage {
   tone: 'good' | 'quiet' | 'error';
   text: string;
-  /** If it gives false, it has failed and stays on offer. */
+  /** False if it failed. The Undo button then stays. */
   undo?: () => unknown;
 }
 

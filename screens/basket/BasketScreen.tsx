@@ -47,7 +47,7 @@ export function BasketScreen(): ReactElement {
       return void refreshOffer();
     }
     await handOver(view.items, language);
-    // What came of the tap shows at the top.
+    // The handover's progress or failure shows at the top.
     scrollTo(0);
   }
 
