@@ -18,7 +18,8 @@ export interface BasketLineProps {
 export function SlipChanges({ line, locked }: BasketLineProps): ReactElement | null {
   const { t, format } = useI18n();
   const { accept, remove } = useBasketActions();
-  const { item, problems, missedDeadline } = line;
+  const { item, problems } = line;
+  const missedDeadline = line.missedDeadline();
 
   function describe({ problem, costCents = 0, firstDrawDate }: ItemProblem): string[] {
     if (problem === 'priceChanged') {

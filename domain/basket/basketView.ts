@@ -4,9 +4,17 @@ import { todayInZoneOf } from '../common/dates';
 import type { Draw } from '../content/draw';
 import { findGame, type Game } from '../games/game';
 import { entryRegister, type Entry } from '../slips/overlap';
-import { firstDrawDateOf, missedDeadline, playedDates } from '../slips/term';
+import type { Slip } from '../slips/slip';
+import { missedDeadline, playedDates } from '../slips/term';
 import { hasAccepted, isAmong, withAccepted, withEnteredVersions, type BasketItem } from './basket';
-import { itemProblems, MAX_HANDOVER_SLIPS, type HandoverItem, type ItemProblem } from './handover';
+import {
+  itemProblems,
+  MAX_HANDOVER_SLIPS,
+  openDatesOf,
+  type HandoverItem,
+  type ItemProblem,
+  type OpenDates,
+} from './handover';
 import { isUnsettled, mayBeCancelled, type HandoverRecord, type Wait } from './settlement';
 
 /** Why the backend turned the last basket down. */
@@ -40,8 +48,8 @@ export interface BasketLine {
   firstDrawDate: string | undefined;
   /** What must be accepted or mended before anything is sent. */
   problems: ItemProblem[];
-  /** The deadline of a closed draw that the player may believe the slip plays. */
-  missedDeadline?: { at: string; today: boolean };
+  /** The deadline of a closed draw that the player may believe the slip plays. Worked out on demand. */
+  missedDeadline: () => { at: string; today: boolean } | undefined;
   /** An unsettled handover holds this slip, or its version before an edit. */
   inFlight?: 'itself' | 'earlier';
   /** That handover cannot be cancelled, so a new one leaves this slip behind. */
@@ -88,10 +96,34 @@ function handoversOf({ records, waits, refusal }: BasketFacts): Handovers {
   };
 }
 
-function lineOf(item: BasketItem, facts: BasketFacts, handovers: Handovers): BasketLine {
+interface SlipOffer {
+  game: Game | undefined;
+  draws: readonly Draw[];
+  open: OpenDates;
+}
+
+/** Slips with the same game, days and chosen start share theirs, so a large basket has few. */
+function offerFinder({ games = [], drawsOf, now }: BasketFacts): (slip: Slip) => SlipOffer {
+  const known = new Map<string, SlipOffer>();
+  return (slip) => {
+    const key = `${slip.gameId} ${slip.drawDays.join()} ${slip.annual?.firstDrawDate}`;
+    const found = known.get(key);
+    if (found) return found;
+    const game = findGame(games, slip.gameId);
+    const draws = game ? drawsOf(game) : [];
+    const offer = { game, draws, open: openDatesOf(slip, game, draws, now) };
+    known.set(key, offer);
+    return offer;
+  };
+}
+
+function lineOf(
+  item: BasketItem,
+  { game, draws, open }: SlipOffer,
+  facts: BasketFacts,
+  handovers: Handovers
+): BasketLine {
   const { games, refusal, now } = facts;
-  const game = findGame(games ?? [], item.slip.gameId);
-  const draws = game ? facts.drawsOf(game) : [];
   const sent = handovers.sent.get(item.id);
   const held = isAmong(item, handovers.heldIds);
   const { enteredIds = [] } = withEnteredVersions(item, handovers.enteredIds);
@@ -100,14 +132,14 @@ function lineOf(item: BasketItem, facts: BasketFacts, handovers: Handovers): Bas
   function problemsOf(): ItemProblem[] {
     if (held) return [];
     if (entered) return [{ itemId: item.id, problem: 'alreadySent' }];
-    if (!refusal || refusal.superseded) return games ? itemProblems(item, game, draws, now) : [];
+    if (!refusal || refusal.superseded)
+      return games ? itemProblems(item, game, draws, now, open) : [];
     return refusal.problems.filter((p) => p.itemId === item.id && !hasAccepted(item, p));
   }
 
   const problems = problemsOf();
   const shown = (held && sent) || withAccepted(item, problems);
-  const nextOpenDate = firstDrawDateOf(item.slip, draws, now);
-  const firstDrawDate = shown.firstDrawDate ?? nextOpenDate;
+  const firstDrawDate = shown.firstDrawDate ?? open.firstDrawDate;
   const line: BasketLine = {
     item,
     game,
@@ -116,12 +148,13 @@ function lineOf(item: BasketItem, facts: BasketFacts, handovers: Handovers): Bas
     problems,
     held,
     earlierEntered: !entered && enteredIds.length > 0,
+    missedDeadline() {
+      if (!game || held || firstDrawDate !== open.firstDrawDate) return undefined;
+      const when = { now, addedAt: Date.parse(item.addedAt), shownDate: item.firstDrawDate };
+      const at = missedDeadline(item.slip, game, draws, when);
+      return at ? { at, today: at.startsWith(todayInZoneOf(at, now)) } : undefined;
+    },
   };
-  if (game && !held && firstDrawDate === nextOpenDate) {
-    const when = { now, addedAt: Date.parse(item.addedAt), shownDate: item.firstDrawDate };
-    const at = missedDeadline(item.slip, game, draws, when);
-    if (at) line.missedDeadline = { at, today: at.startsWith(todayInZoneOf(at, now)) };
-  }
   if (isAmong(item, handovers.sentIds)) line.inFlight = sent ? 'itself' : 'earlier';
   return line;
 }
@@ -162,7 +195,8 @@ export function needsLook({ problems }: BasketLine): boolean {
 
 export function basketView(facts: BasketFacts): BasketView {
   const handovers = handoversOf(facts);
-  const lines = facts.items.map((item) => lineOf(item, facts, handovers));
+  const offerOf = offerFinder(facts);
+  const lines = facts.items.map((item) => lineOf(item, offerOf(item.slip), facts, handovers));
   markOverlaps(lines, facts);
   const free = lines.filter((line) => !line.held);
   const round = free.slice(0, MAX_HANDOVER_SLIPS);

@@ -68,6 +68,23 @@ export const handoverRefusalSchema = errorBodySchema.extend({
   problems: z.array(itemProblemSchema).min(1),
 });
 
+export interface OpenDates {
+  /** The first draw that the slip would play if it were entered now. */
+  firstDrawDate: string | undefined;
+  /** The dates on which an annual ticket may start. */
+  starts: readonly string[];
+}
+
+export function openDatesOf(
+  slip: Slip,
+  game: Game | undefined,
+  draws: readonly Draw[],
+  now: number
+): OpenDates {
+  const starts = game ? startDates(game, draws, now) : [];
+  return { firstDrawDate: firstDrawDateOf(slip, draws, now), starts };
+}
+
 /**
  * Why a slip cannot be entered today as it is: its faults, or else a price or first draw other than
  * the player saw. `draws` are those that the game plays. Only the backend knows `alreadySent`.
@@ -76,15 +93,14 @@ export function itemProblems(
   item: { id: string; slip: Slip; firstDrawDate?: string | null },
   game: Game | undefined,
   draws: readonly Draw[],
-  now: number
+  now: number,
+  { firstDrawDate, starts }: OpenDates = openDatesOf(item.slip, game, draws, now)
 ): ItemProblem[] {
   const { id: itemId, slip } = item;
   if (!game) return [{ itemId, problem: 'unknownGame' }];
-  const firstDrawDate = firstDrawDateOf(slip, draws, now);
-  const starts = startDates(game, draws, now);
-  const faults = [...new Set(slipFaults(slip, game, starts).map(({ problem }) => problem))];
+  const faults = slipFaults(slip, game, starts);
   if (faults.length > 0) {
-    return faults.map((problem) =>
+    return [...new Set(faults.map(({ problem }) => problem))].map((problem) =>
       problem === 'firstDraw' ? { itemId, problem, firstDrawDate: starts[0] } : { itemId, problem }
     );
   }
