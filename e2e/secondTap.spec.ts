@@ -16,6 +16,21 @@ async function withFavourites(player, count) {
   await player.page.clock.fastForward(4000);
 }
 
+/** Scrolls the third favourite's buttons to where the menu has Duplicate, and gives that place. */
+async function underDuplicate(player) {
+  await player.tap('favourite-more');
+  const duplicate = await player.id('favourite-duplicate').boundingBox();
+  await player.tap('sheet-close');
+  await player
+    .id('favourite-add')
+    .nth(2)
+    .evaluate((button, top) => {
+      const list = button.closest('[data-testid=favourite]').closest('[tabindex="0"]');
+      list.scrollBy(0, button.getBoundingClientRect().top - top);
+    }, duplicate.y);
+  return duplicate;
+}
+
 for (const gapMs of [120, 300]) {
   test.describe(`${gapMs} ms apart`, () => {
     test('the bin removes one slip', async ({ player }) => {
@@ -38,18 +53,17 @@ for (const gapMs of [120, 300]) {
 
     test('Duplicate puts nothing in the basket', async ({ player }) => {
       await withFavourites(player, 4);
-      const add = await player.id('favourite-add').nth(3).boundingBox();
-      await player.tap('favourite-more');
+      await underDuplicate(player);
+      const add = await player.id('favourite-add').nth(2).boundingBox();
+      await player.id('favourite-more').nth(2).click();
       await doubleTap(player, await pointOn(player, 'favourite-duplicate', add), gapMs);
       await expect(player.id('favourite')).toHaveCount(5);
     });
 
     test('"…" opens the menu and nothing else', async ({ player }) => {
       await withFavourites(player, 4);
-      await player.tap('favourite-more');
-      const duplicate = await player.id('favourite-duplicate').boundingBox();
-      await player.tap('sheet-close');
-      await doubleTap(player, await pointOn(player, 'favourite-more', duplicate, 3), gapMs);
+      const duplicate = await underDuplicate(player);
+      await doubleTap(player, await pointOn(player, 'favourite-more', duplicate, 2), gapMs);
       await expect(player.id('favourite-duplicate')).toBeVisible();
       await expect(player.id('favourite')).toHaveCount(4);
     });

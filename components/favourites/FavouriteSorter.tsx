@@ -6,6 +6,7 @@ import DraggableFlatList, {
   type DraggableFlatListProps,
   type RenderItemParams,
 } from 'react-native-draggable-flatlist';
+import { makeMutable, type SharedValue } from 'react-native-reanimated';
 
 import type { Favourite } from '../../domain/slips/favourite';
 import { useI18n } from '../../hooks/useI18n';
@@ -45,6 +46,13 @@ function SortRow({ item, drag, isActive }: RenderItemParams<Favourite>): ReactEl
   );
 }
 
+/** The library hands its props on to the list, where a shared value throws in a browser. */
+function newOffset(): SharedValue<number> {
+  if (Platform.OS !== 'web') return makeMutable(0);
+  const offset = { value: 0, set: (value: number): void => void (offset.value = value) };
+  return offset as SharedValue<number>;
+}
+
 const renderRow = (params: RenderItemParams<Favourite>): ReactElement => <SortRow {...params} />;
 
 export function FavouriteSorter({ onEndReached }: { onEndReached: () => void }): ReactElement {
@@ -53,11 +61,14 @@ export function FavouriteSorter({ onEndReached }: { onEndReached: () => void }):
   // Holds a dropped favourite in its new place while the move is being stored.
   const [dropped, setDropped] = useState<Favourite[]>();
   const dragValues = useRef<DragValues>(undefined);
+  // For a drag's first frame, the library takes all scrolling since the last drag for movement, and
+  // scrolls on. It adds an outer list's scrolling to that, so this one cancels it out.
+  const [counterScroll] = useState(newOffset);
+  const begin = (): void => counterScroll.set(-(dragValues.current?.scrollOffset.get() ?? 0));
 
   async function drop({ data, from, to }: DragEndParams<Favourite>): Promise<void> {
     if (from === to) {
-      // The library forgets a drag only when the order changes, and would add any scrolling from
-      // now on to this row's next one.
+      // The library forgets a drag only when the order changes, and would keep this row in view.
       dragValues.current?.activeIndexAnim.set(-1);
       return dragValues.current?.touchTranslate.set(0);
     }
@@ -75,7 +86,9 @@ export function FavouriteSorter({ onEndReached }: { onEndReached: () => void }):
         data={dropped ?? records}
         keyExtractor={({ id }) => id}
         renderItem={renderRow}
+        onDragBegin={begin}
         onDragEnd={drop}
+        outerScrollOffset={counterScroll}
         onAnimValInit={(values) => (dragValues.current = values)}
         onEndReached={onEndReached}
         dragHitSlop={DRAG_AREA}

@@ -110,6 +110,11 @@ async function favourites(player, look) {
   await player.tap('back', 'tab-favourites');
   await player.page.clock.fastForward(5000);
   await look('favourites', 'favourite');
+  await player.tap('all-rows');
+  await look('favourite-rows', 'all-rows');
+  await player.tap('favourites-sort');
+  await look('favourites-sorting', 'favourite-row');
+  await player.tap('favourites-sorted');
   await player.id('favourite-more').last().click();
   await player.tap('favourite-edit');
   await look('favourite-editor', 'subtitle');
@@ -117,6 +122,10 @@ async function favourites(player, look) {
   await look('favourite-menu', 'favourite-delete');
   await player.tap('favourite-delete');
   await look('favourite-undo', 'undo');
+  await player.changeGame('lotto', { maxCostCents: 1000 });
+  await player.restart();
+  await player.tap('tab-favourites');
+  await look('favourite-blocked', 'favourite-mend');
 }
 
 async function handover(player, look) {
