@@ -54,7 +54,9 @@ async function editors(player, look) {
   await look('editor-options', 'digit-7');
   await player.tap('cost-details');
   await look('editor-cost', 'cost-breakdown');
-  await player.tap('sheet-close', 'view-numbers', 'mode-system');
+  await player.tap('sheet-close', 'how-to-play');
+  await look('how-to-play', 'guide-game');
+  await player.tap('back', 'view-numbers', 'mode-system');
   await look('editor-systems', 'system-007');
   await player.tap('sheet-close', 'back', 'play-lotto', 'remove-panel-2');
   await look('editor-resumed', 'draft-resumed');
@@ -81,7 +83,10 @@ async function editors(player, look) {
   await look('annual-start', 'start-next');
   await player.tap('sheet-close', 'all-dates');
   await look('annual-dates', 'sheet-close');
-  await player.tap('sheet-close', 'add-to-basket');
+  await player.tap('sheet-close', 'how-to-play');
+  await player.id('class-table').scrollIntoViewIfNeeded();
+  await look('how-to-play-annual', 'class-table');
+  await player.tap('back', 'add-to-basket');
   await player.addSlips();
   await look('basket', 'hand-over');
   await player.tap('basket-edit', 'weeks-2', 'view-numbers');
