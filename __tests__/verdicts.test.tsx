@@ -75,7 +75,7 @@ test('a correction of any age reaches the history, marked, and costs other order
   await app.launch();
   expect(asked).toEqual(['10000002']);
   await openHistory();
-  has('history-item', /€10\.50WinNew winCorrected/);
+  has('history-item', /€10\.50Win · Sat 1 MarNew winCorrected/);
   await app.tap('history-open');
   has('verdict', '€10.50');
   has('corrected-notice', `${OPERATOR.name} has corrected the result of a draw`);
@@ -130,7 +130,7 @@ test('a special prize turns up by itself in the weeks after the last draw, and t
   }
   expect(days).toEqual(['01-10', '01-17', '01-31', '02-28']);
   await openHistory();
-  has('history-item', /WinNew win/);
+  has('history-item', /Win · Sat 2 JanNew win/);
   await app.tap('history-open');
   has('verdict', 'Win');
   has('prize', 'A carNon-cash prize');

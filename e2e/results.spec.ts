@@ -32,5 +32,5 @@ test('a saved "Kein Gewinn" is marked while it is checked, and turns into the co
   await player.publish({ draws: [draw], corrections: [draw.id] });
   await player.restart();
   await player.tap('tab-check', 'open-history');
-  await expect(player.id('history-item')).toContainText(/45,00\s€.*GewinnKorrigiert/);
+  await expect(player.id('history-item')).toContainText(/45,00\s€Gewinn.*Korrigiert/);
 });

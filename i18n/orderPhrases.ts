@@ -12,8 +12,13 @@ import { className, conditionPhrase, joinParts, shareName } from './phrases';
 export function standingParts({ t, format }: I18n, order: OrderSummary, now: number): string[] {
   const standing = standingOf(order, now);
   switch (standing.stage) {
-    case 'notStarted':
-      return [t('check.status.pending'), t('slip.from', { date: format.day(standing.firstDate) })];
+    case 'notStarted': {
+      const date = format.day(standing.firstDate);
+      return [
+        t('check.status.pending'),
+        order.term?.dateCount === 1 ? date : t('slip.from', { date }),
+      ];
+    }
     case 'drawnToday':
       return [t('order.drawnToday')];
     case 'running': {
@@ -26,8 +31,13 @@ export function standingParts({ t, format }: I18n, order: OrderSummary, now: num
       return [t('check.drawn'), t(`order.${standing.stage}`)];
     case 'missing':
       return [t('order.missing')];
-    case 'settled':
-      return [t(`check.status.${order.status}`), ...(standing.isEnded ? [t('order.ended')] : [])];
+    case 'settled': {
+      const { onlyDate } = standing;
+      return [
+        t(`check.status.${order.status}`),
+        onlyDate ? format.day(onlyDate) : t('order.ended'),
+      ];
+    }
   }
 }
 

@@ -213,9 +213,9 @@ export function createChecksStore({
       }
     }
 
-    /** For a check that has joined the history and may have missed news. */
+    /** For a check that has joined the history and may have missed news or a draw. */
     function catchUp(): void {
-      if (get().watched.some(({ hasNews }) => hasNews)) void get().refresh();
+      if (ordersToAsk(get().watched, 'due', clock()).length > 0) void get().refresh();
     }
 
     return {

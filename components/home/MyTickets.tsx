@@ -46,21 +46,15 @@ function EndNotice({ slip, lastDate, isOver, now }: EndNoticeProps): ReactElemen
 }
 
 function MyTicket({ order, now }: { order: WatchedOrder; now: number }): ReactElement {
-  const { t } = useI18n();
   const stack = useStack();
-  const { orderNumber, source, share, slipNumber, running, term } = order;
+  const { orderNumber, source, running, term } = order;
   return (
     <AppPressable
       onPress={() => stack.navigate('Receipt', { orderNumber, source })}
       style={styles.row}
       testID="my-ticket"
     >
-      <OrderLine
-        order={order}
-        now={now}
-        shown={order.newlyWon}
-        title={share === undefined ? undefined : `${t('annual.title')} ${slipNumber}`}
-      />
+      <OrderLine order={order} now={now} shown={order.newlyWon} />
       {running && term && isEndingTicket(order, now) && (
         <EndNotice
           slip={running.slip}
@@ -102,6 +96,6 @@ export function MyTickets(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+  card: { padding: SPACING.sm, paddingTop: SPACING.xs, paddingBottom: SPACING.s },
   row: { minHeight: TOUCH_TARGET.least, paddingVertical: SPACING.xs, gap: SPACING.s },
 });

@@ -1,7 +1,7 @@
 // What stands above a verdict: that it may be out of date, that the operator does not know it, or that it was corrected.
 import type { ReactElement } from 'react';
 
-import { isOverdue, wasCorrected, type ReceiptCheck } from '../../domain/orders/receiptCheck';
+import { unknownReason, wasCorrected, type ReceiptCheck } from '../../domain/orders/receiptCheck';
 import { useI18n } from '../../hooks/useI18n';
 import type { KnownReceipt } from '../../hooks/useReceipt';
 import { StaleNotice } from '../common/loadStates';
@@ -15,6 +15,7 @@ export function CheckNotices({
   const { t, format } = useI18n();
   const checkedAt = Date.parse(check.checkedAt);
   const asOf = t('feed.asOf', { time: format.stamp(checkedAt) });
+  const unknown = unknownReason(check);
   return (
     <>
       {(phase === 'offline' || phase === 'failed') && (
@@ -23,11 +24,11 @@ export function CheckNotices({
       {(phase === 'asking' || phase === 'waiting') && (
         <Notice tone="waiting" title={t(`check.${phase}`)} text={asOf} testID="checking-notice" />
       )}
-      {check.unknownAt && <Notice tone="waiting" title={t('check.noLongerKnown')} text={asOf} />}
-      {!check.detail && phase === 'answered' && (
+      {unknown && (
         <Notice
-          tone="quiet"
-          text={t(isOverdue(check) ? 'order.stillUnknown' : 'check.notKnownYet')}
+          tone={unknown === 'notKnownYet' ? 'quiet' : 'waiting'}
+          title={t(`check.${unknown}`)}
+          text={asOf}
           testID="not-known-notice"
         />
       )}

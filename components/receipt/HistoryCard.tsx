@@ -57,7 +57,9 @@ export const HistoryCard = memo(function HistoryCard({
             order.status !== 'pending' && datesPhrase(i18n, order),
             joinParts([
               stakePhrase(i18n, order),
-              order.slipNumber && `${t('slip.number')}\u00a0${order.slipNumber}`,
+              order.share === undefined &&
+                order.slipNumber &&
+                `${t('slip.number')}\u00a0${order.slipNumber}`,
             ]),
             name,
           ]

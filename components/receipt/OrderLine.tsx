@@ -19,7 +19,6 @@ export interface OrderLineProps {
   now: number;
   /** The winnings whose amount it shows. */
   shown: Winnings;
-  title?: string;
   children?: ReactNode;
 }
 
@@ -34,12 +33,12 @@ function doubtAbout(
   return order?.hasNews || order?.failedAt !== undefined ? 'outdated' : undefined;
 }
 
-export function OrderLine({ order, now, shown, title, children }: OrderLineProps): ReactElement {
+export function OrderLine({ order, now, shown, children }: OrderLineProps): ReactElement {
   const i18n = useI18n();
   const { t, format } = i18n;
   const game = useGame(order.gameId);
   const doubt = useChecks((state) => doubtAbout(state, order.orderNumber));
-  const reservation = doubt ?? (order.isNoLongerKnown && 'noLongerKnown');
+  const reservation = doubt ?? (order.unknown !== 'notKnownYet' && order.unknown);
   const unpaid = unpaidPhrase(i18n, order);
   const { newlyWon } = order;
 
@@ -51,7 +50,7 @@ export function OrderLine({ order, now, shown, title, children }: OrderLineProps
 
   function winMark(): string | false {
     if (newlyWon.count > 0) return newLabel();
-    return shown.count > 0 && order.status === 'pending' && t('annual.wonSoFar');
+    return shown.count > 0 && order.status === 'pending' && t('order.soFar');
   }
 
   const mark = winMark();
@@ -59,7 +58,11 @@ export function OrderLine({ order, now, shown, title, children }: OrderLineProps
     <GameLine
       game={game}
       sold={order}
-      title={title ?? order.gameName ?? game?.name ?? t('check.yourSlip')}
+      title={
+        order.share === undefined
+          ? (order.gameName ?? game?.name ?? t('check.yourSlip'))
+          : `${t('annual.title')} ${order.slipNumber}`
+      }
       end={
         shown.amountCents > 0 ? (
           <AppText weight="bold" tone="good">
@@ -83,7 +86,11 @@ export function OrderLine({ order, now, shown, title, children }: OrderLineProps
           {annuityPhrase(i18n, annuity)}
         </Note>
       ))}
-      {unpaid && <Note tone="waiting">{unpaid}</Note>}
+      {unpaid && (
+        <Note tone="waiting" testID="unpaid-wins">
+          {unpaid}
+        </Note>
+      )}
       {children}
       {reservation && (
         <Note tone={reservation === 'asking' ? 'quiet' : 'waiting'}>

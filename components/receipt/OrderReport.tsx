@@ -31,7 +31,7 @@ export function OrderReport(receipt: KnownReceipt & { check: ReceiptCheck }): Re
   const now = useNow();
   const { check } = receipt;
   const { orderNumber, detail } = check;
-  const fresh = useSeenResults(orderNumber, check.unseen);
+  const fresh = useSeenResults(check, receipt.isSaved);
   const [showsAll, setShowsAll] = useState(false);
   const order = useMemo(() => summaryOf(check), [check]);
   const notable = useMemo(() => (detail ? notableDraws(detail) : []), [detail]);
@@ -56,7 +56,7 @@ export function OrderReport(receipt: KnownReceipt & { check: ReceiptCheck }): Re
       {isTicket && <EndReminder orderNumber={orderNumber} />}
       <CollectCard won={order.won} />
       {!isTicket && !(detail && ownDraws(detail).some(({ result }) => result)) && (
-        <OrderSlip check={check} />
+        <OrderSlip check={check} order={order} />
       )}
       {all.length > Math.max(notable.length, 1) && (
         <Row spread>

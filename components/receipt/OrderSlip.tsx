@@ -1,26 +1,36 @@
 // What an order plays, for as long as no draw shows its numbers.
 import type { ReactElement } from 'react';
 
+import type { OrderSummary } from '../../domain/orders/orderSummary';
 import type { ReceiptCheck } from '../../domain/orders/receiptCheck';
+import { orderedPlay } from '../../domain/slips/replay';
 import { useI18n } from '../../hooks/useI18n';
 import { useGame } from '../../hooks/useOffer';
 import { slipOutline, termPhrase } from '../../i18n/phrases';
-import { Heading, Note } from '../common/AppText';
-import { AppCard } from '../common/layout';
-import { PlayedNumbers } from '../numbers/PlayedNumbers';
+import { SlipCard } from '../slips/SlipCard';
 
-export function OrderSlip({ check }: { check: ReceiptCheck }): ReactElement | null {
+export interface OrderSlipProps {
+  check: ReceiptCheck;
+  order: OrderSummary;
+}
+
+export function OrderSlip({ check, order }: OrderSlipProps): ReactElement | null {
   const i18n = useI18n();
-  const { detail, entered } = check;
-  const slip = detail?.slip ?? entered?.slip;
-  const game = useGame(slip?.gameId);
-  if (!slip) return null;
+  const game = useGame(order.gameId);
+  const play = orderedPlay(check);
+  if (!play) return null;
+  const { entered } = check;
   return (
-    <AppCard>
-      <Heading>{i18n.t('check.yourSlip')}</Heading>
-      <Note>{slipOutline(i18n, slip, game)}</Note>
-      {entered && <Note>{termPhrase(i18n, slip, game, entered.firstDrawDate)}</Note>}
-      <PlayedNumbers play={slip} kind={detail?.gameKind ?? game?.kind} />
-    </AppCard>
+    <SlipCard
+      play={play}
+      game={game}
+      sold={order}
+      title={i18n.t('check.yourSlip')}
+      notes={[
+        slipOutline(i18n, play, game),
+        entered && termPhrase(i18n, play, game, entered.firstDrawDate),
+      ]}
+      testID="order-slip"
+    />
   );
 }

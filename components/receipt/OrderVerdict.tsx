@@ -1,7 +1,7 @@
 // The card that leads an order's screen: what it has won, or else where it stands.
 import type { ReactElement } from 'react';
 
-import type { OrderSummary } from '../../domain/orders/orderSummary';
+import { standingOf, type OrderSummary } from '../../domain/orders/orderSummary';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useI18n } from '../../hooks/useI18n';
 import type { I18n } from '../../i18n/i18n';
@@ -19,10 +19,14 @@ function winHeadline({ t, format }: I18n, { won, term }: OrderSummary): string |
   return term?.unpaidWins ? t('order.wins', { count: term.unpaidWins }) : undefined;
 }
 
-function labelOf(i18n: I18n, order: OrderSummary): string {
-  if (order.won.count > 0 && order.status === 'pending') return i18n.t('annual.wonSoFar');
-  const isSum = order.won.count > 0 && (order.term?.dateCount ?? 0) > 1;
-  return isSum ? i18n.t('annual.wonInAll') : order.term ? datesPhrase(i18n, order) : '';
+/** What the amount is, or else the dates where the standing does not give them. */
+function labelOf(i18n: I18n, order: OrderSummary, now: number): string {
+  const { won, status, term } = order;
+  if (won.count > 0 && status === 'pending') return i18n.t('annual.wonSoFar');
+  const isSeveral = (term?.dateCount ?? 0) > 1;
+  if (won.count > 0 && isSeveral) return i18n.t('annual.wonInAll');
+  const isDated = ['notStarted', 'settled'].includes(standingOf(order, now).stage);
+  return term && (isSeveral || !isDated) ? datesPhrase(i18n, order) : '';
 }
 
 export function OrderVerdict({ order, now }: { order: OrderSummary; now: number }): ReactElement {
@@ -32,7 +36,7 @@ export function OrderVerdict({ order, now }: { order: OrderSummary; now: number 
   const parts = standingParts(i18n, order, now);
   const headline = winHeadline(i18n, order) ?? parts[0];
   const standing = joinParts(parts.filter((part) => part !== headline));
-  const label = labelOf(i18n, order);
+  const label = labelOf(i18n, order, now);
   const spoken = useAnnouncement(joinParts([label, headline, standing]), 'alert');
   const stake = stakePhrase(i18n, order);
   return (

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { gridKindOf } from '../../domain/games/hits';
 import { RULES } from '../../domain/games/tables';
 import { classesHit } from '../../domain/orders/orderWins';
-import { lotteryOf, prizesIn } from '../../domain/orders/receiptCheck';
+import { lotteryOf } from '../../domain/orders/receiptCheck';
 import { useI18n } from '../../hooks/useI18n';
 import { className, joinParts } from '../../i18n/phrases';
 import { Heading, Note } from '../common/AppText';
@@ -73,9 +73,7 @@ export const PlayedDrawCard = memo(function PlayedDrawCard({
           )}
         </>
       )}
-      {(!kind || draw.state !== 'final' || prizesIn(detail, draw).length === 0) && (
-        <DrawOutcome detail={detail} draw={draw} />
-      )}
+      <DrawOutcome detail={detail} draw={draw} />
     </AppCard>
   );
 });

@@ -1,5 +1,6 @@
 // Every win of an order, the latest first, with what won it. Special prizes lead the list.
 import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { PrizeAmount } from '../../domain/games/prizes';
 import { winsOf } from '../../domain/orders/orderWins';
@@ -25,8 +26,8 @@ function WinLine({ cause, isNew, ...line }: WinLineProps): ReactElement {
   const { t } = useI18n();
   return (
     <PrizeLine {...line} tone={line.prize ? 'good' : 'waiting'}>
-      <Row spread>
-        <Note>{cause}</Note>
+      <Row>
+        <Note style={styles.cause}>{cause}</Note>
         {isNew && <Pill tone="good" label={t('order.new')} />}
       </Row>
     </PrizeLine>
@@ -72,3 +73,5 @@ export const WinList = memo(function WinList({ detail, fresh }: WinListProps): R
     </AppCard>
   );
 });
+
+const styles = StyleSheet.create({ cause: { flex: 1 } });

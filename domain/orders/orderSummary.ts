@@ -8,7 +8,14 @@ import { GAME_KINDS } from '../games/tables';
 import { shareOf } from '../slips/slip';
 import { annuitiesOf, unpaidWinCount } from './orderWins';
 import { checkSourceSchema, type Prize, type ReceiptDetail } from './receipt';
-import { isUnseen, receiptCheckSchema, wasCorrected, type ReceiptCheck } from './receiptCheck';
+import {
+  isUnseen,
+  receiptCheckSchema,
+  UNKNOWN_REASONS,
+  unknownReason,
+  wasCorrected,
+  type ReceiptCheck,
+} from './receiptCheck';
 
 const winningsSchema = z.object({
   /** Also counts a prize without a cash amount. */
@@ -48,7 +55,7 @@ export const orderSummarySchema = z.object({
   newlyWon: winningsSchema,
   hasUnseenResult: z.boolean(),
   isCorrected: z.boolean(),
-  isNoLongerKnown: z.boolean(),
+  unknown: z.enum(UNKNOWN_REASONS).optional(),
 });
 export type OrderSummary = z.infer<typeof orderSummarySchema>;
 
@@ -100,7 +107,7 @@ export function summaryOf(check: ReceiptCheck): OrderSummary {
     ),
     hasUnseenResult: unseen.length > 0,
     isCorrected: wasCorrected(check),
-    isNoLongerKnown: check.unknownAt !== undefined,
+    unknown: unknownReason(check),
   };
 }
 
@@ -109,8 +116,8 @@ export type Standing =
   | { stage: 'running'; drawn: number; total: number; lastDate: string }
   /** `awaited` lacks numbers, `drawn` only payouts, and `missing` is overdue. */
   | { stage: 'awaited' | 'drawn' | 'missing' }
-  /** `isEnded`: it played on several dates, so its end is worth a word. */
-  | { stage: 'settled'; isEnded: boolean };
+  /** `onlyDate` is missing where it played on several. */
+  | { stage: 'settled'; onlyDate?: string };
 
 /** How many of its dates are still to come. Undefined until the operator has described the order. */
 export function datesToCome({ term }: OrderSummary, now: number): number | undefined {
@@ -119,7 +126,8 @@ export function datesToCome({ term }: OrderSummary, now: number): number | undef
 
 export function standingOf(order: OrderSummary, now: number): Standing {
   const { status, term, firstDate } = order;
-  if (status !== 'pending') return { stage: 'settled', isEnded: (term?.dateCount ?? 0) > 1 };
+  if (status !== 'pending')
+    return { stage: 'settled', onlyDate: term?.dateCount === 1 ? firstDate : undefined };
   if (!firstDate) return { stage: 'missing' };
   if (!term) {
     // Only the date of the first draw is known, not its time.

@@ -46,7 +46,10 @@ export function nextCheckAt(check: ReceiptCheck): number | undefined {
   const askedAt = Date.parse(unknownAt ?? checkedAt);
   if (!detail) {
     if (status !== 'pending') return undefined;
-    return afterWaitingSince(Date.parse(entered?.firstDrawDate ?? checkedAt), askedAt);
+    const firstDraw = Date.parse(entered?.firstDrawDate ?? checkedAt);
+    // A handover that is settled days late has never been asked about.
+    const isLate = !unknownAt && askedAt >= firstDraw + DAY_MS;
+    return isLate ? askedAt : afterWaitingSince(firstDraw, askedAt);
   }
   if (status === 'pending') {
     const open = detail.draws.filter(({ state }) => state !== 'final');

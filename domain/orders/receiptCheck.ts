@@ -16,6 +16,8 @@ import {
 /** Counted from the date of the first draw. */
 const DAYS_TO_BE_KNOWN = 2;
 
+export const UNKNOWN_REASONS = ['notKnownYet', 'stillUnknown', 'noLongerKnown'] as const;
+
 export const receiptCheckSchema = z.object({
   id: z.string(),
   orderNumber: z.string(),
@@ -26,7 +28,7 @@ export const receiptCheckSchema = z.object({
   detail: receiptDetailSchema.nullable(),
   /** For an order from a handover: what was entered, until the operator describes it. */
   entered: z.object({ slip: slipSchema, firstDrawDate: dateSchema }).optional(),
-  /** When the operator last said that it does not know an order which it had described before. */
+  /** When the operator last said that it does not know an order which it has described or entered. */
   unknownAt: instantSchema.optional(),
   /** The prizes, and the final verdict, that have come since the player last opened the order. */
   unseen: z.array(z.string()).optional(),
@@ -74,13 +76,20 @@ export function withAnswer(check: ReceiptCheck, answer: ReceiptAnswer, now: numb
     return { ...check, ...answer, checkedAt, unseen, entered: undefined, unknownAt: undefined };
   }
   if (check.detail) return { ...check, unknownAt: checkedAt };
-  return { ...check, checkedAt, status: check.entered ? 'pending' : 'notFound' };
+  if (check.entered) return { ...check, checkedAt, unknownAt: checkedAt };
+  return { ...check, checkedAt, status: 'notFound' };
 }
 
-/** Whether the operator should have learnt of an order from a handover by its last check. */
-export function isOverdue({ entered, checkedAt }: ReceiptCheck): boolean {
-  if (!entered) return false;
-  return Date.parse(checkedAt) > Date.parse(entered.firstDrawDate) + DAYS_TO_BE_KNOWN * DAY_MS;
+/** Why the operator's last answer was "not found", for an order that is known to exist. */
+export function unknownReason({
+  detail,
+  entered,
+  unknownAt,
+}: ReceiptCheck): (typeof UNKNOWN_REASONS)[number] | undefined {
+  if (!unknownAt) return undefined;
+  if (detail || !entered) return 'noLongerKnown';
+  const knownBy = Date.parse(entered.firstDrawDate) + DAYS_TO_BE_KNOWN * DAY_MS;
+  return Date.parse(unknownAt) > knownBy ? 'stillUnknown' : 'notKnownYet';
 }
 
 export function wasCorrected({ detail }: ReceiptCheck): boolean {

@@ -45,6 +45,7 @@ export const en = {
     waiting: 'Many checks are running. Yours follows by itself.',
     outdated: 'Not refreshed',
     noLongerKnown: `${OPERATOR.name} no longer lists this order, please ask them`,
+    stillUnknown: `${OPERATOR.name} does not list this order, please ask them`,
     corrected: 'Corrected',
     correctedText: `${OPERATOR.name} has corrected the result of a draw. This check follows it.`,
     save: 'Save to history',
@@ -79,6 +80,7 @@ export const en = {
     unpaid_one: '1 win, amount to follow',
     unpaid_other: '{{count}} wins, amounts to follow',
     amountFollows: 'Amount to follow',
+    soFar: 'so far',
     new: 'New',
     newWins_one: 'New win',
     newWins_other: 'New wins',
@@ -89,7 +91,6 @@ export const en = {
     collect: 'How to collect your win',
     showAll: 'Show all {{count}}',
     showFewer: 'Show fewer',
-    stillUnknown: `${OPERATOR.name} does not list this order, please ask them.`,
   },
 };
 
@@ -140,6 +141,7 @@ export const de: typeof en = {
     waiting: 'Gerade laufen viele Prüfungen. Ihre folgt automatisch.',
     outdated: 'Nicht aktualisiert',
     noLongerKnown: `${OPERATOR.name} führt diesen Spielauftrag nicht mehr, bitte dort nachfragen`,
+    stillUnknown: `${OPERATOR.name} führt diesen Spielauftrag nicht, bitte dort nachfragen`,
     corrected: 'Korrigiert',
     correctedText: `${OPERATOR.name} hat das Ergebnis einer Ziehung korrigiert. Das ist hier berücksichtigt.`,
     save: 'Im Prüfverlauf speichern',
@@ -174,6 +176,7 @@ export const de: typeof en = {
     unpaid_one: '1 Gewinn, Betrag folgt',
     unpaid_other: '{{count}} Gewinne, Beträge folgen',
     amountFollows: 'Betrag folgt',
+    soFar: 'bisher',
     new: 'Neu',
     newWins_one: 'Neuer Gewinn',
     newWins_other: 'Neue Gewinne',
@@ -184,6 +187,5 @@ export const de: typeof en = {
     collect: 'So erhalten Sie Ihren Gewinn',
     showAll: 'Alle {{count}} anzeigen',
     showFewer: 'Weniger anzeigen',
-    stillUnknown: `${OPERATOR.name} führt diesen Spielauftrag nicht, bitte dort nachfragen.`,
   },
 };

@@ -6,10 +6,13 @@ import { AppButton } from '../../components/common/buttons';
 import { EmptyState, Spinner } from '../../components/common/messages';
 import { Page } from '../../components/common/Page';
 import { OrderReport } from '../../components/receipt/OrderReport';
+import { OrderActions } from '../../components/slips/OrderActions';
+import { orderedPlay } from '../../domain/slips/replay';
 import type { RouteProps } from '../../hooks/routes';
 import { useI18n } from '../../hooks/useI18n';
 import { useGame } from '../../hooks/useOffer';
 import { useReceipt, type KnownReceipt } from '../../hooks/useReceipt';
+import { useReplay } from '../../hooks/useReplay';
 import { useChecks } from '../../stores/appStores';
 import { showToast } from '../../stores/toastStore';
 
@@ -61,7 +64,8 @@ export function ReceiptScreen({ route: { params } }: RouteProps<'Receipt'>): Rea
   const { t } = useI18n();
   const receipt = useReceipt(params.orderNumber, params.source);
   const { check, isSaved } = receipt;
-  const slip = check?.detail?.slip ?? check?.entered?.slip;
+  const replay = useReplay(check);
+  const slip = check && orderedPlay(check);
   const game = useGame(slip?.gameId);
   if (!check || check.status === 'notFound') {
     return (
@@ -84,8 +88,13 @@ export function ReceiptScreen({ route: { params } }: RouteProps<'Receipt'>): Rea
       list
       title={slip?.annual ? t('annual.title') : gameName}
       footer={
-        !isSaved && (
-          <AppButton kind="main" label={t('check.save')} onPress={save} testID="save-check" />
+        (!isSaved || replay) && (
+          <>
+            {!isSaved && (
+              <AppButton kind="main" label={t('check.save')} onPress={save} testID="save-check" />
+            )}
+            {replay && <OrderActions {...replay} />}
+          </>
         )
       }
     >
