@@ -16,7 +16,7 @@ export function HowToPlayLink({ onPress }: { onPress: () => void }): ReactElemen
       style={[styles.link, textScale() > 1 && styles.narrow]}
       testID="how-to-play"
     >
-      <AppText size="note" weight="medium" tone="link" align="right" maxFontScale={1.2}>
+      <AppText size="note" weight="medium" tone="link" align="right" maxFontScale={1.1}>
         {t('editor.howToPlay')}
       </AppText>
     </AppPressable>
@@ -25,5 +25,5 @@ export function HowToPlayLink({ onPress }: { onPress: () => void }): ReactElemen
 
 const styles = StyleSheet.create({
   link: { minHeight: TOUCH_TARGET.least, paddingRight: SPACING.s, justifyContent: 'center' },
-  narrow: { width: 66 },
+  narrow: { width: 52, paddingRight: 0 },
 });

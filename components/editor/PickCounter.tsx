@@ -53,7 +53,12 @@ export function PickCounter({ grid, title }: PickCounterProps): ReactElement {
   return (
     <Row spread style={title ? styles.centred : undefined} testID={`counter-${grid}`}>
       {title && (
-        <Heading size={error ? 'note' : 'body'} align="center" style={!error && styles.ownLine}>
+        <Heading
+          size={error ? 'note' : 'body'}
+          align="center"
+          maxFontScale={1.4}
+          style={!error && styles.ownLine}
+        >
           {title}
         </Heading>
       )}
