@@ -10,7 +10,7 @@ import { datesPhrase, stakePhrase } from '../../i18n/orderPhrases';
 import { joinParts } from '../../i18n/phrases';
 import { useChecks } from '../../stores/appStores';
 import { showToast } from '../../stores/toastStore';
-import { SPACING } from '../../theme/tokens';
+import { SPACING, TOUCH_TARGET } from '../../theme/tokens';
 import { AppPressable } from '../common/AppPressable';
 import { Note } from '../common/AppText';
 import { IconButton } from '../common/buttons';
@@ -42,9 +42,10 @@ export const HistoryCard = memo(function HistoryCard({
   }
 
   return (
-    <AppCard gap="xs" style={styles.card} testID="history-item">
+    <AppCard gap="none" style={styles.card} testID="history-item">
       <AppPressable
         onPress={() => stack.navigate('Receipt', { orderNumber, source })}
+        style={styles.open}
         testID="history-open"
       >
         <OrderLine order={order} now={now} shown={order.won}>
@@ -80,6 +81,7 @@ export const HistoryCard = memo(function HistoryCard({
 
 const styles = StyleSheet.create({
   card: { paddingBottom: SPACING.s },
+  open: { minHeight: TOUCH_TARGET.least },
   foot: { marginRight: -SPACING.sm },
   facts: { flex: 1 },
 });

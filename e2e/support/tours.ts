@@ -1,6 +1,8 @@
 // Walks through every screen and state, and calls `look` with a name at each.
 import { expect } from '@playwright/test';
 
+import { tickets } from './ticketTour';
+
 async function gateAndHome(player, look) {
   await player.page.goto(player.origin);
   await look('age-gate', 'age-no');
@@ -227,7 +229,7 @@ async function faults(player, look) {
   await look('storage-full', 'storage-fault');
 }
 
-export const TOURS = { gateAndHome, editors, favourites, handover, winCheck, faults };
+export const TOURS = { gateAndHome, editors, favourites, handover, winCheck, tickets, faults };
 
 /** Runs a tour, and hands each state's page to `inspect` once its telling element shows. */
 export function walk(tour, player, inspect) {
