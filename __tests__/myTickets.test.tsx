@@ -129,6 +129,8 @@ test('an annuity shows on Home, in the list and on the ticket, with or without c
   await app.tap('€240,000.00');
   has('order-verdict', '+ €1,000 a month for 20 years1 of 52 · until 1 Jan');
   has('collect', OPERATOR.texts.en.annuity);
+  await app.tap('how-to-play');
+  expect(screen.getAllByText('€240,000')).toHaveLength(1);
 });
 
 test('Home shows the end from four draws before, and a follow-on in the basket', async () => {
@@ -165,4 +167,18 @@ test('with fifty running orders Home draws three and reads none, and the list ho
   await app.tap('All 50');
   expect(screen.UNSAFE_getByType(FlatList).props.data).toHaveLength(50);
   expect([screen.queryByTestId('storage-fault'), checksSent()]).toEqual([null, 0]);
+});
+
+test('the list reads on as it is scrolled, behind the running orders', async () => {
+  await holding(many(30, (n) => ({ ...SATURDAY, weeks: n === 29 ? 2 : 1 })));
+  const lost = lotto('payoutsFinal', [30, 31, 32, 33, 34, 35], '9999999');
+  await startAt('2027-01-11T10:00:00+01:00', [lost]);
+  await app.tap('All 30', 'back');
+  await app.launch();
+  await app.tap('my-tickets-all');
+  const list = () => screen.UNSAFE_getByType(FlatList).props;
+  has('history-item', /1 of 2 · until 16 Jan.*Order 10000030/s);
+  expect(list().data.length).toBeLessThan(10);
+  for (let stretch = 0; stretch < 2; stretch += 1) await app.rest(() => list().onEndReached());
+  expect(list().data).toHaveLength(30);
 });

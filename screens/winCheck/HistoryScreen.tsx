@@ -1,6 +1,6 @@
 // Check history: running orders and unseen results first, then the rest as far as it is scrolled.
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useMemo, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useEffect, useMemo, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -30,7 +30,9 @@ export function HistoryScreen(): ReactElement {
   );
   const { load, refresh, markLossesSeen } = useChecks.getState();
   const online = useDevice((state) => state.online);
-  useFocusEffect(useCallback(() => void (online && refresh('retry')), [online, refresh]));
+  // The network waits until the first cards have been drawn.
+  const mayRefresh = useDeferredValue(loaded || current.length > 0, false) && online;
+  useFocusEffect(useCallback(() => void (mayRefresh && refresh('retry')), [mayRefresh, refresh]));
   // "No win" has been read here in full. It is marked on leaving, so that no card moves meanwhile.
   useEffect(() => () => void markLossesSeen(), [markLossesSeen]);
   const entries = useMemo(() => {

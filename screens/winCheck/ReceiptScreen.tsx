@@ -5,6 +5,7 @@ import { Note } from '../../components/common/AppText';
 import { AppButton } from '../../components/common/buttons';
 import { EmptyState, Spinner } from '../../components/common/messages';
 import { Page } from '../../components/common/Page';
+import { HowToPlayLink } from '../../components/editor/HowToPlayLink';
 import { OrderReport } from '../../components/receipt/OrderReport';
 import { OrderActions } from '../../components/slips/OrderActions';
 import { orderedPlay } from '../../domain/slips/replay';
@@ -60,7 +61,10 @@ function NoResult({ phase, refresh }: KnownReceipt): ReactElement {
   );
 }
 
-export function ReceiptScreen({ route: { params } }: RouteProps<'Receipt'>): ReactElement {
+export function ReceiptScreen({
+  route: { params },
+  navigation,
+}: RouteProps<'Receipt'>): ReactElement {
   const { t } = useI18n();
   const receipt = useReceipt(params.orderNumber, params.source);
   const { check, isSaved } = receipt;
@@ -87,6 +91,14 @@ export function ReceiptScreen({ route: { params } }: RouteProps<'Receipt'>): Rea
     <Page
       list
       title={slip?.annual ? t('annual.title') : gameName}
+      actions={
+        game &&
+        slip?.annual && (
+          <HowToPlayLink
+            onPress={() => navigation.navigate('HowToPlay', { gameId: game.id, play: slip })}
+          />
+        )
+      }
       footer={
         (!isSaved || replay) && (
           <>
