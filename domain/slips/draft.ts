@@ -101,7 +101,7 @@ export function withQuickTip(draft: Play, game: Game, position: number, bytes: R
   return withPanel(draft, position, quickTipPanel(panel, game.kind, needed, draft.panels, bytes));
 }
 
-export function filledPanels(draft: Play, game: Game): Panel[] {
+function filledPanels(draft: Play, game: Game): Panel[] {
   return draft.panels.filter((panel) => isFilled(panel, picksNeeded(game, draft.system, panel)));
 }
 
