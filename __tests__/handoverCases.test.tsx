@@ -195,7 +195,7 @@ test('14: a double tap makes one handover', async () => {
 
 test.each([
   ['at once', 1, async () => undefined],
-  ['after an edit', 2, () => app.tap('basket-edit', 'quick-tip', 'add-to-basket')],
+  ['after an edit', 2, () => app.tap('basket-edit', 'panel-1', 'quick-tip', 'add-to-basket')],
   ['after an hour', 2, async () => app.setClock('2027-01-06T11:00:00+01:00')],
 ])(
   '15: a POST whose answer is lost keeps the basket, and a retry works %s',
