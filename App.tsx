@@ -16,11 +16,13 @@ import { usePreferences } from './stores/appStores';
 
 void SplashScreen.preventAutoHideAsync();
 
+function Admitted(): ReactElement {
+  return usePreferences((state) => state.ageConfirmed) ? <Screens /> : <AgeGateScreen />;
+}
+
 export function LotteryApp(): ReactElement {
   const phase = useAppStart();
-  const ageConfirmed = usePreferences((state) => state.ageConfirmed);
   useEffect(() => void (phase !== 'starting' && SplashScreen.hideAsync()), [phase]);
-  const admitted = ageConfirmed ? <Screens /> : <AgeGateScreen />;
   return (
     <GestureHandlerRootView>
       <StatusBar style="light" />
@@ -28,7 +30,7 @@ export function LotteryApp(): ReactElement {
         {phase !== 'starting' && (
           <I18nProvider>
             <SecondTapGuard>
-              <AppFrame>{phase === 'ready' ? admitted : <OtherWindowScreen />}</AppFrame>
+              <AppFrame>{phase === 'ready' ? <Admitted /> : <OtherWindowScreen />}</AppFrame>
             </SecondTapGuard>
           </I18nProvider>
         )}

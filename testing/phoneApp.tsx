@@ -89,6 +89,14 @@ export const app = {
     if (slips) await app.tap('tab-basket');
   },
 
+  /** The app is idle only when a test says so. */
+  async idle() {
+    for (const work of phone.idleWork) {
+      phone.idleWork.delete(work);
+      await app.rest(work);
+    }
+  },
+
   /** Each target is a test id, or else the text on the control. */
   async tap(...targets) {
     for (const target of targets) {
@@ -154,6 +162,8 @@ export function setUpPhoneApp() {
   beforeEach(async () => {
     jest.useFakeTimers({ now: NOW, doNotFake: REAL_TIMERS });
     phone.reset();
+    globalThis.requestIdleCallback = (work) => (phone.idleWork.add(work), work);
+    globalThis.cancelIdleCallback = (work) => phone.idleWork.delete(work);
     timers = jest.spyOn(globalThis, 'setTimeout');
     // Lists and toasts have real timers, which also fire while a test talks to the backend.
     globalThis.IS_REACT_ACT_ENVIRONMENT = false;

@@ -5,6 +5,7 @@ export const phone = {
   reset() {
     Object.assign(phone, {
       listeners: {},
+      idleWork: new Set(),
       language: 'en',
       online: true,
       initialUrl: null,

@@ -1,5 +1,5 @@
 // A game's results for the draw date that the player picks.
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 
 import { drawDate, type Draw } from '../../domain/content/draw';
@@ -13,6 +13,7 @@ import { usePastDraws } from '../../hooks/usePastDraws';
 import { useContent } from '../../stores/appStores';
 import { entryOf, FEEDS } from '../../stores/contentStore';
 import { Note } from '../common/AppText';
+import { BelowFold } from '../common/BelowFold';
 import { AppButton } from '../common/buttons';
 import { Chip } from '../common/Chip';
 import { Column, CARD_STYLE } from '../common/layout';
@@ -26,20 +27,20 @@ import { LotteryResult } from './LotteryResult';
 function DrawResults({ game, draw, onOpen }: AddOnNumbersProps): ReactElement {
   const { t } = useI18n();
   const games = useGames();
-  // The add-ons' tables lie below the first screenful, and follow once that is up.
-  const showsAddOns = useDeferredValue(true, false);
-  const addOns = showsAddOns ? addOnsDrawnWith(game.id, games, { withdrawn: true }) : [];
   return (
     <>
       <LotteryResult game={game} lottery={mainLottery(game)} draw={draw}>
         <AddOnNumbers game={game} draw={draw} onOpen={onOpen} />
       </LotteryResult>
-      {addOns
-        .filter((lottery) => hasResult(lottery, draw))
-        .map((lottery) => (
-          <LotteryResult key={lottery.id} game={game} lottery={lottery} draw={draw} />
-        ))}
-      <Note align="center">{t('common.noGuarantee')}</Note>
+      <BelowFold>
+        {' '}
+        {addOnsDrawnWith(game.id, games, { withdrawn: true })
+          .filter((lottery) => hasResult(lottery, draw))
+          .map((lottery) => (
+            <LotteryResult key={lottery.id} game={game} lottery={lottery} draw={draw} />
+          ))}
+        <Note align="center">{t('common.noGuarantee')}</Note>
+      </BelowFold>
     </>
   );
 }

@@ -2,6 +2,7 @@
 import type { ReactElement } from 'react';
 
 import { Heading } from '../../components/common/AppText';
+import { BelowFold } from '../../components/common/BelowFold';
 import { AppButton } from '../../components/common/buttons';
 import { EmptyState } from '../../components/common/messages';
 import { Page } from '../../components/common/Page';
@@ -30,27 +31,34 @@ export function HowToPlayScreen({ route, navigation }: RouteProps<'HowToPlay'>):
             {game.name}
           </Heading>
           <PlayingGuide game={game} ownNumber={ownNumber} />
-          <GameCosts game={game} />
-          <GameSchedule game={{ ...drawn, drawDays: game.drawDays }} />
-          <ClassTable
-            drawn={drawn}
-            shares={game.annual?.shares}
-            play={play}
-            ownNumber={ownNumber}
-          />
-          {drawn.prizePlan?.some(({ annuity }) => annuity) && (
-            <Topic title={t('howToPlay.annuity')} sentences={[OPERATOR.texts[language].annuity]} />
-          )}
-          <AppButton
-            label={t('howToPlay.results')}
-            onPress={() => navigation.navigate('Results', { gameId: drawn.id })}
-            testID="guide-results"
-          />
+          <BelowFold>
+            <GameCosts game={game} />
+            <GameSchedule game={{ ...drawn, drawDays: game.drawDays }} />
+            <ClassTable
+              drawn={drawn}
+              shares={game.annual?.shares}
+              play={play}
+              ownNumber={ownNumber}
+            />
+            {drawn.prizePlan?.some(({ annuity }) => annuity) && (
+              <Topic
+                title={t('howToPlay.annuity')}
+                sentences={[OPERATOR.texts[language].annuity]}
+              />
+            )}
+            <AppButton
+              label={t('howToPlay.results')}
+              onPress={() => navigation.navigate('Results', { gameId: drawn.id })}
+              testID="guide-results"
+            />
+          </BelowFold>
         </>
       ) : (
         <EmptyState icon="grid-outline" title={t('games.unknown')} />
       )}
-      <FooterNotice />
+      <BelowFold>
+        <FooterNotice />
+      </BelowFold>
     </Page>
   );
 }

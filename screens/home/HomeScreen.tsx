@@ -1,7 +1,8 @@
 // Home: news, the player's tickets, jackpots and the latest numbers.
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { Heading, Note } from '../../components/common/AppText';
+import { BelowFold } from '../../components/common/BelowFold';
 import { AppButton, IconButton } from '../../components/common/buttons';
 import { Row } from '../../components/common/layout';
 import { FeedState } from '../../components/common/loadStates';
@@ -16,15 +17,16 @@ import { useStack } from '../../hooks/routes';
 import { useI18n } from '../../hooks/useI18n';
 import { useGames } from '../../hooks/useOffer';
 import { useFreshContent, useRefresh } from '../../hooks/useRefresh';
-import { useChecks, useContent } from '../../stores/appStores';
+import { useChecks, useContent, useHandover } from '../../stores/appStores';
 import { drawFeedsOf, FEEDS } from '../../stores/contentStore';
 
 export function HomeScreen(): ReactElement {
   const { t } = useI18n();
   const stack = useStack();
   const games = useGames().filter((game) => !game.annual);
-  // Content below the first screenful is rendered after the first paint.
-  const showsRest = useDeferredValue(true, false);
+  // Without any, their rules and schemas need not load before the first paint.
+  const hasHandovers = useHandover(({ records }) => records.length > 0);
+  const hasTickets = useChecks(({ watched }) => watched.length > 0);
   const refresh = useRefresh(() =>
     Promise.all([useContent.getState().refreshAll(), useChecks.getState().refresh('retry')])
   );
@@ -47,10 +49,10 @@ export function HomeScreen(): ReactElement {
   );
   return (
     <Page title={t('home.title')} actions={actions} refresh={refresh}>
-      <HandoverHint />
+      {hasHandovers && <HandoverHint />}
       <FeedState feed={FEEDS.games} also={[FEEDS.news, ...drawFeedsOf(games)]}>
         <NewsCarousel />
-        <MyTickets />
+        {hasTickets && <MyTickets />}
         {games.map((game) => (
           <JackpotCard key={game.id} game={game} />
         ))}
@@ -63,14 +65,18 @@ export function HomeScreen(): ReactElement {
             testID="open-results"
           />
         </Row>
-        {showsRest && games.map((game) => <LatestNumbers key={game.id} game={game} />)}
-        {showsRest && (
+        <BelowFold>
+          {games.map((game) => (
+            <LatestNumbers key={game.id} game={game} />
+          ))}
           <Note size="small" align="center">
             {t('common.noGuarantee')}
           </Note>
-        )}
+        </BelowFold>
       </FeedState>
-      {showsRest && <FooterNotice />}
+      <BelowFold>
+        <FooterNotice />
+      </BelowFold>
     </Page>
   );
 }

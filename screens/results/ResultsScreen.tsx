@@ -1,6 +1,7 @@
 // Results, by game and draw date.
 import { useState, type ReactElement } from 'react';
 
+import { BelowFold } from '../../components/common/BelowFold';
 import { FeedState } from '../../components/common/loadStates';
 import { Page } from '../../components/common/Page';
 import { FooterNotice } from '../../components/help/FooterNotice';
@@ -41,7 +42,9 @@ export function ResultsScreen({ route }: RouteProps<'Results'>): ReactElement {
       ) : (
         <FeedState feed={FEEDS.games} />
       )}
-      <FooterNotice />
+      <BelowFold>
+        <FooterNotice />
+      </BelowFold>
     </Page>
   );
 }

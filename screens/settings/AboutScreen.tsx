@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { AppMark } from '../../components/common/AppMark';
 import { AppText, Heading, Note } from '../../components/common/AppText';
+import { BelowFold } from '../../components/common/BelowFold';
 import { AppCard, Column } from '../../components/common/layout';
 import { Notice } from '../../components/common/messages';
 import { OutsideLink } from '../../components/common/OutsideLink';
@@ -66,33 +67,36 @@ export function AboutScreen({ onBack }: Pick<PageProps, 'onBack'>): ReactElement
           />
         ))}
       </AppCard>
-      <AppCard gap="m">
-        <Topic
-          title={t('about.licence')}
-          text={t('about.licenceText', {
-            date: format.longDate(licence.date),
-            authority: licence.authority,
-            state: texts.state,
-          })}
-        />
-        <Topic title={t('about.complaints')} text={texts.complaints} />
-      </AppCard>
-      <AppCard gap="m">
-        <Topic title={t('about.collectHow')} text={texts.collectHow} />
-        <Topic title={t('about.collectBy')} text={texts.collectBy} />
-        <Topic title={t('about.annuity')} text={texts.annuity} />
-        <Topic title={t('about.rules')} text={t('about.rulesText')} />
-      </AppCard>
-      <AppCard testID="payout-rates">
-        <Topic title={t('about.payoutRates')} text={t('about.payoutRatesText')} />
-        {payoutRates.map(({ lottery, percent }) => (
-          <FactRow
-            key={lottery}
-            label={lottery}
-            value={t('about.percent', { value: format.count(percent) })}
+      <BelowFold>
+        {' '}
+        <AppCard gap="m">
+          <Topic
+            title={t('about.licence')}
+            text={t('about.licenceText', {
+              date: format.longDate(licence.date),
+              authority: licence.authority,
+              state: texts.state,
+            })}
           />
-        ))}
-      </AppCard>
+          <Topic title={t('about.complaints')} text={texts.complaints} />
+        </AppCard>
+        <AppCard gap="m">
+          <Topic title={t('about.collectHow')} text={texts.collectHow} />
+          <Topic title={t('about.collectBy')} text={texts.collectBy} />
+          <Topic title={t('about.annuity')} text={texts.annuity} />
+          <Topic title={t('about.rules')} text={t('about.rulesText')} />
+        </AppCard>
+        <AppCard testID="payout-rates">
+          <Topic title={t('about.payoutRates')} text={t('about.payoutRatesText')} />
+          {payoutRates.map(({ lottery, percent }) => (
+            <FactRow
+              key={lottery}
+              label={lottery}
+              value={t('about.percent', { value: format.count(percent) })}
+            />
+          ))}
+        </AppCard>
+      </BelowFold>
     </Page>
   );
 }

@@ -1,0 +1,65 @@
+// Prepares the heavier screens while the app is idle, one at a time and the likeliest first. Each is
+// a transition, so React works in short slices and lets a tap go first.
+import { startTransition, useEffect, useState, type ComponentType, type ReactElement } from 'react';
+
+import type { Game } from '../domain/games/game';
+import { useStack, type RouteProps, type StackRoutes, type TabRoutes } from '../hooks/routes';
+import { useGames } from '../hooks/useOffer';
+import { EditorScreen } from '../screens/editor/EditorScreen';
+import { HowToPlayScreen } from '../screens/games/HowToPlayScreen';
+import { ResultsScreen } from '../screens/results/ResultsScreen';
+import { AboutScreen } from '../screens/settings/AboutScreen';
+import { HistoryScreen } from '../screens/winCheck/HistoryScreen';
+import { whenIdle } from '../services/idle';
+import { DryRun } from './DryRun';
+
+interface UnroutedProps<Name extends keyof StackRoutes> {
+  screen: ComponentType<RouteProps<Name>>;
+  params: StackRoutes[Name];
+}
+
+function Unrouted<Name extends keyof StackRoutes>({
+  screen: Screen,
+  params,
+}: UnroutedProps<Name>): ReactElement {
+  const props = { route: { params }, navigation: useStack() } as unknown as RouteProps<Name>;
+  return <Screen {...props} />;
+}
+
+/** A tab is mounted out of sight, and stays. A screen of the stack gets a dry run. */
+const STEPS: { tab?: keyof TabRoutes; screen?: (game: Game) => ReactElement }[] = [
+  { screen: ({ id }) => <Unrouted<'Editor'> screen={EditorScreen} params={{ gameId: id }} /> },
+  { tab: 'Games' },
+  { tab: 'Basket' },
+  { tab: 'Favourites' },
+  { screen: () => <Unrouted<'Results'> screen={ResultsScreen} params={undefined} /> },
+  { screen: () => <HistoryScreen /> },
+  {
+    screen: ({ id }) => <Unrouted<'HowToPlay'> screen={HowToPlayScreen} params={{ gameId: id }} />,
+  },
+  { screen: () => <AboutScreen /> },
+];
+
+export interface PreparationProps {
+  onTab: (tab: keyof TabRoutes) => void;
+}
+
+export function Preparation({ onTab }: PreparationProps): ReactElement | null {
+  const game = useGames().at(0);
+  const [done, setDone] = useState(0);
+  const [started, setStarted] = useState(0);
+  const step = game && STEPS.at(done);
+
+  useEffect(() => {
+    if (!step) return undefined;
+    return whenIdle(() =>
+      startTransition(() => {
+        setStarted(done + 1);
+        if (step.tab) onTab(step.tab);
+      })
+    );
+  }, [step, done, onTab]);
+
+  if (!step || started === done) return null;
+  return <DryRun onDone={() => setDone(started)}>{step.screen?.(game)}</DryRun>;
+}
