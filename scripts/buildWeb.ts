@@ -17,7 +17,7 @@ import { ROOT, runExpo } from './expoCommand';
 const FOLDERS =
   'assets components domain hooks i18n navigation public screens services stores theme utils';
 const FILES =
-  'App.tsx index.ts operator.ts app.config.ts babel.config.js metro.config.js package-lock.json';
+  'App.tsx index.ts operator.ts app.config.ts babel.config.js metro.config.js metro.unused.js package-lock.json';
 const STAMP = join(WEB_BUILD_DIR, '../web.stamp');
 
 function fingerprint(): string {

@@ -1,0 +1,55 @@
+// Library code that the app never reaches, and that the bundles leave out. Metro bundles every file
+// that a library's index names. To use one of these features, take it off its list.
+
+/** Pairs of an importing file and a module that it loses. */
+const EVERYWHERE = [
+  // Ten icon fonts, for a default toast that the app replaces.
+  [/toastify-react-native/, /^react-native-vector-icons/],
+  // Error texts in fifty languages, converters, and a compiler that needs `new Function`.
+  [/zod\/v4/, /\/(locales\/index|from-json-schema|(de)?serialize|compile)\.c?js$/],
+  // The way to JSON Schema, with the getters that describe a schema's bounds.
+  [/zod\/v4/, /\/json-schema-(processors|generator)\.c?js$/],
+  // The app takes only `useTranslation`.
+  [/react-i18next\/dist\/es\/index/, /Trans(WithoutContext)?\.js$|SSR\.js$/],
+  // The stack and the drag list take gestures, the root view, `FlatList` and `ScrollView`.
+  [
+    /gesture-handler\/(src|lib\/module)\/index/,
+    /^\.\/components\/(DrawerLayout|gestureHandlerRootHOC|Pressable|Swipeable|touchables)/,
+  ],
+  // The native stack's parts. The JavaScript stack and the tabs take `Screen` and `ScreenContainer`.
+  [
+    /react-native-screens\/(src|lib\/module)\/index/,
+    /^\.\/components\/(FullWindowOverlay|ScreenStack|SearchBar|tabs)/,
+  ],
+  // The drag list animates with springs alone, and has no entering, exiting or layout animation.
+  [/reanimated\/.*layoutReanimation\/index/, /^\.\/default(Animations|Transitions)/],
+  [/reanimated\/.*animationBuilder\/index/, /^\.\/Keyframe/],
+  [/reanimated\/.*\/animation\/index/, /^\.\/(clamp|decay|repeat|sequence)/],
+  [/reanimated\/.*\/hook\/index/, /^\.\/use(AnimatedKeyboard|AnimatedSensor|FrameCallback)/],
+  [
+    /reanimated\/(src|lib\/module)\/index/,
+    /\/(interpolateColor|jestUtils|PerformanceMonitor|screenTransition)/,
+  ],
+];
+
+const ON_PHONES = [
+  // Every use of these stands behind Reanimated's `IS_WEB` or `SHOULD_BE_USE_WEB`.
+  [/reanimated\/src\/createAnimatedComponent\//, /\/layoutReanimation\/web/],
+  [/reanimated\/src\/(updateProps|ReanimatedModule)\/[^/]+$/, /\/(common\/web|js-reanimated)$/],
+  // Push tokens. Reminders are scheduled on the phone.
+  [/expo-notifications\/build\/index/, /^\.\/(getExpoPushTokenAsync|DevicePushTokenAuto)/],
+  // Deprecated and experimental parts of React Native.
+  [/react-native\/index/, /\/(PushNotificationIOS|Touchable)$|\/virtual(collection|view)\//],
+];
+
+const IN_PHONE_RELEASES = [
+  // semver, for a check that runs under `__DEV__` only.
+  [/reanimated\/src\/ReanimatedModule\//, /\/workletsVersion$/],
+];
+
+exports.isUnused = function isUnused({ originModulePath, dev }, moduleName, onPhone) {
+  const importer = originModulePath.replaceAll('\\', '/');
+  return [EVERYWHERE, onPhone && ON_PHONES, onPhone && !dev && IN_PHONE_RELEASES].some(
+    (pairs) => pairs && pairs.some(([from, name]) => name.test(moduleName) && from.test(importer))
+  );
+};
