@@ -18,8 +18,9 @@ config.resolver.resolveRequest = (context, moduleName, platform) => {
 };
 
 // A module first runs when it is needed, so Home does not wait for the other screens' libraries.
+// Babel turns the imports into requires, as under Jest. Expo's own way adds a getter for each export.
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+  transform: { experimentalImportSupport: false, inlineRequires: true },
 });
 
 // The address is compiled in, so a build for another one must not come from the cache.

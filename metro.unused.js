@@ -14,7 +14,7 @@ const EVERYWHERE = [
   // The stack and the drag list take gestures, the root view, `FlatList` and `ScrollView`.
   [
     /gesture-handler\/(src|lib\/module)\/index/,
-    /^\.\/components\/(DrawerLayout|gestureHandlerRootHOC|Pressable|Swipeable|touchables)/,
+    /^\.\/components\/(DrawerLayout|GestureButtons|gestureHandlerRootHOC|Pressable|Swipeable|touchables)/,
   ],
   // The native stack's parts. The JavaScript stack and the tabs take `Screen` and `ScreenContainer`.
   [
