@@ -9,7 +9,7 @@ import { EditorScreen } from '../screens/editor/EditorScreen';
 import { HowToPlayScreen } from '../screens/games/HowToPlayScreen';
 import { ResultsScreen } from '../screens/results/ResultsScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
-import { HistoryScreen } from '../screens/winCheck/HistoryScreen';
+import { HistoryScreen, readHistoryAhead } from '../screens/winCheck/HistoryScreen';
 import { whenIdle } from '../services/idle';
 import { DryRun } from './DryRun';
 
@@ -26,18 +26,26 @@ function Unrouted<Name extends keyof StackRoutes>({
   return <Screen {...props} />;
 }
 
-/** A tab is mounted out of sight, and stays. A screen of the stack gets a dry run. */
-const STEPS: { tab?: keyof TabRoutes; screen?: (game: Game) => ReactElement }[] = [
+interface Step {
+  /** Is mounted out of sight, and stays. */
+  tab?: keyof TabRoutes;
+  /** Gets a dry run. */
+  screen?: (game: Game) => ReactElement;
+  read?: () => void;
+}
+
+const STEPS: Step[] = [
   { screen: ({ id }) => <Unrouted<'Editor'> screen={EditorScreen} params={{ gameId: id }} /> },
   { tab: 'Games' },
   { tab: 'Basket' },
   { tab: 'Favourites' },
   { screen: () => <Unrouted<'Results'> screen={ResultsScreen} params={undefined} /> },
-  { screen: () => <HistoryScreen /> },
+  { read: () => readHistoryAhead() },
   {
     screen: ({ id }) => <Unrouted<'HowToPlay'> screen={HowToPlayScreen} params={{ gameId: id }} />,
   },
   { screen: () => <AboutScreen /> },
+  { screen: () => <HistoryScreen /> },
 ];
 
 export interface PreparationProps {
@@ -55,6 +63,7 @@ export function Preparation({ onTab }: PreparationProps): ReactElement | null {
     return whenIdle(() =>
       startTransition(() => {
         setStarted(done + 1);
+        step.read?.();
         if (step.tab) onTab(step.tab);
       })
     );

@@ -20,6 +20,11 @@ import { useChecks, useDevice } from '../../stores/appStores';
 const FIRST_SCREENFUL = 5;
 const NEXT_STRETCH = 20;
 
+export function readHistoryAhead(): void {
+  const { loaded, load } = useChecks.getState();
+  if (!loaded) void load(FIRST_SCREENFUL);
+}
+
 export function HistoryScreen(): ReactElement {
   const { t } = useI18n();
   const openTab = useOpenTab();
