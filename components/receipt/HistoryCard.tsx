@@ -60,7 +60,7 @@ export const HistoryCard = memo(function HistoryCard({
               stakePhrase(i18n, order),
               order.share === undefined &&
                 order.slipNumber &&
-                `${t('slip.number')}\u00a0${order.slipNumber}`,
+                `${t('slip.number')} ${order.slipNumber}`,
             ]),
             name,
           ]

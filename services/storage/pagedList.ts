@@ -18,6 +18,9 @@ import type { KeyValue } from './keyValue';
 import type { RecordType } from './migrate';
 import { withQuarantineReleased } from './quarantine';
 
+/** Among more keys, a list that was never written gets an index, to spare each start the search. */
+const FEW_KEYS = 200;
+
 export type StorageFaultKind = 'damaged' | 'unreadable' | 'newer' | 'writeFailed';
 
 export interface ListOptions<T> extends RecordType<T> {
@@ -115,7 +118,8 @@ export function openPagedList<T>(
   }
 
   async function rebuildIndex(damagedText: string | null | undefined): Promise<Page<T>[]> {
-    const keys = (await store.keys()).filter((key) => key.startsWith(pagePrefix));
+    const allKeys = await store.keys();
+    const keys = allKeys.filter((key) => key.startsWith(pagePrefix));
     const found = keys.map((key): Page<T> => ({ id: Number(key.slice(pagePrefix.length)) }));
     found.sort((a, b) => a.id - b.id);
     await Promise.all(found.map(readPage));
@@ -124,11 +128,12 @@ export function openPagedList<T>(
         a?.length && b?.length ? compare(a[0], b[0]) : 0
       );
     }
+    const index = encodeIndex({ pages: found.map(({ id }) => id), retired: [] });
     if (damagedText != null) {
       report('damaged');
       await keepDamagedIndex(damagedText);
-      await store.set(indexKey, encodeIndex({ pages: found.map(({ id }) => id), retired: [] }));
-    }
+      await store.set(indexKey, index);
+    } else if (allKeys.length > FEW_KEYS) await store.set(indexKey, index).catch(() => undefined);
     return found;
   }
 

@@ -60,11 +60,11 @@ test('beside 5,000 annual tickets, a start and a first check read under 200 KB',
   expect(disk.usedBytes).toBeGreaterThan(70e6);
   for (const orderNumber of ['99999999', numberOf(4999)]) {
     const [link, asked] = [disk.connect(), []];
-    const keys = async () => {
+    const keys = jest.fn(async () => {
       const all = await link.keys();
       disk.readBytes += all.join('').length;
       return all;
-    };
+    });
     disk.readBytes = 0;
     const stores = start({ ...link, keys }, { asked });
     await stores.start();
@@ -73,6 +73,8 @@ test('beside 5,000 annual tickets, a start and a first check read under 200 KB',
     await lookUp(orderNumber, 'manual');
     expect(asked).toEqual([orderNumber]);
     expect(disk.readBytes).toBeLessThan(200_000);
+    // Only the first start looks through the keys for lists that were never written.
+    expect(keys).toHaveBeenCalledTimes(orderNumber === '99999999' ? 1 : 0);
   }
 
   disk.readBytes = 0;
