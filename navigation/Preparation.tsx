@@ -9,6 +9,8 @@ import { EditorScreen } from '../screens/editor/EditorScreen';
 import { HowToPlayScreen } from '../screens/games/HowToPlayScreen';
 import { ResultsScreen } from '../screens/results/ResultsScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
+import { RemindersScreen } from '../screens/settings/RemindersScreen';
+import { SettingsOverviewScreen } from '../screens/settings/SettingsOverviewScreen';
 import { HistoryScreen, readHistoryAhead } from '../screens/winCheck/HistoryScreen';
 import { whenIdle } from '../services/idle';
 import { DryRun } from './DryRun';
@@ -44,6 +46,8 @@ const STEPS: Step[] = [
   {
     screen: ({ id }) => <Unrouted<'HowToPlay'> screen={HowToPlayScreen} params={{ gameId: id }} />,
   },
+  { screen: () => <Unrouted<'Settings'> screen={SettingsOverviewScreen} params={undefined} /> },
+  { screen: () => <RemindersScreen /> },
   { screen: () => <AboutScreen /> },
   { screen: () => <HistoryScreen /> },
 ];

@@ -1,7 +1,7 @@
 // The stack above the tabs. A screen's code first runs when it is opened.
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
@@ -37,8 +37,8 @@ const THEME: Theme = {
 
 export function Screens(): ReactElement {
   const reducedMotion = useReducedMotion();
-  const [ready, setReady] = useState(false);
-  useEffect(() => (ready ? followLinks() : undefined), [ready]);
+  // The navigators' effects have run by now, so they are ready for a link.
+  useEffect(followLinks, []);
   // The screens close when the data is deleted or another window takes it. Undo must end with them.
   useEffect(() => endToasts, []);
   return (
@@ -47,7 +47,6 @@ export function Screens(): ReactElement {
       theme={THEME}
       documentTitle={{ enabled: false }}
       onStateChange={holdSecondTap}
-      onReady={() => setReady(true)}
     >
       <Navigator
         screenLayout={guardScreen}

@@ -1,6 +1,6 @@
 // The news that is valid now, turning by itself unless it is touched or hidden, or motion is reduced.
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState, type ReactElement } from 'react';
 import { AppState, StyleSheet, View } from 'react-native';
 
 import { useStack } from '../../hooks/routes';
@@ -26,19 +26,20 @@ export function NewsCarousel(): ReactElement | null {
   const items = useCurrentNews();
   const [turned, setTurned] = useState(0);
   const [held, setHeld] = useState(false);
-  const inView = useIsFocused();
   const reducedMotion = useReducedMotion();
   const total = items.length;
   const index = Math.max(0, Math.min(turned, total - 1));
 
-  useEffect(() => {
-    if (held || reducedMotion || !inView || total < 2) return undefined;
-    const timer = setInterval(
-      () => AppState.currentState !== 'background' && setTurned((index + 1) % total),
-      TURN_MS
-    );
-    return () => clearInterval(timer);
-  }, [held, reducedMotion, inView, total, index]);
+  useFocusEffect(
+    useCallback(() => {
+      if (held || reducedMotion || total < 2) return undefined;
+      const timer = setInterval(
+        () => AppState.currentState !== 'background' && setTurned((index + 1) % total),
+        TURN_MS
+      );
+      return () => clearInterval(timer);
+    }, [held, reducedMotion, total, index])
+  );
 
   if (total === 0) return null;
   const hold = (): void => setHeld(true);

@@ -18,11 +18,15 @@ import { RULES } from '../../domain/games/tables';
 import { useI18n } from '../../hooks/useI18n';
 import { className, conditionPhrase, joinParts } from '../../i18n/phrases';
 import { Heading, Note } from '../common/AppText';
+import { BelowFold } from '../common/BelowFold';
 import { Chip, ChipGroup } from '../common/Chip';
 import { Row, Divider, AppCard } from '../common/layout';
 import { Digits } from '../numbers/Digits';
 import { DrawnNumbers } from '../numbers/DrawnNumbers';
 import { PrizeLine } from './PrizeLine';
+
+/** As many classes as a screen shows under the numbers. */
+const FIRST_LINES = 5;
 
 export interface LotteryResultProps {
   game: Game;
@@ -84,6 +88,17 @@ export function LotteryResult({ game, lottery, draw, children }: LotteryResultPr
   // Keno's table is shown one type at a time.
   const types = [...new Set(classes.flatMap((winClass) => typeOfClass(rule, winClass) ?? []))];
   const type = types.find((each) => each === chosenType) ?? types.at(0);
+  const lines = classes
+    .filter((winClass) => typeOfClass(rule, winClass) === type)
+    .map((winClass) => (
+      <ClassLine
+        key={winClass}
+        lottery={lottery}
+        draw={draw}
+        winClass={winClass}
+        row={table.find((row) => row.class === winClass)}
+      />
+    ));
 
   return (
     <AppCard testID={`result-${lottery.id}`}>
@@ -116,18 +131,11 @@ export function LotteryResult({ game, lottery, draw, children }: LotteryResultPr
           </ChipGroup>
         </>
       )}
-      {classes
-        .filter((winClass) => typeOfClass(rule, winClass) === type)
-        .map((winClass) => (
-          <ClassLine
-            key={winClass}
-            lottery={lottery}
-            draw={draw}
-            winClass={winClass}
-            row={table.find((row) => row.class === winClass)}
-          />
-        ))}
-      {playsEndings(rule) && children}
+      {lines.slice(0, FIRST_LINES)}
+      <BelowFold>
+        {lines.slice(FIRST_LINES)}
+        {playsEndings(rule) && children}
+      </BelowFold>
     </AppCard>
   );
 }
