@@ -3,8 +3,8 @@
 
 /** Pairs of an importing file and a module that it loses. */
 const EVERYWHERE = [
-  // Ten icon fonts, for a default toast that the app replaces.
-  [/toastify-react-native/, /^react-native-vector-icons/],
+  // The ready-made toasts with their ten icon fonts. The app draws its own.
+  [/toastify-react-native/, /^react-native-vector-icons|\/(Base|Error|Info|Success|Warn)Toast$/],
   // Error texts in fifty languages, converters, and a compiler that needs `new Function`.
   [/zod\/v4/, /\/(locales\/index|from-json-schema|(de)?serialize|compile)\.c?js$/],
   // The way to JSON Schema, with the getters that describe a schema's bounds.
@@ -21,14 +21,16 @@ const EVERYWHERE = [
     /react-native-screens\/(src|lib\/module)\/index/,
     /^\.\/components\/(FullWindowOverlay|ScreenStack|SearchBar|tabs)/,
   ],
+  // Drag lists inside a scroll view.
+  [/draggable-flatlist\/.*\/index/, /\/Nestable/],
   // The drag list animates with springs alone, and has no entering, exiting or layout animation.
-  [/reanimated\/.*layoutReanimation\/index/, /^\.\/default(Animations|Transitions)/],
-  [/reanimated\/.*animationBuilder\/index/, /^\.\/Keyframe/],
-  [/reanimated\/.*\/animation\/index/, /^\.\/(clamp|decay|repeat|sequence)/],
+  [/reanimated\/.*layoutReanimation\/index/, /^\.\/(default|animationBuilder|SharedTransition)/],
+  [/reanimated\/.*createAnimatedComponent\//, /\/SharedTransition(\.js)?$/],
+  [/reanimated\/.*\/animation\/index/, /^\.\/(clamp|decay|delay|repeat|sequence|style|timing)/],
   [/reanimated\/.*\/hook\/index/, /^\.\/use(AnimatedKeyboard|AnimatedSensor|FrameCallback)/],
   [
     /reanimated\/(src|lib\/module)\/index/,
-    /\/(interpolateColor|jestUtils|PerformanceMonitor|screenTransition)/,
+    /\/(Easing|interpolateColor|jestUtils|PerformanceMonitor|screenTransition)/,
   ],
 ];
 
