@@ -2,7 +2,8 @@ import { screen, within } from '@testing-library/react-native';
 
 import { rootNavigation } from '../navigation/guardScreen';
 import { app, setUpPhoneApp } from '../testing/phoneApp';
-import { GAMES, slipOf } from '../testing/samples';
+import { phone } from '../testing/phoneState';
+import { annualSlip, GAMES, slipOf } from '../testing/samples';
 
 setUpPhoneApp();
 
@@ -15,6 +16,7 @@ const rows = () =>
   screen
     .getAllByTestId('slip-row')
     .map((row) => within(row).queryByRole('img')?.props['aria-label']);
+const shows = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
 const open = (params) => app.rest(() => rootNavigation.navigate('Editor', params));
 
 test('a grid cell is one native element, and the slip is not mounted beside the grid', async () => {
@@ -90,6 +92,72 @@ test('a game that is opened again while its editor is open has one editor', asyn
   await app.tap('add-to-basket');
   expect(rootNavigation.getRootState().routes.map(({ name }) => name)).toEqual(['Tabs']);
   expect(await app.stored('basket')).toHaveLength(1);
+});
+
+test('what the offer or the calendar took from an unfinished slip shows at once', async () => {
+  await app.start();
+  await app.tap('jackpot-keno', 'choose-stakeCents', 'stakeCents-1000', 'quick-tip', 'back');
+  await app.tap('jackpot-lotto', 'number-7', 'view-slip', 'add-on-super6', 'back');
+  await open({ gameId: 'annuityYear' });
+  await app.tap('first-draw', 'start-2027-01-09', 'back');
+  const games = [
+    { ...GAMES.keno, stakes: [100] },
+    { ...GAMES.lotto, addOns: [] },
+  ];
+  await app.api.publish({ games });
+  app.setClock('2027-01-11T10:00:00+01:00');
+  await app.launch();
+
+  await app.tap('jackpot-keno');
+  reads('slip-row', /Choose a stake that is on offer/);
+  await app.tap('back', 'jackpot-lotto');
+  shows('An add-on is not on offer, or needs another');
+  await app.tap('panel-1');
+  reads('counter-numbers', /1 of 6 picked$/);
+  await app.tap('back');
+  await open({ gameId: 'annuityYear' });
+  shows('The chosen first draw is no longer on sale');
+});
+
+test("an annual ticket's edit is still there after its new first draw was accepted", async () => {
+  await app.start([annualSlip(5, '2027-01-09')]);
+  await app.tap('basket-edit', 'share-1');
+  app.setClock('2027-01-11T10:00:00+01:00');
+  await app.launch();
+  await app.tap('tab-basket', 'accept-change', 'resume-edit');
+  reads('slip-cost', '€260.00');
+});
+
+describe('a kill right after an edit was saved leaves no word of unsaved changes', () => {
+  async function saveAndDie() {
+    await app.tap('weeks-3');
+    const { drafts } = phone.stores;
+    drafts.setState({ drop: () => new Promise(() => undefined) });
+    await app.tap('add-to-basket');
+    await app.launch();
+  }
+
+  test('in the basket, once the slip is entered', async () => {
+    await app.start(1);
+    await app.tap('basket-edit');
+    await saveAndDie();
+    await app.tap('tab-basket');
+    reads('basket-total', '€3.60');
+    await app.pay(await app.handOver());
+    await app.redirect('success');
+    lacks('basket-item');
+    lacks('unsaved-edit');
+  });
+
+  test('among the favourites', async () => {
+    await app.start(1);
+    await app.tap('basket-favourite', 'favourite-save', 'tab-favourites');
+    await app.tap('favourite-more', 'favourite-edit');
+    await saveAndDie();
+    await app.tap('tab-favourites');
+    reads('favourite', /€3\.60/);
+    lacks('unsaved-edit');
+  });
 });
 
 describe('the edit of a basket slip', () => {

@@ -50,8 +50,9 @@ function layoutFaults() {
       ink.left < -1 ||
       box.right > innerWidth + 1 ||
       (frame && (box.right > frame.right + 1 || box.left < frame.left - 1));
-    if (outside || text.scrollWidth > text.clientWidth + 2 || ink.height > box.height * 1.3)
-      faults.push(`cut off: ${name(text)}`);
+    // A page's subtitle ends in an ellipsis by design.
+    const tooWide = name(text) !== 'subtitle' && text.scrollWidth > text.clientWidth + 2;
+    if (outside || tooWide || ink.height > box.height * 1.3) faults.push(`cut off: ${name(text)}`);
     for (const other of texts.slice(position + 1)) {
       const across = Math.min(box.right, other.box.right) - Math.max(box.left, other.box.left);
       const down = Math.min(box.bottom, other.box.bottom) - Math.max(box.top, other.box.top);

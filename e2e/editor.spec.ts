@@ -48,6 +48,15 @@ for (const language of ['de', 'en']) {
   });
 }
 
+test("a favourite's long name pushes nothing out of view", async ({ player }) => {
+  await player.start();
+  await player.tap('jackpot-jackpot', 'quick-tip');
+  await player.saveFavourite('Weihnachtssonderziehung mit Oma und Opa');
+  await player.tap('back', 'tab-favourites', 'favourite-more', 'favourite-edit', 'view-numbers');
+  await expect(player.text('Saved as')).toBeHidden();
+  expect(await outOfView(player)).toEqual([]);
+});
+
 test.describe('with large text', () => {
   useView(test, VIEWS['de-320-large']);
   test('the grid takes fewer columns, and an error is brought into view', async ({ player }) => {

@@ -35,7 +35,7 @@ test('a running order that was never saved keeps its overlap note after a restar
   await expect(player.id('basket-item').last().getByTestId('overlap')).toBeVisible();
 });
 
-test('an order that the offer no longer allows opens the editor on the fault', async ({
+test('an order that the offer no longer allows opens the editor on the fault, and keeps its note', async ({
   player,
 }) => {
   sellOnPaper(player, '3000000001', { slip: slipOf({ weeks: 8 }), firstDrawDate: '2026-12-30' });
@@ -46,6 +46,9 @@ test('an order that the offer no longer allows opens the editor on the fault', a
   await expect(player.text('This duration is not on offer').first()).toBeInViewport();
   await player.tap('weeks-5', 'add-to-basket');
   await expect(player.id('basket-total')).toHaveText('€6.00');
+  await player.restart();
+  await player.tap('tab-basket');
+  await expect(player.id('overlap')).toBeVisible();
 });
 
 test('an annual ticket offers only its follow-on, and only until there is one', async ({

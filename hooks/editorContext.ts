@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import type { SlipProblem } from '../domain/slips/validation';
 import {
-  draftFaults,
+  shownFaults,
   type EditorActions,
   type EditorState,
   type EditorStore,
@@ -30,11 +30,9 @@ export function useDraftEdit(): EditorActions['edit'] {
   return useEditorActions().edit;
 }
 
-/** The first of these problems that the draft has, once faults are shown. */
+/** The first of these problems that is to be shown. */
 export function useShownProblem(problems: readonly SlipProblem[]): SlipProblem | undefined {
-  return useEditor((state) =>
-    state.tried
-      ? draftFaults(state).find(({ problem }) => problems.includes(problem))?.problem
-      : undefined
+  return useEditor(
+    (state) => shownFaults(state).find(({ problem }) => problems.includes(problem))?.problem
   );
 }

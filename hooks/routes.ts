@@ -15,6 +15,8 @@ export interface EditorParams {
   favourite?: Favourite;
   /** A new slip that starts filled in. */
   preset?: Play;
+  /** The running order that `preset` plays again. */
+  repeats?: BasketItem['repeats'];
 }
 
 export type StackRoutes = Record<

@@ -33,7 +33,7 @@ export interface EditorSession {
 }
 
 export function useEditorSession(game: Game, params: EditorParams): EditorSession {
-  const { item, favourite, preset } = params;
+  const { item, favourite, preset, repeats } = params;
   const { t } = useI18n();
   const stack = useStack();
   const openTab = useOpenTab();
@@ -48,8 +48,7 @@ export function useEditorSession(game: Game, params: EditorParams): EditorSessio
   }
 
   const [{ store, place, openedAt }] = useState(() => {
-    const key = draftKey(params);
-    const kept = keptPlay(useDrafts.getState().records, key, opened);
+    const kept = keptPlay(useDrafts.getState().records, params);
     return {
       store: createEditorStore({
         game,
@@ -58,7 +57,7 @@ export function useEditorSession(game: Game, params: EditorParams): EditorSessio
         kept: kept && onItsDays(kept, game),
         isFilledIn: opened !== undefined,
       }),
-      place: { key, from: opened, item },
+      place: { key: draftKey(params), from: opened, item },
       openedAt: now,
     };
   });
@@ -99,7 +98,8 @@ export function useEditorSession(game: Game, params: EditorParams): EditorSessio
     if (favourite) return useFavourites.getState().replaceSlip(favourite.id, slip);
     // As of opening, so that the basket points out a deadline that has passed since.
     const shown = { slip, firstDrawDate: firstDrawDateOf(slip, draws, openedAt) };
-    return item ? editBasketItem(stores, item, shown) : useBasket.getState().add(shown);
+    if (item) return editBasketItem(stores, item, shown);
+    return useBasket.getState().add({ ...shown, repeats });
   }
 
   return {

@@ -32,9 +32,9 @@ export function useReplay(check: ReceiptCheck | undefined): ReplayOffer | undefi
     costCents,
     newSlip,
     playAgain() {
-      if (costCents === undefined)
-        return stack.navigate('Editor', { gameId: game.id, preset: play });
       const repeats = openDates.length > 0 ? { slip: play, dates: openDates } : undefined;
+      if (costCents === undefined)
+        return stack.navigate('Editor', { gameId: game.id, preset: play, repeats });
       return add({ slip: newSlip(), repeats });
     },
   };

@@ -1,5 +1,7 @@
 // Changes to basket slips and favourites that the app was closed on.
-import { draftKey, wasEntered, type KeptDraft } from '../domain/slips/keptDraft';
+import { useEffect } from 'react';
+
+import { keptPlay, outdatedEdits, wasEntered, type KeptDraft } from '../domain/slips/keptDraft';
 import { useBasket, useDrafts, useFavourites } from '../stores/appStores';
 import type { EditorParams } from './routes';
 
@@ -13,6 +15,10 @@ export function useWasEntered(item: KeptDraft['item']): boolean {
 export function useUnsavedBasketEdits(): EditorParams[] {
   const drafts = useDrafts((state) => state.records);
   const items = useBasket((state) => state.records);
+  useEffect(() => {
+    // Once their slip has left the basket, they would pass for changes that were never saved.
+    for (const { key } of outdatedEdits(drafts, items)) void useDrafts.getState().drop(key);
+  }, [drafts, items]);
   return drafts.flatMap(({ item, play: { gameId } }) => {
     if (!item) return [];
     const current = items.find(({ id }) => id === item.id);
@@ -23,9 +29,10 @@ export function useUnsavedBasketEdits(): EditorParams[] {
 export function useUnsavedFavouriteEdits(): EditorParams[] {
   const drafts = useDrafts((state) => state.records);
   const favourites = useFavourites((state) => state.records);
-  return drafts.flatMap(({ key, from, item, play: { gameId } }) => {
-    if (!from || item) return [];
-    const favourite = favourites.find((one) => draftKey({ gameId, favourite: one }) === key);
+  return drafts.flatMap((draft) => {
+    if (!draft.from || draft.item) return [];
+    const { gameId } = draft.play;
+    const favourite = favourites.find((one) => keptPlay([draft], { gameId, favourite: one }));
     return favourite ? [{ gameId, favourite }] : [];
   });
 }

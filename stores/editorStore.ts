@@ -6,6 +6,7 @@ import { hasGrid, isBlank, type GridName } from '../domain/games/grids';
 import {
   finishedPlay,
   isHandPicked,
+  isUnfinished,
   panelToContinue,
   withAPanel,
   withNewPanel,
@@ -74,7 +75,7 @@ export interface EditorState extends Progress {
   game: Game;
   /** The dates on which an annual ticket may start. */
   starts: readonly string[];
-  /** Faults show from the first try to leave with the slip. */
+  /** What is merely unfinished shows as a fault from the first try to leave with the slip. */
   tried: boolean;
   /** The grid that was too full for the last tap. */
   refusedGrid?: GridName;
@@ -238,7 +239,7 @@ const faultsByState = new WeakMap<EditorState, SlipFault[]>();
  * Faults by the editor's panel positions, worked out once for all who ask. With every panel empty,
  * the one in view is at fault, so that the player reads what to pick.
  */
-export function draftFaults(state: EditorState): SlipFault[] {
+function draftFaults(state: EditorState): SlipFault[] {
   const known = faultsByState.get(state);
   if (known) return known;
   const { draft, game, starts, active } = state;
@@ -253,6 +254,10 @@ export function draftFaults(state: EditorState): SlipFault[] {
   }));
   faultsByState.set(state, faults);
   return faults;
+}
+
+export function shownFaults(state: EditorState): SlipFault[] {
+  return draftFaults(state).filter((fault) => state.tried || !isUnfinished(fault, state.draft));
 }
 
 export function isEdited({ draft, saved, game }: EditorState): boolean {

@@ -16,6 +16,7 @@ import { Toasts } from './Toasts';
 
 export interface PageProps {
   title: string;
+  /** One line, so that it takes no room from the content. */
   subtitle?: string;
   /** The way back from a page that is outside the navigator. */
   onBack?: () => void;
@@ -62,7 +63,7 @@ export function Page({
             {title}
           </Heading>
           {subtitle && (
-            <Note maxFontScale={1.2} testID="subtitle">
+            <Note maxFontScale={1.2} numberOfLines={1} testID="subtitle">
               {subtitle}
             </Note>
           )}

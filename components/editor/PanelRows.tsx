@@ -9,7 +9,7 @@ import { useEditor, useEditorActions } from '../../hooks/editorContext';
 import { useI18n } from '../../hooks/useI18n';
 import { joinParts } from '../../i18n/phrases';
 import { holdSecondTap } from '../../services/secondTap';
-import { draftFaults } from '../../stores/editorStore';
+import { shownFaults } from '../../stores/editorStore';
 import { SPACING, TOUCH_TARGET } from '../../theme/tokens';
 import { AppPressable } from '../common/AppPressable';
 import { Note } from '../common/AppText';
@@ -27,8 +27,8 @@ const PanelRow = memo(function PanelRow({ position }: { position: number }): Rea
   const system = useEditor(({ draft }) => draft.system);
   const panel = useEditor(({ draft }) => draft.panels.at(position));
   const isAlone = useEditor(({ draft }) => draft.panels.length === 1);
-  const problem = useEditor((state) =>
-    state.tried ? draftFaults(state).find((fault) => fault.panel === position)?.problem : undefined
+  const problem = useEditor(
+    (state) => shownFaults(state).find((fault) => fault.panel === position)?.problem
   );
   if (!panel) return null;
   const { numbers, extraNumbers, kenoType, stakeCents } = panel;

@@ -7,7 +7,7 @@ import { picksNeeded, type GridName } from '../../domain/games/grids';
 import { useEditor } from '../../hooks/editorContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useI18n } from '../../hooks/useI18n';
-import { draftFaults } from '../../stores/editorStore';
+import { shownFaults } from '../../stores/editorStore';
 import { Heading, Note } from '../common/AppText';
 import { Row } from '../common/layout';
 import { ErrorLine } from '../common/messages';
@@ -27,14 +27,14 @@ export function PickCounter({ grid, title }: PickCounterProps): ReactElement {
   const { t } = useI18n();
   const { picked, needed, isWrong, isRefused } = useEditor(
     useShallow((state) => {
-      const { draft, game, active, tried, refusedGrid } = state;
+      const { draft, game, active, refusedGrid } = state;
       const panel = draft.panels[active];
       return {
         picked: panel[grid].length,
         needed: picksNeeded(game, draft.system, panel)[grid],
-        isWrong:
-          tried &&
-          draftFaults(state).some((f) => f.panel === active && f.problem === TEXTS[grid].problem),
+        isWrong: shownFaults(state).some(
+          (f) => f.panel === active && f.problem === TEXTS[grid].problem
+        ),
         isRefused: refusedGrid === grid,
       };
     })

@@ -92,7 +92,7 @@ export function TermSection(): ReactElement {
         <Heading>{t('editor.drawDays')}</Heading>
         <DrawDays />
       </Row>
-      <ProblemLine problems={['drawDays', 'weeks']} />
+      <ProblemLine problems={['drawDays']} />
       <Heading>{t('editor.weeks')}</Heading>
       <ChoiceGrid
         label={t('editor.weeks')}
@@ -102,6 +102,7 @@ export function TermSection(): ReactElement {
         onChoose={(count) => edit((draft) => ({ ...draft, weeks: count }))}
         testID="weeks"
       />
+      <ProblemLine problems={['weeks']} />
       <PlayedDraws />
     </AppCard>
   );

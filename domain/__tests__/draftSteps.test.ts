@@ -7,6 +7,7 @@ import {
   withNewPanel,
   withoutPanel,
   withPanel,
+  withQuickTip,
   withQuickTips,
 } from '../slips/draft';
 import { draftKey, keptPlay } from '../slips/keptDraft';
@@ -32,6 +33,19 @@ describe('fewer quick tips', () => {
     const gap = withPanel(tips(twelve, 3), 0, { numbers: [], quickTip: false });
     expect(tips(gap, 2).panels).toEqual(gap.panels.slice(1));
   });
+});
+
+test('after a smaller system, quick tips are drawn anew and hand-picked panels stay', () => {
+  const eights = tips({ ...newDraft(lotto, [], 0, randomBytes), system: '008' }, 3);
+  const normal = { ...withPanel(eights, 1, { quickTip: false }), system: undefined };
+  expect(tips(normal, 3).panels.map(({ numbers }) => numbers.length)).toEqual([6, 8, 6]);
+});
+
+test('one quick tip mends a panel with too many numbers and too few Euro numbers', () => {
+  const sevens = { ...newDraft(jackpot, [], 0, randomBytes), system: '7/2' };
+  const mixed = { ...withQuickTip(sevens, jackpot, 0, randomBytes), system: '5/3' };
+  const [{ numbers, extraNumbers }] = withQuickTip(mixed, jackpot, 0, randomBytes).panels;
+  expect([numbers.length, extraNumbers.length]).toEqual([5, 3]);
 });
 
 test('removing the only panel clears it and keeps its type and stake', () => {
@@ -64,6 +78,6 @@ test('kept changes belong to the slip that they were made to', () => {
   const key = draftKey({ gameId: 'lotto', preset: first });
   const drafts = [{ key, from: first, play: slipOf({ weeks: 5 }) }];
   expect(key).not.toBe(draftKey({ gameId: 'lotto' }));
-  expect(keptPlay(drafts, key, first).weeks).toBe(5);
-  expect(keptPlay(drafts, key, second)).toBeUndefined();
+  expect(keptPlay(drafts, { gameId: 'lotto', preset: first }).weeks).toBe(5);
+  expect(keptPlay(drafts, { gameId: 'lotto', preset: second })).toBeUndefined();
 });

@@ -8,6 +8,7 @@ import { priceSlip, type SlipCost } from './cost';
 import { ascending, quickTipPanel, randomSlipNumber, type RandomBytes } from './quickTip';
 import type { Panel, Play } from './slip';
 import { firstOpenDraw } from './term';
+import type { SlipFault } from './validation';
 
 function blankPanel(game: Game, index: number, before?: Panel): Panel {
   const choices = KINDS[game.kind].firstChoices(game, before);
@@ -122,6 +123,12 @@ function withAtMost(draft: Play, count: number): Play {
   return { ...draft, panels };
 }
 
+/** Whether the player may just not have got there yet. Any other fault will not go by itself. */
+export function isUnfinished({ problem }: SlipFault, draft: Play): boolean {
+  if (problem === 'drawDays') return draft.drawDays.length === 0;
+  return problem === 'numberCount' || problem === 'extraCount' || problem === 'slipNumber';
+}
+
 /** Makes it `count` complete panels, by adding quick tips or taking surplus ones away. */
 export function withQuickTips(draft: Play, game: Game, count: number, bytes: RandomBytes): Play {
   let next = withAtMost(draft, count);
@@ -129,8 +136,10 @@ export function withQuickTips(draft: Play, game: Game, count: number, bytes: Ran
     if (i === next.panels.length) next = withNewPanel(next, game);
     const panel = next.panels[i];
     const needed = picksNeeded(game, next.system, panel);
-    const isShort = GRID_NAMES.some((grid) => panel[grid].length < needed[grid]);
-    if (isShort) next = withQuickTip(next, game, i, bytes);
+    const hasSurplus = GRID_NAMES.some((grid) => panel[grid].length > needed[grid]);
+    // Which of their own numbers to drop is the player's choice.
+    const stays = isFilled(panel, needed) || (hasSurplus && isHandPicked(panel));
+    if (!stays) next = withQuickTip(next, game, i, bytes);
   }
   return next;
 }

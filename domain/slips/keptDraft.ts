@@ -17,7 +17,7 @@ export type KeptDraft = z.infer<typeof keptDraftSchema>;
 export interface DraftSubject {
   gameId: string;
   item?: { id: string };
-  favourite?: { id: string };
+  favourite?: { id: string; slip: Play };
   preset?: Play;
 }
 
@@ -28,14 +28,25 @@ export function draftKey({ gameId, item, favourite, preset }: DraftSubject): str
   return `${preset ? 'preset' : 'new'}/${gameId}`;
 }
 
-/** Changes count only for the slip that they were made to. */
-export function keptPlay(
-  drafts: readonly KeptDraft[],
-  key: string,
-  opened: Play | undefined
-): Play | undefined {
+/**
+ * Changes count only for the slip that they were made to. A basket slip's id says which that is,
+ * and stays when the player accepts a new first draw.
+ */
+export function keptPlay(drafts: readonly KeptDraft[], subject: DraftSubject): Play | undefined {
+  const key = draftKey(subject);
+  const opened = subject.favourite?.slip ?? subject.preset;
   const kept = drafts.find((draft) => draft.key === key);
   return !opened || (kept?.from && isSamePlay(kept.from, opened)) ? kept?.play : undefined;
+}
+
+/** Edits of basket slips that have been saved in another version since, as just before a kill. */
+export function outdatedEdits(
+  drafts: readonly KeptDraft[],
+  basket: readonly BasketItem[]
+): KeptDraft[] {
+  return drafts.filter(
+    ({ item }) => item && basket.some(({ earlier }) => earlier?.some(({ id }) => id === item.id))
+  );
 }
 
 /** Removing a slip ends its edit, so one that has left the whole `basket` was entered. */

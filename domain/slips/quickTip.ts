@@ -35,8 +35,9 @@ function picksKey(panel: Pick<Panel, GridName>): string {
 const TRIES_WITH_KEPT_PICKS = 200;
 
 /**
- * Fills a panel around its picks, or draws it anew where nothing is missing. The result differs
- * from `others`. Where the kept picks allow no such panel, it is returned unchanged.
+ * Fills a panel around its picks, or draws it anew where nothing is missing, as it does a grid with
+ * too many. The result differs from `others`. Where the kept picks allow no such panel, it is
+ * returned unchanged.
  */
 export function quickTipPanel(
   panel: Panel,
@@ -47,8 +48,10 @@ export function quickTipPanel(
 ): Panel {
   const isFull = GRID_NAMES.every((grid) => panel[grid].length >= needed[grid]);
   const taken = new Set([panel, ...others].map(picksKey));
+  const kept = (grid: GridName): number[] =>
+    isFull || panel[grid].length > needed[grid] ? [] : panel[grid];
   const fill = (grid: GridName): number[] =>
-    fillGrid(isFull ? [] : panel[grid], needed[grid], KINDS[kind].grids[grid].highest, randomBytes);
+    fillGrid(kept(grid), needed[grid], KINDS[kind].grids[grid].highest, randomBytes);
   for (let tries = 0; tries < TRIES_WITH_KEPT_PICKS; tries += 1) {
     const picks = { numbers: fill('numbers'), extraNumbers: fill('extraNumbers') };
     if (!taken.has(picksKey(picks))) return { ...panel, ...picks, quickTip: true };
