@@ -33,14 +33,17 @@ type Visit = (checks: ReceiptCheck[]) => Promise<boolean>;
 export interface CheckHistory {
   load: (count?: number) => Promise<void>;
   find: (orderNumbers: readonly string[]) => Promise<Found<ReceiptCheck>[]>;
-  /** For checks that are not saved yet. */
+  /** Stores the checks, and lists them at `place`. */
   insert: (checks: readonly ReceiptCheck[], place?: number) => Promise<boolean>;
   replace: (check: ReceiptCheck) => Promise<boolean>;
   /** Gives the place that it had. */
   remove: (orderNumber: string) => Promise<number | undefined>;
   /** Visits every check. False if one could not be read, or a visit gave false. */
   visitAll: (visit: Visit) => Promise<boolean>;
-  /** Takes over the one list in which release 1.0.0 kept its checks. Each is visited before it moves. */
+  /**
+   * Takes over the one list in which release 1.0.0 kept its checks. Each is visited before it moves.
+   * Those that a full disk keeps there are still listed, found and removed.
+   */
   upgrade: (visit: Visit) => Promise<void>;
   isUpgraded: () => boolean;
 }
@@ -77,10 +80,15 @@ export function openCheckHistory(
     });
   }
 
+  async function unmoved(): Promise<ReceiptCheck[]> {
+    return isUpgraded ? [] : (await released.read()).records;
+  }
+
   async function find(orderNumbers: readonly string[]): Promise<Found<ReceiptCheck>[]> {
     const unread = orderNumbers.filter((orderNumber) => !get().saved[orderNumber]);
     const found = await stored.read(unread);
-    remember(checksIn(found));
+    const absent = new Set(unread.filter((_, at) => found[at].intact && !found[at].record));
+    remember([...checksIn(found), ...(await unmoved()).filter((c) => absent.has(c.orderNumber))]);
     const unreadable = new Set(unread.filter((_, at) => !found[at].intact));
     return orderNumbers.map((id) => ({ record: get().saved[id], intact: !unreadable.has(id) }));
   }
@@ -89,7 +97,7 @@ export function openCheckHistory(
     const count = Math.max(wanted, get().records.length);
     for (let depth = count; ; depth *= 2) {
       const list = await order.read(depth);
-      const numbers = numbersOf(list.records);
+      const numbers = numbersOf([...list.records, ...(list.more ? [] : await unmoved())]);
       const found = await find(numbers.slice(0, depth));
       const [records, more] = [checksIn(found), list.more || numbers.length > depth];
       if (more && records.length < count) continue;
@@ -135,9 +143,13 @@ export function openCheckHistory(
     },
 
     async remove(orderNumber) {
-      if (!(await succeeds(stored.write(orderNumber, undefined)))) return undefined;
       const isOther = (entry: { orderNumber: string }): boolean =>
         entry.orderNumber !== orderNumber;
+      const isGone =
+        (await succeeds(stored.write(orderNumber, undefined))) &&
+        ((await unmoved()).every(isOther) ||
+          (await succeeds(released.update((view) => view.records.filter(isOther)))));
+      if (!isGone) return undefined;
       const { saved, records } = get();
       set({ saved: { ...saved, [orderNumber]: undefined }, records: records.filter(isOther) });
       let list = await order.read(1);
@@ -163,13 +175,13 @@ export function openCheckHistory(
         const { records, intact } = await released.read(BATCH);
         isUpgraded = intact && records.length === 0;
         if (records.length === 0) return;
-        // What is saved already is newer, or was moved just before a kill.
+        // What is stored already has a newer answer, or was moved just before a kill.
         const found = await stored.read(records.map(({ orderNumber }) => orderNumber));
-        const unmoved = records.filter((_, at) => !found[at].record);
+        const batch = records.map((check, at) => found[at].record ?? check);
         const isMoved =
           found.every((each) => each.intact) &&
-          (await visit(unmoved)) &&
-          (await insert(unmoved, Infinity)) &&
+          (await visit(batch)) &&
+          (await insert(batch, Infinity)) &&
           (await succeeds(released.update((view) => view.records.slice(records.length), 0)));
         if (!isMoved) return;
       }
