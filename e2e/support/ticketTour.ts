@@ -20,7 +20,11 @@ export async function tickets(player, look) {
   await look('home-new-wins', 'new-win');
   await player.tap('my-tickets-all');
   await look('history-running', 'history-item');
-  await player.id('history-open').filter({ hasText: 'Jahreslos' }).first().click();
+  await player
+    .id('history-open')
+    .filter({ hasText: /Jahreslos|Annual ticket/ })
+    .first()
+    .click();
   await look('ticket-new-win', 'wins');
   await player.id('collect').scrollIntoViewIfNeeded();
   await look('ticket-collect', 'collect');
