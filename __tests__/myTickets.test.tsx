@@ -5,7 +5,7 @@ import { FlatList } from 'react-native';
 import { OPERATOR } from '../operator';
 import * as operator from '../server/receipts/operator';
 import { app, setUpPhoneApp } from '../testing/phoneApp';
-import { answering, comeBackAt, drawsOf, publish, refusal } from '../testing/published';
+import { answering, comeBackAt, correct, drawsOf, publish, refusal } from '../testing/published';
 import { annualSlip, many, panel, slipOf } from '../testing/samples';
 import { storesOn } from '../testing/stores';
 
@@ -105,6 +105,74 @@ test('a loss stays on Home until the list has shown it', async () => {
   has('my-tickets', 'No win');
   await app.tap('my-tickets-all', 'back');
   expect(screen.queryByTestId('my-tickets')).toBeNull();
+});
+
+test('a win that is corrected or taken back says so on Home, until its order is opened', async () => {
+  await holding([SATURDAY, { ...SATURDAY, weeks: 3 }]);
+  const won = lotto('payoutsFinal', undefined, '9999999');
+  await startAt('2027-01-11T10:00:00+01:00', [won]);
+  const rows = () => screen.queryAllByTestId('my-ticket');
+  async function correctedTo(draw, ...texts) {
+    await correct(draw);
+    await app.launch();
+    await app.tap('my-tickets-all', 'back');
+    expect(rows()).toHaveLength(2);
+    texts.forEach((text, at) => expect(rows()[at]).toHaveTextContent(text));
+    await openBoth();
+  }
+  async function openBoth() {
+    await app.tap(/^Win ·|^No win/, 'back');
+    await app.tap(/^1 of 3/, 'back');
+    expect(rows()).toHaveLength(1);
+    expect(rows()[0]).not.toHaveTextContent(/New|corrected/);
+  }
+  await openBoth();
+
+  const payouts = won.payouts.map((row) => (row.class === 6 ? { ...row, amountCents: 3000 } : row));
+  const lowered = /€30\.00.*New winAn earlier win was corrected/;
+  await correctedTo({ ...won, payouts }, lowered, lowered);
+  await correctedTo(
+    { ...won, numbers: [30, 31, 32, 33, 34, 35] },
+    /1 of 3 · until 23 JanAn earlier win was corrected/,
+    /No win · Sat 9 JanAn earlier win was corrected/
+  );
+});
+
+test('a win without an amount yet that a correction takes back is not called a plain loss', async () => {
+  await holding([SATURDAY]);
+  await startAt('2027-01-10T10:00:00+01:00', [lotto('drawn')]);
+  await correct(lotto('payoutsFinal', [30, 31, 32, 33, 34, 35], '9999999'));
+  await app.launch();
+  has('my-ticket', 'No win · Sat 9 JanAn earlier win was corrected');
+});
+
+test('a prize that is not money is named on Home, in the list and on the ticket', async () => {
+  await holding([annualSlip()]);
+  orders[10000001].extraPrizes = [{ date: '2027-01-09', description: 'A car', amountCents: 0 }];
+  await startAt('2027-01-10T10:00:00+01:00');
+  has('my-ticket', 'New winNon-cash prize');
+  await app.tap('my-ticket');
+  has('order-verdict', 'WinNon-cash prize');
+  await app.tap('back', 'my-tickets-all');
+  has('history-item', '1 of 52 · until 1 JanNon-cash prize');
+});
+
+test('on a full disk Home still shows the win that the list shows', async () => {
+  await holding([SATURDAY]);
+  app.disk.capBytes = app.disk.usedBytes;
+  await startAt('2027-01-11T10:00:00+01:00', [lotto('payoutsFinal')]);
+  has('my-ticket', '€50.00Win · Sat 9 JanNew wins');
+  await app.tap('my-tickets-all');
+  has('history-item', '€50.00Win · Sat 9 JanNew wins');
+});
+
+test('a single draw’s date stands once in the list, with its year once that is over', async () => {
+  await holding([SATURDAY]);
+  await startAt('2027-01-11T10:00:00+01:00', [lotto('payoutsFinal')]);
+  await app.tap('my-tickets-all');
+  expect(screen.getByTestId('history-item')).not.toHaveTextContent(/9 Jan.*9 Jan/s);
+  await startAt('2028-01-11T10:00:00+01:00');
+  has('my-ticket', 'Win · Sat 9 Jan 2027');
 });
 
 test('an annuity shows on Home, in the list and on the ticket, with or without cash', async () => {

@@ -75,7 +75,7 @@ test('a correction of any age reaches the history, marked, and costs other order
   await app.launch();
   expect(asked).toEqual(['10000002']);
   await openHistory();
-  has('history-item', /€10\.50Win · Sat 1 MarNew winCorrected/);
+  has('history-item', /€10\.50Win · Sat 1 Mar 2025New winCorrected/);
   await app.tap('history-open');
   has('verdict', '€10.50');
   has('corrected-notice', `${OPERATOR.name} has corrected the result of a draw`);

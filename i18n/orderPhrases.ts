@@ -1,12 +1,12 @@
 // Where an order stands and what it has won, in the words that every screen uses.
 import { playsGrid } from '../domain/games/hits';
 import { RULES } from '../domain/games/tables';
-import { standingOf, type OrderSummary } from '../domain/orders/orderSummary';
+import { standingOf, type OrderSummary, type Winnings } from '../domain/orders/orderSummary';
 import type { Win } from '../domain/orders/orderWins';
 import type { ReceiptDetail } from '../domain/orders/receipt';
 import { lotteryOf } from '../domain/orders/receiptCheck';
 import type { I18n } from './i18n';
-import { className, conditionPhrase, joinParts, shareName } from './phrases';
+import { annuityPhrase, className, conditionPhrase, joinParts, shareName } from './phrases';
 
 /** The first part can stand alone as a headline. */
 export function standingParts({ t, format }: I18n, order: OrderSummary, now: number): string[] {
@@ -33,10 +33,9 @@ export function standingParts({ t, format }: I18n, order: OrderSummary, now: num
       return [t('order.missing')];
     case 'settled': {
       const { onlyDate } = standing;
-      return [
-        t(`check.status.${order.status}`),
-        onlyDate ? format.day(onlyDate) : t('order.ended'),
-      ];
+      const isThisYear = onlyDate?.startsWith(String(new Date(now).getFullYear()));
+      const date = onlyDate && (isThisYear ? format.day(onlyDate) : format.date(onlyDate));
+      return [t(`check.status.${order.status}`), date ?? t('order.ended')];
     }
   }
 }
@@ -57,6 +56,12 @@ export function stakePhrase(i18n: I18n, { share, costCents }: OrderSummary): str
     share !== undefined && shareName(i18n, share),
     costCents !== undefined && t('annual.stake', { price: format.money(costCents) }),
   ]);
+}
+
+/** What has been won apart from cash, a line each. */
+export function nonCashLines(i18n: I18n, { annuities, hasInKind }: Winnings): string[] {
+  const lines = annuities.map((annuity) => annuityPhrase(i18n, annuity));
+  return hasInKind ? [...lines, i18n.t('check.inKind')] : lines;
 }
 
 /** Wins whose payouts are not final. */

@@ -49,13 +49,13 @@ export const HistoryCard = memo(function HistoryCard({
         testID="history-open"
       >
         <OrderLine order={order} now={now} shown={order.won}>
-          {order.isCorrected && <Note tone="link">{t('check.corrected')}</Note>}
+          {order.isCorrected && !order.isRevised && <Note tone="link">{t('check.corrected')}</Note>}
         </OrderLine>
       </AppPressable>
       <Row style={styles.foot}>
         <Note size="small" style={styles.facts}>
           {[
-            order.status !== 'pending' && datesPhrase(i18n, order),
+            order.status !== 'pending' && order.term?.dateCount !== 1 && datesPhrase(i18n, order),
             joinParts([
               stakePhrase(i18n, order),
               order.share === undefined &&

@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 import type { OrderSummary, Winnings } from '../../domain/orders/orderSummary';
 import { useI18n } from '../../hooks/useI18n';
 import { useGame } from '../../hooks/useOffer';
-import { standingPhrase, unpaidPhrase } from '../../i18n/orderPhrases';
-import { annuityPhrase, joinParts } from '../../i18n/phrases';
+import { nonCashLines, standingPhrase, unpaidPhrase } from '../../i18n/orderPhrases';
+import { joinParts } from '../../i18n/phrases';
 import { useChecks } from '../../stores/appStores';
 import type { ChecksState } from '../../stores/checksStore';
 import { AppIcon } from '../common/AppIcon';
@@ -50,7 +50,7 @@ export function OrderLine({ order, now, shown, children }: OrderLineProps): Reac
 
   function winMark(): string | false {
     if (newlyWon.count > 0) return newLabel();
-    return shown.count > 0 && order.status === 'pending' && t('order.soFar');
+    return shown.amountCents > 0 && order.status === 'pending' && t('order.soFar');
   }
 
   const mark = winMark();
@@ -81,9 +81,9 @@ export function OrderLine({ order, now, shown, children }: OrderLineProps): Reac
           </Note>
         )}
       </Row>
-      {shown.annuities.map((annuity, position) => (
+      {nonCashLines(i18n, shown).map((line, position) => (
         <Note key={position} weight="medium" tone="good">
-          {annuityPhrase(i18n, annuity)}
+          {line}
         </Note>
       ))}
       {unpaid && (
@@ -91,6 +91,7 @@ export function OrderLine({ order, now, shown, children }: OrderLineProps): Reac
           {unpaid}
         </Note>
       )}
+      {order.isRevised && <Note tone="link">{t('order.revised')}</Note>}
       {children}
       {reservation && (
         <Note tone={reservation === 'asking' ? 'quiet' : 'waiting'}>

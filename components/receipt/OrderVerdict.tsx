@@ -5,8 +5,14 @@ import { standingOf, type OrderSummary } from '../../domain/orders/orderSummary'
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useI18n } from '../../hooks/useI18n';
 import type { I18n } from '../../i18n/i18n';
-import { datesPhrase, stakePhrase, standingParts, unpaidPhrase } from '../../i18n/orderPhrases';
-import { annuityPhrase, joinParts } from '../../i18n/phrases';
+import {
+  datesPhrase,
+  nonCashLines,
+  stakePhrase,
+  standingParts,
+  unpaidPhrase,
+} from '../../i18n/orderPhrases';
+import { joinParts } from '../../i18n/phrases';
 import { Note, AppText } from '../common/AppText';
 import { AppCard } from '../common/layout';
 
@@ -52,9 +58,9 @@ export function OrderVerdict({ order, now }: { order: OrderSummary; now: number 
       >
         {headline}
       </AppText>
-      {won.annuities.map((annuity, position) => (
+      {nonCashLines(i18n, won).map((line, position) => (
         <AppText key={position} weight="medium" tone="good" align="center">
-          {annuityPhrase(i18n, annuity)}
+          {line}
         </AppText>
       ))}
       {won.count > 0 && Boolean(term?.unpaidWins) && (

@@ -6,13 +6,15 @@ import { dateSchema, DAY_MS, instantSchema } from '../common/dates';
 import { annuitySchema, centsSchema } from '../games/game';
 import { GAME_KINDS } from '../games/tables';
 import { shareOf } from '../slips/slip';
-import { annuitiesOf, unpaidWinCount } from './orderWins';
+import { annuitiesOf } from './orderWins';
 import { checkSourceSchema, type Prize, type ReceiptDetail } from './receipt';
 import {
+  hasUnseenRevision,
   isUnseen,
   receiptCheckSchema,
   UNKNOWN_REASONS,
   unknownReason,
+  unpaidWinCount,
   wasCorrected,
   type ReceiptCheck,
 } from './receiptCheck';
@@ -22,6 +24,8 @@ const winningsSchema = z.object({
   count: z.int(),
   amountCents: centsSchema,
   annuities: z.array(annuitySchema),
+  /** A special prize that is not money, such as a car. */
+  hasInKind: z.boolean().optional(),
 });
 export type Winnings = z.infer<typeof winningsSchema>;
 
@@ -54,6 +58,8 @@ export const orderSummarySchema = z.object({
   /** What it has won since the player last opened it. */
   newlyWon: winningsSchema,
   hasUnseenResult: z.boolean(),
+  /** A win has been changed or taken back since the player last opened it. */
+  isRevised: z.boolean().optional(),
   isCorrected: z.boolean(),
   unknown: z.enum(UNKNOWN_REASONS).optional(),
 });
@@ -64,6 +70,7 @@ function winningsOf(prizes: readonly Prize[], extras: ReceiptDetail['extraPrizes
     count: sumOf(prizes, ({ count }) => count) + extras.length,
     amountCents: sumOf([...prizes, ...extras], ({ amountCents }) => amountCents),
     annuities: annuitiesOf(prizes),
+    hasInKind: extras.some(({ amountCents }) => amountCents === 0),
   };
 }
 
@@ -106,6 +113,7 @@ export function summaryOf(check: ReceiptCheck): OrderSummary {
       extraPrizes.filter((prize) => isUnseen(unseen, prize))
     ),
     hasUnseenResult: unseen.length > 0,
+    isRevised: hasUnseenRevision(check),
     isCorrected: wasCorrected(check),
     unknown: unknownReason(check),
   };

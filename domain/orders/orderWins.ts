@@ -1,5 +1,4 @@
 // An order's wins one by one, with those whose amount is still to come, and the draws worth showing.
-import { sumOf } from '../common/counting';
 import type { Annuity } from '../games/game';
 import type { ClassCount } from '../games/specs';
 import type { PlayedDraw, Prize, ReceiptDetail } from './receipt';
@@ -47,11 +46,6 @@ function latestFirst(draws: readonly PlayedDraw[]): PlayedDraw[] {
 
 export function winsOf(detail: ReceiptDetail): Win[] {
   return latestFirst(detail.draws).flatMap((draw) => winsIn(detail, draw));
-}
-
-export function unpaidWinCount({ draws }: ReceiptDetail): number {
-  const panels = draws.flatMap(({ result }) => result?.panels ?? []);
-  return sumOf(panels, ({ unpaidClasses = [] }) => sumOf(unpaidClasses, ({ count }) => count));
 }
 
 /** One entry for each annuity that is paid. */

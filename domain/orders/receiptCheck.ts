@@ -1,6 +1,7 @@
 // The ReceiptCheck record of Check history, and how an answer updates it.
 import * as z from 'zod';
 
+import { sumOf } from '../common/counting';
 import { dateSchema, DAY_MS, instantSchema } from '../common/dates';
 import { centsSchema } from '../games/game';
 import { slipSchema } from '../slips/slip';
@@ -30,17 +31,27 @@ export const receiptCheckSchema = z.object({
   entered: z.object({ slip: slipSchema, firstDrawDate: dateSchema }).optional(),
   /** When the operator last said that it does not know an order which it has described or entered. */
   unknownAt: instantSchema.optional(),
-  /** The prizes, and the final verdict, that have come since the player last opened the order. */
+  /** The prizes, their revision and the final verdict, as far as they have come since the player last opened the order. */
   unseen: z.array(z.string()).optional(),
 });
 export type ReceiptCheck = z.infer<typeof receiptCheckSchema>;
 
 type AnyPrize = Prize | ReceiptDetail['extraPrizes'][number];
 
-/** It holds the amount, so a corrected prize counts as new. */
+/** Among the unseen results: a win that was known has been changed or taken back. */
+const REVISED = 'revised';
+
+/** It holds what is paid, so a corrected prize counts as new. */
 function prizeKey(prize: AnyPrize): string {
-  const name = 'class' in prize ? `${prize.lottery} ${prize.class}` : prize.description;
-  return `${prize.date} ${name} ${prize.amountCents}`;
+  const parts =
+    'class' in prize
+      ? [prize.lottery, prize.class, prize.count, prize.annuity?.monthlyCents, prize.annuity?.years]
+      : [prize.description];
+  return [prize.date, ...parts, prize.amountCents].join(' ');
+}
+
+function prizeKeys({ prizes, extraPrizes }: ReceiptDetail): string[] {
+  return [...prizes, ...extraPrizes].map(prizeKey);
 }
 
 export function isUnseen(unseen: readonly string[], prize: AnyPrize): boolean {
@@ -49,13 +60,30 @@ export function isUnseen(unseen: readonly string[], prize: AnyPrize): boolean {
 
 function resultKeys({ status, detail }: Pick<ReceiptCheck, 'status' | 'detail'>): string[] {
   if (!detail) return [];
-  const prizes = [...detail.prizes, ...detail.extraPrizes].map(prizeKey);
-  return status === 'pending' ? prizes : [...prizes, status];
+  return status === 'pending' ? prizeKeys(detail) : [...prizeKeys(detail), status];
+}
+
+export function unpaidWinCount({ draws }: ReceiptDetail): number {
+  const panels = draws.flatMap(({ result }) => result?.panels ?? []);
+  return sumOf(panels, ({ unpaidClasses = [] }) => sumOf(unpaidClasses, ({ count }) => count));
+}
+
+function revisesWins(before: ReceiptDetail | null, after: ReceiptDetail | null): boolean {
+  if (!before || !after) return false;
+  const winCount = (detail: ReceiptDetail): number =>
+    sumOf(detail.prizes, ({ count }) => count) + unpaidWinCount(detail);
+  const kept = new Set(prizeKeys(after));
+  return winCount(after) < winCount(before) || prizeKeys(before).some((key) => !kept.has(key));
+}
+
+export function hasUnseenRevision({ unseen = [] }: ReceiptCheck): boolean {
+  return unseen.includes(REVISED);
 }
 
 function unseenAfter(check: ReceiptCheck, answer: ReceiptAnswer): string[] | undefined {
   const seen = resultKeys(check).filter((key) => !check.unseen?.includes(key));
   const unseen = resultKeys(answer).filter((key) => !seen.includes(key));
+  if (hasUnseenRevision(check) || revisesWins(check.detail, answer.detail)) unseen.push(REVISED);
   return unseen.length > 0 ? unseen : undefined;
 }
 
