@@ -76,6 +76,14 @@ describe("the phone's clock", () => {
     shows(shown);
   });
 
+  test('jumps with the real time, as after a sleep in front: the deadline shows at once', async () => {
+    app.setClock('2027-01-06T17:57:00+01:00');
+    await app.start(1);
+    jest.setSystemTime((app.api.now += 6 * 60_000));
+    await app.foreground();
+    shows('from Wed 13 Jan');
+  });
+
   test('stays corrected at a start without a connection', async () => {
     app.setClock('2027-01-06T17:57:00+01:00');
     jest.setSystemTime(app.api.now + 6 * 60_000);

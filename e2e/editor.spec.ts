@@ -98,8 +98,10 @@ test.describe('two views of one slip', () => {
     await player.tap('jackpot-keno', 'quick-tip', 'slip-summary', 'day-all');
     await expect(player.id('slip-summary')).toContainText('Daily · 1 week · no add-ons');
     await expect(player.id('slip-cost')).toHaveText('€7.00');
+    await player.tap('add-to-basket');
+    await expect(player.id('basket-item')).toContainText('1 panel · Daily · from Wed 6 Jan');
 
-    await player.tap('back', 'jackpot-annuity', 'day-sat');
+    await player.tap('tab-home', 'jackpot-annuity', 'day-sat');
     await expect(player.id('slip-draws')).toHaveText('1 draw, on Sat 9 Jan');
     await expect(player.id('view-slip')).toHaveCount(0);
 

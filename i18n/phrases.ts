@@ -1,10 +1,11 @@
 // Phrases about slips and prizes that several screens put together from the texts.
-import { todayInZoneOf } from '../domain/common/dates';
+import { todayInZoneOf, type Weekday } from '../domain/common/dates';
 import type { Draw } from '../domain/content/draw';
 import type { Annuity, Game } from '../domain/games/game';
 import { hasGrid } from '../domain/games/grids';
 import type { ClassCondition } from '../domain/games/specs';
 import { RULES, type WinRule } from '../domain/games/tables';
+import { isDaily } from '../domain/slips/draft';
 import { shareOf, type Play } from '../domain/slips/slip';
 import { playedDates } from '../domain/slips/term';
 import type { I18n } from './i18n';
@@ -37,6 +38,11 @@ export function firstDrawPhrase({ t, format }: I18n, date: string | undefined): 
   return date ? t('slip.from', { date: format.day(date) }) : t('slip.fromNext');
 }
 
+export function daysPhrase({ t }: I18n, days: readonly Weekday[]): string {
+  if (isDaily(days)) return t('editor.daily');
+  return days.map((day) => t(`weekday.${day}`)).join(days.length > 2 ? ', ' : ' + ');
+}
+
 /** What a slip plays, without its numbers. */
 export function slipOutline(i18n: I18n, play: Play, game: Game | undefined): string {
   const { t } = i18n;
@@ -45,7 +51,7 @@ export function slipOutline(i18n: I18n, play: Play, game: Game | undefined): str
   return joinParts([
     play.system && t('slip.system', { id: play.system }),
     (!game || hasGrid(game.kind)) && t('slip.panels', { count: play.panels.length }),
-    play.drawDays.map((day) => t(`weekday.${day}`)).join(', '),
+    daysPhrase(i18n, play.drawDays),
     play.weeks > 1 && t('slip.weeks', { count: play.weeks }),
     ...addOns,
   ]);

@@ -54,8 +54,11 @@ export function createClockStore(
     async sync() {
       const backendTime = await backend.fetchTime();
       const reckoned = get().now();
-      exactOffsetMs += (backendTime ?? reckoned) - reckoned;
-      if (Math.abs(exactOffsetMs - get().offsetMs) >= NOTICEABLE_MS) {
+      const correction = (backendTime ?? reckoned) - reckoned;
+      exactOffsetMs += correction;
+      // A jump that proves real leaves the offset as it was, but screens must hear of the new time.
+      const changes = [correction, exactOffsetMs - get().offsetMs];
+      if (changes.some((change) => Math.abs(change) >= NOTICEABLE_MS)) {
         set({ offsetMs: exactOffsetMs });
         await stored.write({ offsetMs: exactOffsetMs }).catch(() => undefined);
       }

@@ -93,8 +93,10 @@ export function PanelRows(): ReactElement {
   const most = useEditor(({ game }) => game.maxPanels);
   return (
     <AppCard gap="none" style={styles.card}>
-      {system && <Note style={styles.system}>{t('slip.system', { id: system })}</Note>}
-      <ProblemLine problems={['panelCount', 'system']} />
+      <Column gap="none" style={styles.remarks}>
+        {system && <Note style={styles.system}>{t('slip.system', { id: system })}</Note>}
+        <ProblemLine problems={['panelCount', 'system']} />
+      </Column>
       {range(0, count - 1).map((position) => (
         <PanelRow key={position} position={position} />
       ))}
@@ -119,6 +121,7 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.sm,
     paddingLeft: SPACING.sm,
   },
+  remarks: { paddingRight: SPACING.sm },
   system: { paddingTop: SPACING.xs },
   open: {
     flex: 1,

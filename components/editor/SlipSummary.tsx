@@ -5,13 +5,12 @@ import { StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { Game } from '../../domain/games/game';
-import { isDaily } from '../../domain/slips/draft';
 import type { Play } from '../../domain/slips/slip';
 import { useEditor, useEditorActions } from '../../hooks/editorContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useI18n } from '../../hooks/useI18n';
 import type { I18n } from '../../i18n/i18n';
-import { firstDrawPhrase, joinParts, shareName } from '../../i18n/phrases';
+import { daysPhrase, firstDrawPhrase, joinParts, shareName } from '../../i18n/phrases';
 import type { UndoStep } from '../../stores/editorStore';
 import { UNDO_MS } from '../../stores/toastStore';
 import { SPACING, TOUCH_TARGET } from '../../theme/tokens';
@@ -38,9 +37,8 @@ function summaryOf(i18n: I18n, options: Options, game: Game, nextStart?: string)
       firstDrawPhrase(i18n, annual.firstDrawDate ?? nextStart),
       ...extras,
     ]);
-  const days = drawDays.map((day) => t(`weekday.${day}`)).join(drawDays.length > 2 ? ', ' : ' + ');
   return joinParts([
-    isDaily(drawDays) ? t('editor.daily') : days || t('editor.noDay'),
+    daysPhrase(i18n, drawDays) || t('editor.noDay'),
     t('slip.weeks', { count: weeks }),
     ...extras,
     addOns.length === 0 && game.addOns.length > 0 && t('editor.noAddOn'),
