@@ -28,7 +28,7 @@ test('reminders cover the coming deadlines, 64 at most, and follow the language 
   await reminders.getState().sync();
   expect(service.scheduled()[0]).toMatchObject({
     fireAt: new Date('2027-01-06T14:30:00+01:00'),
-    text: { body: expect.stringContaining('um 15:00 Uhr') },
+    content: { body: expect.stringContaining('um 15:00 Uhr') },
   });
   await reminders.getState().choose('keno', { enabled: true });
   expect(service.scheduled()).toHaveLength(64);
