@@ -133,13 +133,18 @@ test('a win that is corrected or taken back says so on Home, until its order is 
   await correctedTo({ ...won, payouts }, lowered, lowered);
   await correctedTo(
     { ...won, numbers: [30, 31, 32, 33, 34, 35] },
-    /1 of 3 · until 23 JanAn earlier win was corrected/,
-    /No win · Sat 9 JanAn earlier win was corrected/
+    /No win · Sat 9 JanAn earlier win was corrected/,
+    /1 of 3 · until 23 JanAn earlier win was corrected/
   );
 });
 
-test('a win without an amount yet that a correction takes back is not called a plain loss', async () => {
-  await holding([SATURDAY]);
+test('a win without an amount yet that a correction takes back leads Home, and is not a plain loss', async () => {
+  const running = slipOf({
+    panels: [panel([20, 21, 22, 23, 24, 25])],
+    drawDays: ['sat'],
+    weeks: 3,
+  });
+  await holding([SATURDAY, running, running, running]);
   await startAt('2027-01-10T10:00:00+01:00', [lotto('drawn')]);
   await correct(lotto('payoutsFinal', [30, 31, 32, 33, 34, 35], '9999999'));
   await app.launch();
@@ -249,4 +254,14 @@ test('the list reads on as it is scrolled, behind the running orders', async () 
   expect(list().data.length).toBeLessThan(10);
   for (let stretch = 0; stretch < 2; stretch += 1) await app.rest(() => list().onEndReached());
   expect(list().data).toHaveLength(30);
+});
+
+test('the list reads on by itself while its cards may be too few to scroll', async () => {
+  await holding(many(8, () => SATURDAY));
+  const lost = lotto('payoutsFinal', [30, 31, 32, 33, 34, 35], '9999999');
+  await startAt('2027-01-11T10:00:00+01:00', [lost]);
+  await app.tap('All 8', 'back');
+  await app.launch();
+  await app.tap('tab-check', 'open-history');
+  expect(screen.UNSAFE_getByType(FlatList).props.data).toHaveLength(8);
 });

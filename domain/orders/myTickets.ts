@@ -12,6 +12,7 @@ export function isEndingTicket(order: OrderSummary, now: number): boolean {
 function urgencyOf(order: OrderSummary, now: number): number {
   const ranks = [
     order.newlyWon.count > 0,
+    Boolean(order.isRevised),
     Boolean(order.term?.unpaidWins),
     isEndingTicket(order, now),
     order.status === 'pending',

@@ -47,8 +47,9 @@ export function HistoryScreen(): ReactElement {
   const hasMore = !loaded || more;
   // The current orders are among the records too, and may be all of the next ones.
   const readOn = (): Promise<void> => load(records.length + current.length + NEXT_STRETCH);
-  const isShort = hasMore && entries.length < FIRST_SCREENFUL;
-  const wanted = current.length + FIRST_SCREENFUL;
+  // A list that began empty and is too short to scroll never reports its end.
+  const isShort = hasMore && entries.length <= FIRST_SCREENFUL;
+  const wanted = current.length + FIRST_SCREENFUL + (loaded ? NEXT_STRETCH : 0);
   useEffect(() => void (isShort && load(wanted)), [isShort, wanted, load]);
   const pull = { running: refreshing, run: () => refresh('watched') };
   return (
