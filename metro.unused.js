@@ -1,5 +1,6 @@
 // Library code that the app never reaches, and that the bundles leave out. Metro bundles every file
 // that a library's index names. To use one of these features, take it off its list.
+// `npm run export:phones` fails if bundled code takes a name from something that is left out.
 
 /** Pairs of an importing file and a module that it loses. */
 const EVERYWHERE = [
@@ -27,7 +28,10 @@ const EVERYWHERE = [
   [/reanimated\/.*layoutReanimation\/index/, /^\.\/(default|animationBuilder|SharedTransition)/],
   [/reanimated\/.*createAnimatedComponent\//, /\/SharedTransition(\.js)?$/],
   [/reanimated\/.*\/animation\/index/, /^\.\/(clamp|decay|delay|repeat|sequence|style|timing)/],
-  [/reanimated\/.*\/hook\/index/, /^\.\/use(AnimatedKeyboard|AnimatedSensor|FrameCallback)/],
+  [
+    /reanimated\/.*\/hook\/index/,
+    /^\.\/use(AnimatedKeyboard|AnimatedSensor|FrameCallback|Timestamp)/,
+  ],
   [
     /reanimated\/(src|lib\/module)\/index/,
     /\/(Easing|interpolateColor|jestUtils|PerformanceMonitor|screenTransition)/,
@@ -35,7 +39,7 @@ const EVERYWHERE = [
 ];
 
 const ON_PHONES = [
-  // Every use of these stands behind Reanimated's `IS_WEB` or `SHOULD_BE_USE_WEB`.
+  // Reanimated's half for browsers.
   [/reanimated\/src\/createAnimatedComponent\//, /\/layoutReanimation\/web/],
   [/reanimated\/src\/(updateProps|ReanimatedModule)\/[^/]+$/, /\/(common\/web|js-reanimated)$/],
   // Push tokens. Reminders are scheduled on the phone.
@@ -47,6 +51,25 @@ const ON_PHONES = [
 const IN_PHONE_RELEASES = [
   // semver, for a check that runs under `__DEV__` only.
   [/reanimated\/src\/ReanimatedModule\//, /\/workletsVersion$/],
+];
+
+/** Where kept code names something that is left out, and why it never gets there. */
+exports.HARMLESS_USES = [
+  // Behind `IS_WEB` or `SHOULD_BE_USE_WEB`.
+  /AnimatedComponent\.tsx: (addHTMLMutationObserver|getReducedMotionFromConfig|saveSnapshot)$/,
+  /AnimatedComponent\.tsx: (configureWebLayoutAnimations|startWebLayoutAnimation)$/,
+  /AnimatedComponent\.tsx: tryActivateLayoutTransition$/,
+  /reanimatedModuleInstance\.ts: createJSReanimatedModule$/,
+  /updateProps\.ts: (_updatePropsJS|processBoxShadowWeb|processFilterWeb)$/,
+  // Behind `__DEV__`.
+  /NativeReanimated\.ts: assertWorkletsVersion$/,
+  // Only for a view with `sharedTransitionTag`, and one with `entering`, `exiting` or `layout`.
+  /AnimatedComponent\.tsx: SharedTransition$/,
+  /animationsManager\.ts: withStyleAnimation$/,
+  // Only for a type of toast that the app's own `config` lacks.
+  /^toastify-react-native\/(components\/ToastManager\.tsx|utils\/defaultConfig\.ts): default$/,
+  // Only inside `toJSONSchema` and getters such as `minLength`.
+  /^zod\/v4\/classic\/schemas\.js: (\w+Processor|aggregateChecks)$/,
 ];
 
 exports.isUnused = function isUnused({ originModulePath, dev }, moduleName, onPhone) {
