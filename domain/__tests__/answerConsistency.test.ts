@@ -30,8 +30,28 @@ test.each([
     '"No win" over a winning panel',
     (a) => Object.assign(a, { status: 'noWin', winCents: 0, detail: { ...a.detail, prizes: [] } }),
   ],
+  [
+    '"No win" over hits that are given no class',
+    (a) => {
+      a.detail.draws.forEach(({ result }) => result.panels.forEach((p) => (p.classes = [])));
+      Object.assign(a, { status: 'noWin', winCents: 0, detail: { ...a.detail, prizes: [] } });
+    },
+  ],
 ])('%s is not', (_, spoil) => {
   const answer = answerTo(winCases.orders.find(({ name }) => name.startsWith('system 010')));
   spoil(answer);
   expect(isConsistent(answer)).toBe(false);
+});
+
+test('no worked win is believed once its classes and prizes are dropped, where the rules fix them', () => {
+  const stripped = winCases.orders
+    .map(answerTo)
+    .filter(({ status, detail }) => status === 'win' && detail.gameKind !== 'keno')
+    .filter(({ detail }) => detail.prizes.length > 0)
+    .map(({ detail }) => {
+      detail.draws.forEach(({ result }) => result.panels.forEach((p) => (p.classes = [])));
+      return { status: 'noWin', winCents: 0, detail: { ...detail, prizes: [], extraPrizes: [] } };
+    });
+  expect(stripped.length).toBeGreaterThan(10);
+  expect(stripped.filter(isConsistent)).toEqual([]);
 });

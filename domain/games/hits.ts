@@ -2,7 +2,7 @@
 import type { Draw } from '../content/draw';
 import type { Play } from '../slips/slip';
 import { drawnDigits } from './lotteries';
-import type { Lottery, SlipHits } from './specs';
+import type { DrawnValues, Lottery, SlipHits } from './specs';
 import { GAME_KINDS, KINDS, RULES, type GameKind, type WinRule } from './tables';
 
 export function playsGrid(rule: WinRule): boolean {
@@ -20,7 +20,7 @@ export function hasResult(lottery: Lottery, draw: Draw): boolean {
 }
 
 /** For a draw that `hasResult`. A class may be listed that the draw's table does not pay. */
-export function slipHits(lottery: Lottery, play: Play, draw: Draw): SlipHits {
+export function slipHits(lottery: Lottery, play: Play, draw: DrawnValues): SlipHits {
   return RULES[lottery.rule].hits(lottery, play, draw);
 }
 
@@ -37,4 +37,14 @@ export function drawnResult(lottery: Lottery, draw: Draw): DrawnResult {
   return playsGrid(lottery.rule)
     ? { numbers, extraNumbers, superNumber, digits: [] }
     : { numbers: [], extraNumbers: [], digits: drawnDigits(lottery, draw) };
+}
+
+/** What a slip hit, from the lottery's part of the draw alone. */
+export function hitsOnResult(
+  { id, name, rule }: Pick<Lottery, 'id' | 'name' | 'rule'>,
+  play: Play,
+  { digits, ...balls }: DrawnResult
+): SlipHits {
+  const draw = { ...balls, addOnResults: { [id]: digits[0] }, endings: { [rule]: digits } };
+  return slipHits({ id, name, rule, drawnWith: id }, play, draw);
 }

@@ -52,6 +52,12 @@ export interface Lottery {
   digits?: number | 'any';
 }
 
+/** What was drawn, without the draw's times and payouts. */
+export type DrawnValues = Pick<
+  Draw,
+  'numbers' | 'extraNumbers' | 'superNumber' | 'addOnResults' | 'endings'
+>;
+
 export interface ClassCount {
   class: number;
   count: number;
@@ -93,7 +99,7 @@ export interface RuleSpec {
   /** The length that each drawn digit string must have, shortest first. */
   digitLengths: (lottery: Lottery, draw: Draw) => readonly number[];
   hasResult: (lottery: Lottery, draw: Draw) => boolean;
-  hits: (lottery: Lottery, play: Play, draw: Draw) => SlipHits;
+  hits: (lottery: Lottery, play: Play, draw: DrawnValues) => SlipHits;
   classes: (game: Game, lengths: readonly number[]) => number[];
   condition: (winClass: number, lengths: readonly number[]) => ClassCondition;
   /** For one row in one draw. */

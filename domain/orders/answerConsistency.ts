@@ -1,6 +1,7 @@
 // Whether a receipt answer agrees with itself. One that does not is a failed check, not a verdict.
 import { sumOf } from '../common/counting';
-import { playsGrid } from '../games/hits';
+import { hitsOnResult, playsGrid } from '../games/hits';
+import { RULES } from '../games/tables';
 import type { PlayedDraw, ReceiptAnswer, ReceiptDetail } from './receipt';
 
 function marksHits(hits: number[], played: number[], drawn: number[]): boolean {
@@ -28,6 +29,18 @@ function drawHolds(
   );
 }
 
+/** No final draw lacks a class that its numbers give. Which classes a prize plan pays is not known here. */
+function classesHold({ draws, lotteries, slip }: ReceiptDetail): boolean {
+  return draws.every(({ lottery: id, state, result }) => {
+    const lottery = lotteries.find((each) => each.id === id);
+    if (!lottery || !result || state !== 'final' || RULES[lottery.rule].followsPrizePlan)
+      return true;
+    return hitsOnResult(lottery, slip, result).panels.every(({ classes }, at) =>
+      classes.every((due) => result.panels[at]?.classes.some((won) => won.class === due.class))
+    );
+  });
+}
+
 /** The prizes are exactly the classes that the panels won in final draws. */
 function prizesHold({ draws, prizes }: ReceiptDetail): boolean {
   const balance = new Map<string, number>();
@@ -52,6 +65,7 @@ export function isConsistent({ status, winCents, detail }: ReceiptAnswer): boole
     winCents === sumOf(prizes, ({ amountCents }) => amountCents) &&
     lotteries.every(({ id }) => draws.some(({ lottery }) => lottery === id)) &&
     draws.every((draw) => drawHolds(draw, detail)) &&
+    classesHold(detail) &&
     prizesHold(detail)
   );
 }

@@ -1,10 +1,9 @@
 // What the rules share in which panels are matched with drawn balls.
 import { binomial } from '../../common/counting';
-import type { Draw } from '../../content/draw';
 import type { Panel } from '../../slips/slip';
-import type { ClassCount, Grid, Grids, PanelHits, RuleSpec } from '../specs';
+import type { ClassCount, DrawnValues, Grid, Grids, PanelHits, RuleSpec } from '../specs';
 
-export function matchedBalls(panel: Panel, draw: Draw): Omit<PanelHits, 'classes'> {
+export function matchedBalls(panel: Panel, draw: DrawnValues): Omit<PanelHits, 'classes'> {
   return {
     hits: panel.numbers.filter((number) => draw.numbers.includes(number)),
     extraHits: panel.extraNumbers.filter((number) => draw.extraNumbers.includes(number)),

@@ -1,7 +1,6 @@
 // What the rules share in which the slip number is matched with drawn digits.
 import { range } from '../../common/counting';
-import type { Draw } from '../../content/draw';
-import type { Lottery, RuleSpec, SlipHits } from '../specs';
+import type { DrawnValues, Lottery, RuleSpec, SlipHits } from '../specs';
 
 export const SLIP_NUMBER_RULE = {
   hasSuperNumber: false,
@@ -15,7 +14,7 @@ export function digitHits(matchedDigits: number, won: readonly number[]): SlipHi
   return { matchedDigits, panels: [{ hits: [], extraHits: [], classes }] };
 }
 
-function drawnEndings({ rule }: Lottery, draw: Draw): string[] {
+function drawnEndings({ rule }: Lottery, draw: DrawnValues): string[] {
   return draw.endings?.[rule] ?? [];
 }
 
