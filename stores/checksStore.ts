@@ -1,29 +1,21 @@
-// Check history, the look-ups behind the result screen, and the refresh that keeps both current.
+// Check history, and the look-ups behind the result screen.
 import { create } from 'zustand';
 
 import type { EnteredSlip } from '../domain/basket/settlement';
-import { drawChangesSchema, type DrawChanges } from '../domain/content/drawChanges';
-import {
-  concernsSettledOrders,
-  isBehind,
-  nextCheckAt,
-  ordersToAsk,
-  type RefreshScope,
-} from '../domain/orders/orderWatch';
+import { isBehind, ordersToAsk, type RefreshScope } from '../domain/orders/orderWatch';
 import type { CheckSource } from '../domain/orders/receipt';
 import { withAnswer, withSeen, type ReceiptCheck } from '../domain/orders/receiptCheck';
 import type { CheckResult } from '../services/backendClient';
 import { backOff } from '../services/backOff';
 import { taskQueue } from '../utils/taskQueue';
-import { NO_HISTORY, openCheckHistory, type HistoryState } from './checkHistory';
+import { NO_HISTORY, openCheckHistory } from './checkHistory';
+import { refreshChecks, type RefreshState } from './checkRefresh';
 import { openFollowUps } from './followUps';
 import type { BoundStore, Undo } from './listState';
 import type { StoreDeps } from './storeDeps';
-import { openWatchList, type WatchState } from './watchList';
+import { openWatchList } from './watchList';
 
 const MAX_BUSY_TRIES = 4;
-/** After so many failures in a row, the fault is taken not to lie with the orders. */
-const MAX_FAILURES_IN_A_ROW = 10;
 
 export interface LookUp {
   /** `waiting`: the backend is busy, and is asked again after a pause. */
@@ -32,11 +24,8 @@ export interface LookUp {
   check?: ReceiptCheck;
 }
 
-export interface ChecksState extends HistoryState, WatchState {
+export interface ChecksState extends RefreshState {
   lookUps: Record<string, LookUp | undefined>;
-  /** What the feed of draw changes last said in this run of the app. */
-  news?: DrawChanges;
-  newsFailed: boolean;
   refreshing: boolean;
   /** Reads the newest `count` checks into `records`. */
   load: (count?: number) => Promise<void>;
@@ -46,8 +35,6 @@ export interface ChecksState extends HistoryState, WatchState {
   loadWatched: () => Promise<void>;
   /** Reads this one saved check. */
   find: (orderNumber: string) => Promise<ReceiptCheck | undefined>;
-  /** Asks the backend, and updates the history's entry if there is one. */
-  lookUp: (orderNumber: string, source: CheckSource) => Promise<CheckResult['kind']>;
   /** Follows the feed of draw changes, then asks about the orders in `scope`. */
   refresh: (scope?: RefreshScope) => Promise<void>;
   save: (checks: readonly ReceiptCheck[]) => Promise<boolean>;
@@ -133,20 +120,6 @@ export function createChecksStore({
       return false;
     }
 
-    function wakeFollowUps(until: number): Promise<void> {
-      const isDue = (check: ReceiptCheck): boolean => {
-        const dueAt = nextCheckAt(check);
-        return dueAt !== undefined && dueAt <= until;
-      };
-      const wake = async (orderNumbers: string[]): Promise<boolean> => {
-        const found = await history.find(orderNumbers);
-        const due = found.flatMap(({ record }) => record ?? []).filter(isDue);
-        return (await watchList.markDue(due)) && found.every(({ intact }) => intact);
-      };
-      // Whatever could not be stored is due again at the next refresh.
-      return followUps.takeDue(until, wake).catch(() => undefined);
-    }
-
     async function ask(
       own: Session,
       orderNumber: string,
@@ -179,38 +152,6 @@ export function createChecksStore({
       // The history first: after a kill between the two, the order is merely asked about again.
       if (saved && (await history.replace(check))) await watchList.renew([check]);
       note(orderNumber, { phase: 'answered', check });
-    }
-
-    async function followNews(own: Session): Promise<void> {
-      const { revision } = get().cursor;
-      const path = revision === undefined ? '/draw-changes' : `/draw-changes?after=${revision}`;
-      const news = await backend.fetchFeed(path, drawChangesSchema);
-      await inTurn(own, async () => {
-        set({ newsFailed: !news });
-        if (!news) return;
-        const marked =
-          (await watchList.markNews(news, [])) &&
-          (!concernsSettledOrders(news) ||
-            (await history.visitAll((checks) => watchList.markNews(news, checks))));
-        // An order that could not be read or marked must be given this news again.
-        if (marked) await watchList.moveCursor({ revision: news.revision, fetchedAt: clock() });
-        set({ news });
-      });
-    }
-
-    async function askWatched(own: Session, scope: RefreshScope): Promise<void> {
-      let failures = 0;
-      for (const order of ordersToAsk(get().watched, scope, clock())) {
-        const { orderNumber } = order;
-        const check = await inTurn(own, () => findSaved(orderNumber));
-        if (own !== session || failures === MAX_FAILURES_IN_A_ROW) return;
-        // Its own screen may have asked in the meantime.
-        if (!get().watched.includes(order)) continue;
-        if (!check) continue;
-        const outcome = await get().lookUp(orderNumber, check.source);
-        if (outcome === 'busy') return;
-        failures = outcome === 'failed' ? failures + 1 : 0;
-      }
     }
 
     /** For a check that has joined the history and may have missed news or a draw. */
@@ -272,11 +213,18 @@ export function createChecksStore({
           if (own !== session) return;
           set({ refreshing: true });
           await get().loadWatched();
-          // Mends a list that has lost entries, from as much of the history as has been read.
-          if (scope !== 'due') await inTurn(own, () => watchList.include(get().records));
-          await followNews(own);
-          await inTurn(own, () => wakeFollowUps(scope === 'watched' ? Infinity : clock()));
-          await askWatched(own, scope);
+          await refreshChecks(scope, {
+            backend,
+            clock,
+            watchList,
+            history,
+            followUps,
+            findSaved,
+            get,
+            set,
+            inTurn: (steps) => inTurn(own, steps),
+            isEnded: () => own !== session,
+          });
           set({ refreshing: false });
         });
       },
