@@ -27,6 +27,7 @@ test('a running order that was never saved keeps its overlap note after a restar
     await player.checkOrder(orderNumber);
     await expect(player.id('save-check')).toBeVisible();
     await player.id('play-again').dblclick();
+    await expect(player.id('hand-over')).toBeVisible();
   }
   await player.restart();
   await player.tap('tab-basket');

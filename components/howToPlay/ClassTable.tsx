@@ -13,6 +13,7 @@ import { Heading, Note } from '../common/AppText';
 import { Chip, ChipGroup } from '../common/Chip';
 import { AppCard } from '../common/layout';
 import { PrizeLine } from '../results/PrizeLine';
+import { TypeChoice } from '../results/TypeChoice';
 
 export interface ClassTableProps {
   /** The game whose draws are played. */
@@ -47,20 +48,13 @@ export function ClassTable({ drawn, shares, play, ownNumber }: ClassTableProps):
         </ChipGroup>
       )}
       {type !== undefined && (
-        <>
-          <Note>{joinParts([t('results.kenoType'), t('results.perEuro')])}</Note>
-          <ChipGroup label={t('results.kenoType')}>
-            {offers.types.map((each) => (
-              <Chip
-                key={each}
-                label={String(each)}
-                chosen={each === type}
-                onPress={() => setType(each)}
-                testID={`guide-type-${each}`}
-              />
-            ))}
-          </ChipGroup>
-        </>
+        <TypeChoice
+          types={offers.types}
+          chosen={type}
+          onChoose={setType}
+          hasAmounts
+          testID="guide-type"
+        />
       )}
       {classes
         .filter((winClass) => typeOfClass(rule, winClass) === type)

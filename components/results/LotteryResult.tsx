@@ -19,11 +19,11 @@ import { useI18n } from '../../hooks/useI18n';
 import { className, conditionPhrase, joinParts } from '../../i18n/phrases';
 import { Heading, Note } from '../common/AppText';
 import { BelowFold } from '../common/BelowFold';
-import { Chip, ChipGroup } from '../common/Chip';
 import { Row, Divider, AppCard } from '../common/layout';
 import { Digits } from '../numbers/Digits';
 import { DrawnNumbers } from '../numbers/DrawnNumbers';
 import { PrizeLine } from './PrizeLine';
+import { TypeChoice } from './TypeChoice';
 
 /** As many classes as a screen shows under the numbers. */
 const FIRST_LINES = 5;
@@ -114,22 +114,13 @@ export function LotteryResult({ game, lottery, draw, children }: LotteryResultPr
         <Note>{t('results.payoutsPending')}</Note>
       )}
       {type !== undefined && (
-        <>
-          <Note>
-            {joinParts([t('results.kenoType'), table.length > 0 && t('results.perEuro')])}
-          </Note>
-          <ChipGroup label={t('results.kenoType')}>
-            {types.map((each) => (
-              <Chip
-                key={each}
-                label={String(each)}
-                chosen={each === type}
-                onPress={() => setChosenType(each)}
-                testID={`results-type-${each}`}
-              />
-            ))}
-          </ChipGroup>
-        </>
+        <TypeChoice
+          types={types}
+          chosen={type}
+          onChoose={setChosenType}
+          hasAmounts={table.length > 0}
+          testID="results-type"
+        />
       )}
       {lines.slice(0, FIRST_LINES)}
       <BelowFold>
