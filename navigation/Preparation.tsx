@@ -1,6 +1,13 @@
 // Prepares the heavier screens while the app is idle, one at a time and the likeliest first. Each is
 // a transition, so React works in short slices and lets a tap go first.
-import { startTransition, useEffect, useState, type ComponentType, type ReactElement } from 'react';
+import {
+  startTransition,
+  useEffect,
+  useState,
+  type ComponentType,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 
 import type { Game } from '../domain/games/game';
 import { useStack, type RouteProps, type StackRoutes, type TabRoutes } from '../hooks/routes';
@@ -12,6 +19,7 @@ import { AboutScreen } from '../screens/settings/AboutScreen';
 import { RemindersScreen } from '../screens/settings/RemindersScreen';
 import { SettingsOverviewScreen } from '../screens/settings/SettingsOverviewScreen';
 import { HistoryScreen, readHistoryAhead } from '../screens/winCheck/HistoryScreen';
+import { WinCheckScreen } from '../screens/winCheck/WinCheckScreen';
 import { whenIdle } from '../services/idle';
 import { DryRun } from './DryRun';
 
@@ -28,23 +36,31 @@ function Unrouted<Name extends keyof StackRoutes>({
   return <Screen {...props} />;
 }
 
+function editorOf({ id }: Game): ReactElement {
+  return <Unrouted<'Editor'> key={id} screen={EditorScreen} params={{ gameId: id }} />;
+}
+
 interface Step {
   /** Is mounted out of sight, and stays. */
   tab?: keyof TabRoutes;
   /** Gets a dry run. */
-  screen?: (game: Game) => ReactElement;
+  screen?: (games: Game[]) => ReactNode;
   read?: () => void;
 }
 
 const STEPS: Step[] = [
-  { screen: ({ id }) => <Unrouted<'Editor'> screen={EditorScreen} params={{ gameId: id }} /> },
+  { screen: ([first]) => editorOf(first) },
   { tab: 'Games' },
   { tab: 'Basket' },
   { tab: 'Favourites' },
   { screen: () => <Unrouted<'Results'> screen={ResultsScreen} params={undefined} /> },
+  { screen: () => <WinCheckScreen /> },
+  { screen: (games) => games.slice(1).map(editorOf) },
   { read: () => readHistoryAhead() },
   {
-    screen: ({ id }) => <Unrouted<'HowToPlay'> screen={HowToPlayScreen} params={{ gameId: id }} />,
+    screen: ([{ id }]) => (
+      <Unrouted<'HowToPlay'> screen={HowToPlayScreen} params={{ gameId: id }} />
+    ),
   },
   { screen: () => <Unrouted<'Settings'> screen={SettingsOverviewScreen} params={undefined} /> },
   { screen: () => <RemindersScreen /> },
@@ -57,10 +73,10 @@ export interface PreparationProps {
 }
 
 export function Preparation({ onTab }: PreparationProps): ReactElement | null {
-  const game = useGames().at(0);
+  const games = useGames();
   const [done, setDone] = useState(0);
   const [started, setStarted] = useState(0);
-  const step = game && STEPS.at(done);
+  const step = games.length > 0 && STEPS.at(done);
 
   useEffect(() => {
     if (!step) return undefined;
@@ -74,5 +90,5 @@ export function Preparation({ onTab }: PreparationProps): ReactElement | null {
   }, [step, done, onTab]);
 
   if (!step || started === done) return null;
-  return <DryRun onDone={() => setDone(started)}>{step.screen?.(game)}</DryRun>;
+  return <DryRun onDone={() => setDone(started)}>{step.screen?.(games)}</DryRun>;
 }
