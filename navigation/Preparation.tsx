@@ -15,7 +15,7 @@ import { useGames } from '../hooks/useOffer';
 import { EditorScreen } from '../screens/editor/EditorScreen';
 import { HowToPlayScreen } from '../screens/games/HowToPlayScreen';
 import { ResultsScreen } from '../screens/results/ResultsScreen';
-import { AboutScreen } from '../screens/settings/AboutScreen';
+import { OperatorInfoScreen } from '../screens/settings/OperatorInfoScreen';
 import { RemindersScreen } from '../screens/settings/RemindersScreen';
 import { SettingsOverviewScreen } from '../screens/settings/SettingsOverviewScreen';
 import { HistoryScreen, readHistoryAhead } from '../screens/winCheck/HistoryScreen';
@@ -64,7 +64,7 @@ const STEPS: Step[] = [
   },
   { screen: () => <Unrouted<'Settings'> screen={SettingsOverviewScreen} params={undefined} /> },
   { screen: () => <RemindersScreen /> },
-  { screen: () => <AboutScreen /> },
+  { screen: () => <OperatorInfoScreen /> },
   { screen: () => <HistoryScreen /> },
 ];
 

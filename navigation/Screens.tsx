@@ -13,7 +13,7 @@ import { HowToPlayScreen } from '../screens/games/HowToPlayScreen';
 import { AccountScreen } from '../screens/home/AccountScreen';
 import { NewsScreen } from '../screens/home/NewsScreen';
 import { ResultsScreen } from '../screens/results/ResultsScreen';
-import { AboutScreen } from '../screens/settings/AboutScreen';
+import { OperatorInfoScreen } from '../screens/settings/OperatorInfoScreen';
 import { RemindersScreen } from '../screens/settings/RemindersScreen';
 import { ResponsiblePlayScreen } from '../screens/settings/ResponsiblePlayScreen';
 import { SettingsOverviewScreen } from '../screens/settings/SettingsOverviewScreen';
@@ -74,7 +74,7 @@ export function Screens(): ReactElement {
         <Screen name="Settings" getComponent={() => SettingsOverviewScreen} />
         <Screen name="Reminders" getComponent={() => RemindersScreen} />
         <Screen name="ResponsiblePlay" getComponent={() => ResponsiblePlayScreen} />
-        <Screen name="About" getComponent={() => AboutScreen} />
+        <Screen name="About" getComponent={() => OperatorInfoScreen} />
       </Navigator>
     </NavigationContainer>
   );

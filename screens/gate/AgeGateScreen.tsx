@@ -8,7 +8,7 @@ import { AgeQuestion } from '../../components/help/AgeQuestion';
 import { HelpInformation } from '../../components/help/HelpInformation';
 import { useI18n } from '../../hooks/useI18n';
 import { usePreferences } from '../../stores/appStores';
-import { AboutScreen } from '../settings/AboutScreen';
+import { OperatorInfoScreen } from '../settings/OperatorInfoScreen';
 
 export function AgeGateScreen(): ReactElement {
   const { t } = useI18n();
@@ -24,7 +24,7 @@ export function AgeGateScreen(): ReactElement {
     return () => subscription.remove();
   }, [view]);
 
-  if (view === 'about') return <AboutScreen onBack={() => setView('question')} />;
+  if (view === 'about') return <OperatorInfoScreen onBack={() => setView('question')} />;
   if (view === 'declined') {
     return (
       <Page title={t('gate.declinedTitle')}>

@@ -24,7 +24,7 @@ function Topic({ title, text }: { title: string; text: string }): ReactElement {
   );
 }
 
-export function AboutScreen({ onBack }: Pick<PageProps, 'onBack'>): ReactElement {
+export function OperatorInfoScreen({ onBack }: Pick<PageProps, 'onBack'>): ReactElement {
   const { t, format, language } = useI18n();
   const { sample, company, contact, register, licence, payoutRates, links } = OPERATOR;
   const texts = OPERATOR.texts[language];
