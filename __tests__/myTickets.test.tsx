@@ -162,6 +162,23 @@ test('a prize that is not money is named on Home, in the list and on the ticket'
   has('history-item', '1 of 52 · until 1 JanNon-cash prize');
 });
 
+test('a second special prize that equals the first is new too', async () => {
+  const bonus = { date: '2027-01-02', description: 'Bonus', amountCents: 5000 };
+  await holding([annualSlip(5, '2027-01-02')], '2027-01-02');
+  orders[10000001].extraPrizes = [bonus];
+  await app.tap('my-ticket', 'back');
+  orders[10000001].extraPrizes = [bonus, bonus];
+  await startAt('2027-01-10T10:00:00+01:00');
+  has('my-tickets', /€50\.00.*New win/);
+});
+
+test('Home shows the tickets even when the offer cannot be loaded', async () => {
+  answering(/\/games/, () => refusal(502));
+  await holding([SATURDAY]);
+  expect(screen.getByTestId('feed-failed')).toBeOnTheScreen();
+  has('my-tickets', 'Draw pending · from Sat 9 Jan');
+});
+
 test('on a full disk Home still shows the win that the list shows', async () => {
   await holding([SATURDAY]);
   app.disk.capBytes = app.disk.usedBytes;

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { PrizeAmount } from '../../domain/games/prizes';
 import { winsOf } from '../../domain/orders/orderWins';
 import type { ReceiptDetail } from '../../domain/orders/receipt';
-import { isUnseen } from '../../domain/orders/receiptCheck';
+import { unseenPrizes } from '../../domain/orders/receiptCheck';
 import { useI18n } from '../../hooks/useI18n';
 import { winCause, winName } from '../../i18n/orderPhrases';
 import { joinParts } from '../../i18n/phrases';
@@ -45,6 +45,7 @@ export const WinList = memo(function WinList({ detail, fresh }: WinListProps): R
   const { t, format } = i18n;
   const wins = winsOf(detail);
   if (wins.length + detail.extraPrizes.length === 0) return null;
+  const newPrizes = unseenPrizes(detail, fresh);
   return (
     <AppCard gap="sm" role="group" aria-label={t('annual.wins')} testID="wins">
       {detail.extraPrizes.map((prize, position) => (
@@ -57,7 +58,7 @@ export const WinList = memo(function WinList({ detail, fresh }: WinListProps): R
           ])}
           prize={prize}
           withoutAmount={t('check.inKind')}
-          isNew={isUnseen(fresh, prize)}
+          isNew={newPrizes.has(prize)}
         />
       ))}
       {wins.map((win) => (
@@ -67,7 +68,7 @@ export const WinList = memo(function WinList({ detail, fresh }: WinListProps): R
           cause={winCause(i18n, detail, win)}
           prize={win.prize}
           withoutAmount={t(win.prize ? 'check.askForPrize' : 'order.amountFollows')}
-          isNew={win.prize !== undefined && isUnseen(fresh, win.prize)}
+          isNew={win.prize !== undefined && newPrizes.has(win.prize)}
         />
       ))}
     </AppCard>

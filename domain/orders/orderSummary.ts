@@ -10,11 +10,11 @@ import { annuitiesOf } from './orderWins';
 import { checkSourceSchema, type Prize, type ReceiptDetail } from './receipt';
 import {
   hasUnseenRevision,
-  isUnseen,
   receiptCheckSchema,
   UNKNOWN_REASONS,
   unknownReason,
   unpaidWinCount,
+  unseenPrizes,
   wasCorrected,
   type ReceiptCheck,
 } from './receiptCheck';
@@ -94,6 +94,7 @@ export function summaryOf(check: ReceiptCheck): OrderSummary {
   const { orderNumber, checkedAt, status, source, detail, entered, unseen = [] } = check;
   const slip = detail?.slip ?? entered?.slip;
   const { prizes = [], extraPrizes = [] } = detail ?? {};
+  const fresh = detail && unseenPrizes(detail, unseen);
   return {
     orderNumber,
     checkedAt,
@@ -109,8 +110,8 @@ export function summaryOf(check: ReceiptCheck): OrderSummary {
     term: detail ? termOf(detail) : undefined,
     won: winningsOf(prizes, extraPrizes),
     newlyWon: winningsOf(
-      prizes.filter((prize) => isUnseen(unseen, prize)),
-      extraPrizes.filter((prize) => isUnseen(unseen, prize))
+      prizes.filter((prize) => fresh?.has(prize)),
+      extraPrizes.filter((prize) => fresh?.has(prize))
     ),
     hasUnseenResult: unseen.length > 0,
     isRevised: hasUnseenRevision(check),

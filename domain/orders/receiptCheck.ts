@@ -50,12 +50,24 @@ function prizeKey(prize: AnyPrize): string {
   return [prize.date, ...parts, prize.amountCents].join(' ');
 }
 
-function prizeKeys({ prizes, extraPrizes }: ReceiptDetail): string[] {
-  return [...prizes, ...extraPrizes].map(prizeKey);
+/** Two special prizes can be alike, so a repeat is marked. */
+function prizesByKey({ prizes, extraPrizes }: ReceiptDetail): Map<string, AnyPrize> {
+  const byKey = new Map<string, AnyPrize>();
+  for (const prize of [...prizes, ...extraPrizes]) {
+    let key = prizeKey(prize);
+    while (byKey.has(key)) key += ' again';
+    byKey.set(key, prize);
+  }
+  return byKey;
 }
 
-export function isUnseen(unseen: readonly string[], prize: AnyPrize): boolean {
-  return unseen.includes(prizeKey(prize));
+function prizeKeys(detail: ReceiptDetail): string[] {
+  return [...prizesByKey(detail).keys()];
+}
+
+export function unseenPrizes(detail: ReceiptDetail, unseen: readonly string[]): Set<AnyPrize> {
+  const byKey = prizesByKey(detail);
+  return new Set(unseen.flatMap((key) => byKey.get(key) ?? []));
 }
 
 function resultKeys({ status, detail }: Pick<ReceiptCheck, 'status' | 'detail'>): string[] {

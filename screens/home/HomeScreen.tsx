@@ -52,28 +52,32 @@ export function HomeScreen(): ReactElement {
       {hasHandovers && <HandoverHint />}
       <FeedState feed={FEEDS.games} also={[FEEDS.news, ...drawFeedsOf(games)]}>
         <NewsCarousel />
-        {hasTickets && <MyTickets />}
-        {games.map((game) => (
-          <JackpotCard key={game.id} game={game} />
-        ))}
-        <Row spread>
-          <Heading>{t('home.latest')}</Heading>
-          <AppButton
-            kind="link"
-            label={t('home.allResults')}
-            onPress={() => stack.navigate('Results')}
-            testID="open-results"
-          />
-        </Row>
-        <BelowFold>
-          {games.map((game) => (
-            <LatestNumbers key={game.id} game={game} />
-          ))}
-          <Note size="small" align="center">
-            {t('common.noGuarantee')}
-          </Note>
-        </BelowFold>
       </FeedState>
+      {hasTickets && <MyTickets />}
+      {games.length > 0 && (
+        <>
+          {games.map((game) => (
+            <JackpotCard key={game.id} game={game} />
+          ))}
+          <Row spread>
+            <Heading>{t('home.latest')}</Heading>
+            <AppButton
+              kind="link"
+              label={t('home.allResults')}
+              onPress={() => stack.navigate('Results')}
+              testID="open-results"
+            />
+          </Row>
+          <BelowFold>
+            {games.map((game) => (
+              <LatestNumbers key={game.id} game={game} />
+            ))}
+            <Note size="small" align="center">
+              {t('common.noGuarantee')}
+            </Note>
+          </BelowFold>
+        </>
+      )}
       <BelowFold>
         <FooterNotice />
       </BelowFold>
