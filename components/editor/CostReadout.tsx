@@ -15,18 +15,30 @@ import { ErrorLine } from '../common/messages';
 import { Sheet } from '../common/Sheet';
 import { CostBreakdown } from './CostBreakdown';
 
+/** On its own, so that a new price renders nothing else. */
+function Price(): ReactElement {
+  const { format } = useI18n();
+  const price = format.money(useEditor(({ draft, game }) => draftCost(draft, game).totalCents));
+  const spoken = useAnnouncement(price);
+  return (
+    <AppText size="title" weight="bold" maxFontScale={1.1} testID="slip-cost" {...spoken}>
+      {price}
+    </AppText>
+  );
+}
+
 export function CostReadout({ summary }: { summary: ReactNode }): ReactElement {
   const { t, format } = useI18n();
   const game = useEditor((state) => state.game);
-  const totalCents = useEditor((state) => draftCost(state.draft, state.game).totalCents);
+  const isTooDear = useEditor((state) =>
+    exceedsLimit(draftCost(state.draft, state.game).totalCents, state.game)
+  );
   const [explaining, setExplaining] = useState(false);
-  const price = format.money(totalCents);
-  const spoken = useAnnouncement(price);
   return (
     <>
       <ErrorLine
         text={
-          exceedsLimit(totalCents, game)
+          isTooDear
             ? t('problem.costLimitOf', { price: format.money(game.maxCostCents ?? 0) })
             : undefined
         }
@@ -39,9 +51,7 @@ export function CostReadout({ summary }: { summary: ReactNode }): ReactElement {
           style={styles.cost}
           testID="cost-details"
         >
-          <AppText size="title" weight="bold" maxFontScale={1.1} testID="slip-cost" {...spoken}>
-            {price}
-          </AppText>
+          <Price />
         </AppPressable>
       </Row>
       {explaining && (

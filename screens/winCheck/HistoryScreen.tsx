@@ -20,9 +20,10 @@ import { useChecks, useDevice } from '../../stores/appStores';
 const FIRST_SCREENFUL = 5;
 const NEXT_STRETCH = 20;
 
+/** One more than fits, so that the screen need not read on while it opens. */
 export function readHistoryAhead(): void {
   const { loaded, load } = useChecks.getState();
-  if (!loaded) void load(FIRST_SCREENFUL);
+  if (!loaded) void load(FIRST_SCREENFUL + 1);
 }
 
 export function HistoryScreen(): ReactElement {
