@@ -63,7 +63,7 @@ export function BasketScreen(): ReactElement {
         data={lines}
         keyExtractor={({ item }) => item.id}
         renderItem={({ item }) => <BasketCard line={item} locked={action === 'busy'} />}
-        initialNumToRender={5}
+        initialNumToRender={3}
         windowSize={7}
         ListHeaderComponent={
           <Column
