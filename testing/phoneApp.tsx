@@ -30,6 +30,12 @@ const REAL_TIMERS = [
 let run;
 let inFlight = 0;
 
+/** A phone refuses text outside `Text`, which the test renderer and the browser both let pass. */
+const looseText = (node) =>
+  node.type === 'Text'
+    ? []
+    : node.children.flatMap((child) => (typeof child === 'string' ? child : looseText(child)));
+
 export const app = {
   /** Waits until no request is under way and nothing more follows from the last. */
   rest: (action) =>
@@ -105,6 +111,7 @@ export const app = {
           void fireEvent.press(screen.queryAllByTestId(target)[0] ?? screen.getAllByText(target)[0])
       );
       await app.rest();
+      expect(looseText(screen.root)).toEqual([]);
     }
   },
 

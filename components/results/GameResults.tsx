@@ -33,7 +33,6 @@ function DrawResults({ game, draw, onOpen }: AddOnNumbersProps): ReactElement {
         <AddOnNumbers game={game} draw={draw} onOpen={onOpen} />
       </LotteryResult>
       <BelowFold>
-        {' '}
         {addOnsDrawnWith(game.id, games, { withdrawn: true })
           .filter((lottery) => hasResult(lottery, draw))
           .map((lottery) => (

@@ -68,7 +68,6 @@ export function OperatorInfoScreen({ onBack }: Pick<PageProps, 'onBack'>): React
         ))}
       </AppCard>
       <BelowFold>
-        {' '}
         <AppCard gap="m">
           <Topic
             title={t('about.licence')}
