@@ -31,3 +31,15 @@ test('a prepared tab opens with the price that was published since', async () =>
   await app.tap('tab-games');
   expect(screen.getByTestId('play-lotto')).toHaveTextContent(/€1\.50/);
 });
+
+test('preparing Reminders shows no prompt, and they open with the permission as it is by then', async () => {
+  await app.start();
+  const unasked = phone.notificationPermission;
+  await app.idle();
+  expect(phone.notificationPermission).toBe(unasked);
+
+  phone.notificationPermission = { status: 'denied', granted: false, canAskAgain: false };
+  await app.tap('open-settings', 'open-reminders');
+  expect(screen.getByTestId('reminder-lotto')).toBeDisabled();
+  expect(screen.getByText(/Notifications are switched off/)).toBeOnTheScreen();
+});

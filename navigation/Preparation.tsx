@@ -14,6 +14,7 @@ import { useStack, type RouteProps, type StackRoutes, type TabRoutes } from '../
 import { useGames } from '../hooks/useOffer';
 import { EditorScreen } from '../screens/editor/EditorScreen';
 import { HowToPlayScreen } from '../screens/games/HowToPlayScreen';
+import { AccountScreen } from '../screens/home/AccountScreen';
 import { ResultsScreen } from '../screens/results/ResultsScreen';
 import { OperatorInfoScreen } from '../screens/settings/OperatorInfoScreen';
 import { RemindersScreen } from '../screens/settings/RemindersScreen';
@@ -21,6 +22,7 @@ import { SettingsOverviewScreen } from '../screens/settings/SettingsOverviewScre
 import { HistoryScreen, readHistoryAhead } from '../screens/winCheck/HistoryScreen';
 import { WinCheckScreen } from '../screens/winCheck/WinCheckScreen';
 import { whenIdle } from '../services/idle';
+import { useReminders } from '../stores/appStores';
 import { DryRun } from './DryRun';
 
 interface UnroutedProps<Name extends keyof StackRoutes> {
@@ -63,6 +65,8 @@ const STEPS: Step[] = [
     ),
   },
   { screen: () => <Unrouted<'Settings'> screen={SettingsOverviewScreen} params={undefined} /> },
+  { screen: () => <AccountScreen /> },
+  { read: () => void useReminders.getState().sync() },
   { screen: () => <RemindersScreen /> },
   { screen: () => <OperatorInfoScreen /> },
   { screen: () => <HistoryScreen /> },

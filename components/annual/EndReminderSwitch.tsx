@@ -15,7 +15,9 @@ export interface EndReminderSwitchProps {
 
 export function EndReminderSwitch({ gameId, ...texts }: EndReminderSwitchProps): ReactElement {
   const enabled = usePreferences((state) => reminderFor(state.reminders, gameId).enabled);
-  const { permission, failed, choose } = useReminders();
+  const permission = useReminders((state) => state.permission);
+  const failed = useReminders((state) => state.failed);
+  const choose = useReminders((state) => state.choose);
   const on = enabled && permission === 'granted' && !failed;
   return (
     <AppCard>

@@ -38,10 +38,13 @@ function GameReminder({ game, blocked, alsoAnnual }: GameReminderProps): ReactEl
     usePreferences((state) => state.reminders),
     id
   );
-  const { permission, unscheduled, choose } = useReminders();
+  const choose = useReminders((state) => state.choose);
+  const comes = useReminders(
+    ({ permission, unscheduled }) => permission === 'granted' && !unscheduled.includes(id)
+  );
   const now = useClock((state) => state.now);
   const hasDraws = useContent((state) => drawsOf(state, game).some((draw) => isOpen(draw, now())));
-  const on = enabled && permission === 'granted' && !unscheduled.includes(id);
+  const on = enabled && comes;
   const lacksDraws = !on && !hasDraws;
   const annualNote = alsoAnnual ? t('reminders.alsoAnnual') : undefined;
   return (
@@ -76,7 +79,9 @@ export function RemindersScreen(): ReactElement {
   const { t } = useI18n();
   const games = useGames();
   const settings = usePreferences((state) => state.reminders);
-  const { permission, failed, sync } = useReminders();
+  const permission = useReminders((state) => state.permission);
+  const failed = useReminders((state) => state.failed);
+  const sync = useReminders((state) => state.sync);
   const blocked = isBlocked(permission);
   useEffect(() => {
     void sync();

@@ -35,9 +35,20 @@ function DeleteSheet({ onClose }: { onClose: () => void }): ReactElement {
   );
 }
 
-export function SettingsOverviewScreen({ navigation }: RouteProps<'Settings'>): ReactElement {
+function CameraRow(): ReactElement {
   const { t } = useI18n();
   const { status, canAsk, request, openSettings } = useCameraAccess();
+  return (
+    <LinkRow
+      label={t('settings.camera')}
+      value={status && t(`settings.cameraStatus.${status}`)}
+      onPress={canAsk ? request : openSettings}
+    />
+  );
+}
+
+export function SettingsOverviewScreen({ navigation }: RouteProps<'Settings'>): ReactElement {
+  const { t } = useI18n();
   const [deleting, setDeleting] = useState(false);
   return (
     <Page title={t('settings.title')}>
@@ -47,11 +58,7 @@ export function SettingsOverviewScreen({ navigation }: RouteProps<'Settings'>): 
           onPress={() => navigation.navigate('Reminders')}
           testID="open-reminders"
         />
-        <LinkRow
-          label={t('settings.camera')}
-          value={status && t(`settings.cameraStatus.${status}`)}
-          onPress={canAsk ? request : openSettings}
-        />
+        <CameraRow />
         <LinkRow
           label={t('help.title')}
           onPress={() => navigation.navigate('ResponsiblePlay')}
