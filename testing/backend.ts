@@ -26,22 +26,26 @@ export function onEachDatabase(suite) {
   onPostgres(suite);
 }
 
+async function runSql(url, statement) {
+  const client = new Client(url);
+  await client.connect();
+  await client.query(statement).finally(() => client.end());
+}
+
+const uniqueName = () => `test_${randomUUID().replaceAll('-', '')}`;
+
+/** A database per suite: the migrator reads every schema, and fails if one is dropped meanwhile. */
 export function onPostgres(suite) {
   (POSTGRES_URL ? describe : describe.skip)('on PostgreSQL', () => {
-    const names = [];
-    const run = async (statement) => {
-      const client = new Client(POSTGRES_URL);
-      await client.connect();
-      await client.query(statement).finally(() => client.end());
-    };
-    afterAll(async () => {
-      for (const name of names) await run(`drop schema ${name} cascade`);
-    });
+    const database = uniqueName();
+    beforeAll(() => runSql(POSTGRES_URL, `create database ${database}`));
+    afterAll(() => runSql(POSTGRES_URL, `drop database ${database} with (force)`));
     suite(async () => {
-      const name = `test_${randomUUID().replaceAll('-', '')}`;
-      await run(`create schema ${name}`);
-      names.push(name);
-      return `${POSTGRES_URL}?options=-c%20search_path%3D${name}`;
+      const url = new URL(POSTGRES_URL);
+      url.pathname = database;
+      const schema = uniqueName();
+      await runSql(url.href, `create schema ${schema}`);
+      return `${url.href}?options=-c%20search_path%3D${schema}`;
     });
   });
 }
